@@ -1,0 +1,67 @@
+import type { Wage } from './estimated-pay.ts';
+import { nightMinutes, paidMinutes, type Span, spanMinutes } from './shift-time.ts';
+
+/** What was approved before this shift. Those minutes count first toward each threshold. */
+export interface EarlierWork {
+  dayMinutes: number;
+  /** Without the minutes past 8 hours in their own day. */
+  weekMinutes: number;
+  monthOvertimeMinutes: number;
+}
+
+export const NO_EARLIER_WORK: EarlierWork = {
+  dayMinutes: 0,
+  weekMinutes: 0,
+  monthOvertimeMinutes: 0,
+};
+
+export interface WorkedPay {
+  workedMinutes: number;
+  nightMinutes: number;
+  /** Past 8 hours in the day. */
+  dailyOvertimeMinutes: number;
+  /** Past 8 hours in the day or 40 in the week. */
+  overtimeMinutes: number;
+  baseYen: number;
+  nightYen: number;
+  overtimeYen: number;
+}
+
+/** How many of `added` minutes lie past the threshold, after `earlier` ones. */
+const minutesPast = (thresholdHours: number, earlier: number, added: number): number =>
+  Math.min(added, Math.max(0, earlier + added - thresholdHours * 60));
+
+/** Labour Standards Act, art. 37: each premium is a quarter of the rate, and they add up. */
+export function workedPay(
+  wage: Wage,
+  work: Span & { breakMinutes: number },
+  earlier: EarlierWork,
+): WorkedPay {
+  const workedMinutes = spanMinutes(work) - work.breakMinutes;
+  // The break comes out of daytime first.
+  const night = Math.min(nightMinutes(work), workedMinutes);
+  const dailyOvertimeMinutes = minutesPast(8, earlier.dayMinutes, workedMinutes);
+  const overtimeMinutes =
+    dailyOvertimeMinutes +
+    minutesPast(40, earlier.weekMinutes, workedMinutes - dailyOvertimeMinutes);
+  const longOvertimeMinutes = minutesPast(60, earlier.monthOvertimeMinutes, overtimeMinutes);
+
+  const [yen, perMinutes] =
+    wage.dailyWageYen === null ? [wage.hourlyYen, 60] : [wage.dailyWageYen, paidMinutes(wage)];
+  const yenFor = (quarterMinutes: number): number =>
+    Math.ceil((yen * quarterMinutes) / (4 * perMinutes));
+
+  // Each line is the step between two running totals, so the sum is rounded up only once.
+  const base = yenFor(4 * workedMinutes);
+  const withNight = yenFor(4 * workedMinutes + night);
+  const total = yenFor(4 * workedMinutes + night + overtimeMinutes + longOvertimeMinutes);
+  return {
+    workedMinutes,
+    nightMinutes: night,
+    dailyOvertimeMinutes,
+    overtimeMinutes,
+    baseYen: base,
+    nightYen: withNight - base,
+    overtimeYen: total - withNight,
+  };
+}

@@ -1,0 +1,75 @@
+import type { z } from 'zod';
+
+/** What is wrong with one field, with the figure that would be right. */
+export type InputProblem =
+  | { code: 'required' }
+  | { code: 'invalid' }
+  | { code: 'too_short'; minimum: number }
+  | { code: 'too_long'; maximum: number }
+  | { code: 'too_many'; maximum: number }
+  | { code: 'too_small'; minimum: number }
+  | { code: 'too_large'; maximum: number }
+  | { code: 'not_a_number' }
+  | { code: 'not_whole' }
+  | { code: 'unprintable' }
+  | { code: 'not_email' }
+  | { code: 'not_phone' }
+  | { code: 'not_kana' }
+  | { code: 'not_date' }
+  | { code: 'not_time' }
+  | { code: 'not_instant' }
+  | { code: 'under_age'; minimum: number }
+  | { code: 'outside_japan' }
+  | { code: 'in_past' }
+  | { code: 'in_future' }
+  | { code: 'after_start' }
+  | { code: 'not_after_start' }
+  | { code: 'before_range_start' }
+  | { code: 'over_a_day' }
+  | { code: 'outside_shift' }
+  | { code: 'break_too_long' }
+  | { code: 'break_too_short'; minimum: number }
+  | { code: 'below_minimum_wage'; minimum: number }
+  | { code: 'unknown' }
+  | { code: 'taken' }
+  | { code: 'wrong_code' };
+
+export type InputError = InputProblem & { field: string };
+
+/** Options for `refine` and `addIssue`. They hold no words, so each reader gets their language. */
+export const failing = (problem: InputProblem, field?: string) => ({
+  code: 'custom' as const,
+  params: problem,
+  path: field ? [field] : [],
+});
+
+type Issue = z.core.$ZodIssue | z.core.$ZodRawIssue;
+
+function problemOf(issue: Issue): InputProblem {
+  if (issue.code === 'custom' && issue.params) {
+    // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- `failing` is their only source
+    return issue.params as InputProblem;
+  }
+  if (issue.input === undefined || issue.input === null || issue.input === '') {
+    return { code: 'required' };
+  }
+  if (issue.code === 'too_small') {
+    const minimum = Number(issue.minimum);
+    if (issue.origin === 'array') return { code: 'required' };
+    return { code: issue.origin === 'string' ? 'too_short' : 'too_small', minimum };
+  }
+  if (issue.code === 'too_big') {
+    const maximum = Number(issue.maximum);
+    if (issue.origin === 'array') return { code: 'too_many', maximum };
+    return { code: issue.origin === 'string' ? 'too_long' : 'too_large', maximum };
+  }
+  if (issue.code === 'invalid_type' && issue.expected === 'int') return { code: 'not_whole' };
+  if (issue.code === 'invalid_type' && issue.expected === 'number') return { code: 'not_a_number' };
+  return { code: 'invalid' };
+}
+
+/** The issue must carry its input: parse with `reportInput`, or call this from an error map. */
+export const inputErrorOf = (issue: Issue): InputError => ({
+  field: (issue.path ?? []).map(String).join('.'),
+  ...problemOf(issue),
+});

@@ -1,0 +1,42 @@
+/** A calendar day in Japan, as `2027-01-09`. Days compare correctly as strings. */
+export type Day = string;
+/** A time on a clock in Japan, as `18:00`. */
+export type TimeOfDay = string;
+/** A `Date` on the server; its ISO 8601 form once it has been through JSON. */
+export type Instant = Date | string;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+export const MINUTES_PER_DAY = 24 * 60;
+
+// Japan has one zone and no summer time, so the machine's own zone is never consulted.
+const JAPAN_OFFSET_MS = 9 * HOUR_MS;
+
+export const epochMs = (instant: Instant): number => new Date(instant).getTime();
+
+const wallClock = (instant: Instant): string =>
+  new Date(epochMs(instant) + JAPAN_OFFSET_MS).toISOString();
+
+export const dayOf = (instant: Instant): Day => wallClock(instant).slice(0, 10);
+
+export const timeOf = (instant: Instant): TimeOfDay => wallClock(instant).slice(11, 16);
+
+export const minutesAfterMidnight = (time: TimeOfDay): number =>
+  Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+
+/** Hours past 24 run into the next day: `25:00` is 01:00. */
+export const instantAt = (day: Day, time: TimeOfDay = '00:00'): Date =>
+  new Date(Date.parse(day) - JAPAN_OFFSET_MS + minutesAfterMidnight(time) * MINUTE_MS);
+
+export const addMs = (instant: Instant, ms: number): Date => new Date(epochMs(instant) + ms);
+
+export const addDays = (day: Day, days: number): Day => dayOf(addMs(instantAt(day), days * DAY_MS));
+
+/** 0 is Sunday. */
+export const weekdayOf = (day: Day): number => new Date(day).getUTCDay();
+
+/** The legal week runs from Sunday to Saturday. */
+export const weekStartOf = (day: Day): Day => addDays(day, -weekdayOf(day));
+
+export const monthStartOf = (day: Day): Day => `${day.slice(0, 7)}-01`;

@@ -1,0 +1,63 @@
+import type { ApplicationStatus } from './application-status.ts';
+import type { Day, TimeOfDay } from './japan-time.ts';
+
+export interface HoursFigures {
+  usedMinutes: number;
+  shiftMinutes: number;
+  limitMinutes: number;
+}
+
+/** Why this worker cannot work this shift, with the figures behind it. */
+export type WorkRefusal =
+  | { code: 'overlap'; date: Day; startTime: TimeOfDay; endTime: TimeOfDay }
+  | { code: 'too_young'; allowedFrom: Day }
+  | { code: 'adults_only' }
+  | { code: 'minor_night_work' }
+  | ({ code: 'minor_daily_hours' } & HoursFigures)
+  | ({ code: 'minor_weekly_hours' } & HoursFigures)
+  | ({ code: 'visa_hours' } & HoursFigures)
+  | { code: 'no_day_off' };
+
+export type ApplyRefusal =
+  | WorkRefusal
+  | { code: 'already_applied' }
+  | { code: 'closed' }
+  | { code: 'deadline_passed' }
+  | { code: 'full' };
+
+/** Every way in which a rule can say no to a well-formed request. */
+export type Refusal =
+  | ApplyRefusal
+  | { code: 'profile_required' }
+  | { code: 'already_declined' }
+  | { code: 'wrong_status'; currentStatus: ApplicationStatus }
+  | { code: 'application_expired' }
+  | { code: 'too_late_to_cancel' }
+  | { code: 'shift_not_started' }
+  | { code: 'shift_already_started' }
+  | { code: 'edit_breaks_booking'; workerName: string; reason: WorkRefusal }
+  | { code: 'profile_breaks_booking'; date: Day; reason: WorkRefusal }
+  | { code: 'slots_below_filled'; filled: number }
+  | { code: 'pay_below_booked' }
+  | { code: 'edited_elsewhere' }
+  | { code: 'already_published' }
+  | { code: 'not_published' }
+  | { code: 'venue_in_use' }
+  | { code: 'email_taken' }
+  | { code: 'last_admin' }
+  | { code: 'not_enough_points'; balance: number };
+
+/** Every way in which a request can fail before a rule sees it. */
+export type Fault =
+  | { code: 'invalid_input' }
+  | { code: 'malformed_request' }
+  | { code: 'body_too_large'; limitKilobytes: number }
+  | { code: 'unauthenticated' }
+  | { code: 'invalid_credentials' }
+  | { code: 'forbidden' }
+  | { code: 'cross_site_request' }
+  | { code: 'not_found' }
+  | { code: 'too_many_attempts'; retryAfterSeconds: number }
+  | { code: 'request_in_progress' }
+  | { code: 'idempotency_key_reused' }
+  | { code: 'server_error' };

@@ -1,0 +1,59 @@
+import type { Fault, Language } from '@single-shift/rules';
+import type { Bilingual } from './bilingual.ts';
+
+function wording(fault: Fault): Bilingual {
+  switch (fault.code) {
+    case 'invalid_input':
+      return { ja: '入力内容を確認してください。', en: 'Check what you entered.' };
+    case 'malformed_request':
+      return {
+        ja: 'リクエストを読み取れません。正しいJSONを application/json で送ってください。',
+        en: 'The request could not be read. Send valid JSON as application/json.',
+      };
+    case 'body_too_large':
+      return {
+        ja: `送信内容が上限の${fault.limitKilobytes} kBを超えています。`,
+        en: `The request is over the limit of ${fault.limitKilobytes} kB.`,
+      };
+    case 'unauthenticated':
+      return { ja: 'もう一度ログインしてください。', en: 'Please sign in again.' };
+    case 'invalid_credentials':
+      return {
+        ja: 'メールアドレスかパスワードが違います。',
+        en: 'The email or the password is wrong.',
+      };
+    case 'forbidden':
+      return { ja: 'この操作を行う権限がありません。', en: 'Your account may not do this.' };
+    case 'cross_site_request':
+      return {
+        ja: 'ほかのサイトからの操作は受け付けられません。',
+        en: 'Requests from other sites are refused.',
+      };
+    case 'not_found':
+      return { ja: '見つかりませんでした。', en: 'This was not found.' };
+    case 'too_many_attempts': {
+      const minutes = Math.ceil(fault.retryAfterSeconds / 60);
+      return {
+        ja: `試行回数が多すぎます。${minutes}分後にもう一度お試しください。`,
+        en: `Too many attempts. Try again in ${minutes} min.`,
+      };
+    }
+    case 'request_in_progress':
+      return {
+        ja: '同じ操作を処理中です。少し待ってからお試しください。',
+        en: 'The same request is still being handled. Try again in a moment.',
+      };
+    case 'idempotency_key_reused':
+      return {
+        ja: 'この Idempotency-Key は別のリクエストで使われています。',
+        en: 'This Idempotency-Key was used for a different request.',
+      };
+    case 'server_error':
+      return {
+        ja: 'サーバーで問題が起きました。しばらくしてからお試しください。',
+        en: 'Something went wrong on the server. Try again shortly.',
+      };
+  }
+}
+
+export const describeFault = (fault: Fault, language: Language): string => wording(fault)[language];

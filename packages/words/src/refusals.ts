@@ -1,0 +1,145 @@
+import type { HoursFigures, Language, Refusal } from '@single-shift/rules';
+import type { Bilingual } from './bilingual.ts';
+import { formatDay, formatDuration, formatFullDay, formatShiftTime } from './format.ts';
+import { APPLICATION_STATUS_LABELS } from './labels.ts';
+
+function hoursUsed({ usedMinutes, limitMinutes, shiftMinutes }: HoursFigures, language: Language) {
+  const [used, limit, shift] = [usedMinutes, limitMinutes, shiftMinutes].map((minutes) =>
+    formatDuration(minutes, language),
+  );
+  return {
+    ja: `${limit}のうち${used}を使用済みで、このシフトは${shift}です。`,
+    en: `${used} of ${limit} used, and this shift is ${shift}.`,
+  }[language];
+}
+
+function wording(refusal: Refusal): Bilingual {
+  switch (refusal.code) {
+    case 'overlap':
+      return {
+        ja: `${formatShiftTime(refusal, 'ja')}のシフトと時間が重なっています。`,
+        en: `This overlaps a shift on ${formatShiftTime(refusal, 'en')}.`,
+      };
+    case 'too_young':
+      return {
+        ja: `法律により、働けるのは${formatFullDay(refusal.allowedFrom, 'ja')}からです。`,
+        en: `By law, work is allowed from ${formatFullDay(refusal.allowedFrom, 'en')}.`,
+      };
+    case 'adults_only':
+      return {
+        ja: 'このシフトは18歳以上の方が対象です。',
+        en: 'This shift is for ages 18 and over.',
+      };
+    case 'minor_night_work':
+      return {
+        ja: '18歳未満の方は22:00〜5:00に働けません。',
+        en: 'Under-18s cannot work between 22:00 and 05:00.',
+      };
+    case 'minor_daily_hours':
+      return {
+        ja: `18歳未満の1日の上限を超えます。${hoursUsed(refusal, 'ja')}`,
+        en: `Over the daily limit for under-18s: ${hoursUsed(refusal, 'en')}`,
+      };
+    case 'minor_weekly_hours':
+      return {
+        ja: `18歳未満の1週間の上限を超えます。${hoursUsed(refusal, 'ja')}`,
+        en: `Over the weekly limit for under-18s: ${hoursUsed(refusal, 'en')}`,
+      };
+    case 'visa_hours':
+      return {
+        ja: `在留資格による7日間の上限を超えます。${hoursUsed(refusal, 'ja')}`,
+        en: `Over the visa's limit for any 7 days: ${hoursUsed(refusal, 'en')}`,
+      };
+    case 'no_day_off':
+      return {
+        ja: 'この週はほかの6日にシフトがあります。週に1日は休みが必要です。',
+        en: 'The other 6 days of that week have shifts, and one day a week must stay free.',
+      };
+    case 'already_applied':
+      return { ja: 'このシフトには応募済みです。', en: 'You have already applied for this shift.' };
+    case 'closed':
+      return { ja: 'このシフトの募集は終了しました。', en: 'This posting is closed.' };
+    case 'deadline_passed':
+      return { ja: '応募の締切を過ぎています。', en: 'The application deadline has passed.' };
+    case 'full':
+      return { ja: 'このシフトは満員です。', en: 'This shift is full.' };
+    case 'profile_required':
+      return { ja: '先にプロフィールを登録してください。', en: 'Complete your profile first.' };
+    case 'already_declined':
+      return {
+        ja: 'このシフトへの応募は見送りになっています。',
+        en: 'Your application for this shift was declined.',
+      };
+    case 'wrong_status': {
+      const status = APPLICATION_STATUS_LABELS[refusal.currentStatus];
+      return {
+        ja: `この応募は現在「${status.ja}」のため、この操作はできません。`,
+        en: `That cannot be done while this application is marked “${status.en}”.`,
+      };
+    }
+    case 'application_expired':
+      return { ja: 'この応募は回答期限を過ぎています。', en: 'This application has expired.' };
+    case 'too_late_to_cancel':
+      return {
+        ja: '開始まで24時間を切ったため、アプリではキャンセルできません。事務局に連絡してください。',
+        en: 'The shift starts in under 24 hours, so it cannot be cancelled here. Contact the agency.',
+      };
+    case 'shift_not_started':
+      return { ja: 'このシフトはまだ始まっていません。', en: 'This shift has not started yet.' };
+    case 'shift_already_started':
+      return { ja: 'このシフトはすでに始まっています。', en: 'This shift has already started.' };
+    case 'edit_breaks_booking': {
+      const reason = wording(refusal.reason);
+      return {
+        ja: `この変更では${refusal.workerName}さんが働けなくなります。${reason.ja}`,
+        en: `${refusal.workerName} could not work the changed shift. ${reason.en}`,
+      };
+    }
+    case 'profile_breaks_booking': {
+      const reason = wording(refusal.reason);
+      return {
+        ja: `この内容では${formatDay(refusal.date, 'ja')}のシフトで働けなくなります。${reason.ja}`,
+        en: `With these details you could not work your shift on ${formatDay(refusal.date, 'en')}. ${reason.en}`,
+      };
+    }
+    case 'slots_below_filled':
+      return {
+        ja: `すでに${refusal.filled}名が入っているため、募集人数をそれより減らせません。`,
+        en: `The number of slots cannot go below the ${refusal.filled} already taken.`,
+      };
+    case 'pay_below_booked':
+      return {
+        ja: '応募者がいるため、時給・日給・交通費は下げられません。',
+        en: 'Pay and transport cannot be lowered while workers hold this shift.',
+      };
+    case 'edited_elsewhere':
+      return {
+        ja: 'ほかの人が先に変更しました。最新の内容を読み込んでからやり直してください。',
+        en: 'Someone else changed this first. Load the latest version and try again.',
+      };
+    case 'already_published':
+      return { ja: 'この求人はすでに公開されています。', en: 'This posting is already published.' };
+    case 'not_published':
+      return { ja: 'この求人は公開されていません。', en: 'This posting is not published.' };
+    case 'venue_in_use':
+      return {
+        ja: '求人のある会場は、都道府県と雇用主を変更できません。新しい会場として登録してください。',
+        en: 'A venue with postings keeps its prefecture and employer. Add a new venue instead.',
+      };
+    case 'email_taken':
+      return {
+        ja: 'このメールアドレスはすでに登録されています。',
+        en: 'This email already has an account.',
+      };
+    case 'last_admin':
+      return { ja: '管理者は少なくとも1人必要です。', en: 'At least one admin must remain.' };
+    case 'not_enough_points':
+      return {
+        ja: `ポイントが足りません（残高${refusal.balance}）。`,
+        en: `Not enough points: the balance is ${refusal.balance}.`,
+      };
+  }
+}
+
+export const describeRefusal = (refusal: Refusal, language: Language): string =>
+  wording(refusal)[language];
