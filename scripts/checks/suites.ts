@@ -1,0 +1,21 @@
+import type { Command } from '../process/run.ts';
+import { workspaceScript } from '../process/workspace-script.ts';
+
+export function unitSuite(args: string[] = []): Command {
+  return { argv: ['vitest', 'run', ...args] };
+}
+
+export function serverSuite(databaseUrl: string, args: string[] = []): Command {
+  return {
+    ...workspaceScript('apps/server', 'test', args),
+    env: { TEST_DATABASE_URL: databaseUrl },
+  };
+}
+
+export function phoneSuite(args: string[] = []): Command {
+  return workspaceScript('apps/mobile', 'test', args);
+}
+
+export function browserSuite(chromiumPath: string, args: string[] = []): Command {
+  return { ...workspaceScript('e2e', 'test', args), env: { CHROMIUM_PATH: chromiumPath } };
+}

@@ -1,0 +1,30 @@
+import { runChecks } from '../checks/run-checks.ts';
+import { staticChecks } from '../checks/static-checks.ts';
+import { browserSuite, phoneSuite, serverSuite, unitSuite } from '../checks/suites.ts';
+import { attach } from '../process/run.ts';
+import { prepareChromium } from '../setup/chromium.ts';
+import { startPostgres } from '../setup/postgres.ts';
+import { buildWebApps } from '../setup/web-builds.ts';
+
+export async function testStatic(paths: string[]): Promise<void> {
+  await runChecks(staticChecks(paths));
+}
+
+export async function testUnit(args: string[]): Promise<void> {
+  await attach(unitSuite(args));
+}
+
+export async function testServer(args: string[]): Promise<void> {
+  await using postgres = await startPostgres('test');
+  await attach(serverSuite(postgres.url, args));
+}
+
+export async function testPhone(args: string[]): Promise<void> {
+  await attach(phoneSuite(args));
+}
+
+export async function testBrowser(args: string[]): Promise<void> {
+  const chromiumPath = await prepareChromium();
+  await buildWebApps();
+  await attach(browserSuite(chromiumPath, args));
+}

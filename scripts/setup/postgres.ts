@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { chown, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { createServer, type AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { Failure } from '../failure.ts';
+import { capture } from '../process/run.ts';
+import { withProgress } from '../progress.ts';
+import { preparePostgresPrograms } from './postgres-programs.ts';
+
+const HOST = '127.0.0.1';
+
+/** Tests trade durability for speed. The benchmark runs as a real installation would. */
+const SETTINGS = {
+  test: ['max_connections=200', 'fsync=off', 'full_page_writes=off'],
+  bench: ['max_connections=200', 'shared_buffers=1GB'],
+};
+
+export interface Postgres extends AsyncDisposable {
+  /** Connects as the superuser. */
+  url: string;
+}
+
+/** Starts a throwaway PostgreSQL on loopback. Disposing of it stops it and deletes its data. */
+export async function startPostgres(purpose: keyof typeof SETTINGS): Promise<Postgres> {
+  const { folder: programs, user } = await preparePostgresPrograms();
+  await using cleanUp = new AsyncDisposableStack();
+
+  // Root's own temporary folder may be closed to the user who runs the server.
+  const folder = await mkdtemp(join(user ? '/tmp' : tmpdir(), 'single-shift-postgres-'));
+  cleanUp.defer(() => rm(folder, { recursive: true }));
+  const password = randomUUID();
+  await writeFile(join(folder, 'password'), password);
+  if (user) {
+    for (const path of [folder, join(folder, 'password')]) await chown(path, user.uid, user.gid);
+  }
+
+  const run = (program: string, ...args: string[]) =>
+    capture({
+      argv: [join(programs, program), '--pgdata=data', ...args],
+      cwd: folder,
+      env: { LC_ALL: 'C' },
+      user,
+      // Each takes a moment, and a server caught half started could not be stopped.
+      uninterruptible: true,
+    });
+
+  const port = await freePort();
+  const settings = [
+    `listen_addresses=${HOST}`,
+    `port=${port}`,
+    'unix_socket_directories=',
+    ...SETTINGS[purpose],
+  ];
+  await withProgress('Start PostgreSQL', async () => {
+    const access = ['--username=postgres', '--pwfile=password', '--auth=scram-sha-256'];
+    await run('initdb', ...access, '--encoding=UTF8', '--no-sync');
+    const options = settings.map((setting) => `--options=-c ${setting}`);
+    await run('pg_ctl', 'start', '--log=log', ...options).catch(async (cause: unknown) => {
+      throw new Failure(await readFile(join(folder, 'log'), 'utf8'), { cause });
+    });
+  });
+  cleanUp.defer(async () => {
+    await run('pg_ctl', 'stop', '--mode=immediate');
+  });
+
+  const url = `postgres://postgres:${password}@${HOST}:${port}/postgres`;
+  return Object.assign(cleanUp.move(), { url });
+}
+
+async function freePort(): Promise<number> {
+  await using server = createServer().listen(0, HOST);
+  await once(server, 'listening');
+  return (server.address() as AddressInfo).port;
+}

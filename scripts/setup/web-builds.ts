@@ -1,0 +1,23 @@
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { capture } from '../process/run.ts';
+import { workspaceScript } from '../process/workspace-script.ts';
+import { withProgress } from '../progress.ts';
+import { buildFingerprint } from './build-fingerprint.ts';
+
+/** Builds the two web apps that the server hands out, each only if its inputs have changed. */
+export async function buildWebApps(): Promise<void> {
+  await buildIfStale('apps/office', 'Build the back office');
+  await buildIfStale('apps/mobile', 'Build the phone app for the web');
+}
+
+async function buildIfStale(workspace: string, title: string): Promise<void> {
+  // Inside dist/, so that whatever deletes or rebuilds that folder takes the stamp with it.
+  const stamp = join(workspace, 'dist', '.fingerprint');
+  const fingerprint = buildFingerprint(process.cwd(), workspace, process.env);
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) return;
+
+  rmSync(stamp, { force: true });
+  await withProgress(title, () => capture(workspaceScript(workspace, 'build')));
+  writeFileSync(stamp, fingerprint);
+}
