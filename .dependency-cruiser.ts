@@ -164,7 +164,9 @@ export default {
     },
   ],
   options: {
-    parser: 'swc',
+    // Not swc, whose walker crashes on a `using` declaration.
+    parser: 'tsc',
+    tsPreCompilationDeps: true,
     doNotFollow: { path: 'node_modules' },
     exclude: { path: '^apps/[^/]+/(?:dist[^/]*|\\.expo|ios|android|coverage)/' },
     enhancedResolveOptions: {
