@@ -33,6 +33,7 @@ Object.assign(process.env, {
   ),
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
+  npm_config_update_notifier: 'false',
 });
 
 try {

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { stripVTControlCharacters } from 'node:util';
 import { Failure } from '../failure.ts';
 import { interruption } from './interruption.ts';
 import { endProcessGroup } from './process-group.ts';
@@ -60,6 +61,8 @@ async function run(command: Command, stdio: 'pipe' | 'inherit'): Promise<string>
   }
   await closed;
 
+  // Some tools colour their output even for a pipe, which would litter a log.
+  output = stripVTControlCharacters(output);
   if (child.exitCode === 0) return output;
   const ending = child.signalCode ?? `exit code ${child.exitCode}`;
   throw new Failure(`${output.trimEnd()}\n\`${argv.join(' ')}\` ended with ${ending}.`.trimStart());
