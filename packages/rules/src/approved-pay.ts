@@ -15,13 +15,16 @@ export const NO_EARLIER_WORK: EarlierWork = {
   monthOvertimeMinutes: 0,
 };
 
-export interface WorkedPay {
+export interface WorkedMinutes {
   workedMinutes: number;
   nightMinutes: number;
   /** Past 8 hours in the day. */
   dailyOvertimeMinutes: number;
   /** Past 8 hours in the day or 40 in the week. */
   overtimeMinutes: number;
+}
+
+export interface WorkedPay extends WorkedMinutes {
   baseYen: number;
   nightYen: number;
   overtimeYen: number;

@@ -15,6 +15,12 @@ export const normalisePhone = (text: string): string =>
     .replace(/[\s()]/g, '')
     .replace(/^\+810?/, '0');
 
+/** For telling that two names are the same, or finding one. Never stored as the name itself. */
+export const foldName = (text: string): string =>
+  normaliseKana(text)
+    .toLowerCase()
+    .replace(/[\s・]/g, '');
+
 /** A code read out over the phone or copied from a mail. */
 export const normaliseCode = (text: string): string =>
   narrow(text).replace(DASHES, '').replace(/\s/g, '');

@@ -37,6 +37,9 @@ export const profileFormAt = (now: Date) =>
     }),
   });
 
+export const fullName = (person: Pick<Profile, 'familyName' | 'givenName'>): string =>
+  `${person.familyName} ${person.givenName}`;
+
 export const preferencesForm = z
   .object({
     language: z.enum(LANGUAGES),

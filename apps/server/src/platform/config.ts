@@ -1,0 +1,45 @@
+import path from 'node:path';
+import { z } from 'zod';
+
+const settings = z.object({
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'expected an address that starts with postgres://')
+    .optional(),
+  TRUSTED_PROXIES: z.string().optional(),
+  MAP_TILE_URL: z
+    .url({ protocol: /^https?$/ })
+    .includes('{z}')
+    .default('https://cyberjapandata.gsi.go.jp/xyz/pale/{z}/{x}/{y}.png'),
+  MAP_TILE_CREDIT: z.string().default('国土地理院'),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
+});
+
+export type Config = ReturnType<typeof readConfig>;
+
+/** Something that the operator must put right. It is printed without a stack. */
+export class OperatorError extends Error {}
+
+export function readConfig(environment: NodeJS.ProcessEnv, { demo = false } = {}) {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const { data, error } = settings.safeParse(given);
+  if (error) {
+    const faults = error.issues.map(
+      (issue) => `Bad setting ${issue.path.join('')}: ${issue.message}`,
+    );
+    throw new OperatorError(faults.join('\n'));
+  }
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    // The demo keeps to its own embedded database, so that sample data never meets real data.
+    dataDir: path.resolve(data.DATA_DIR, demo ? 'demo' : ''),
+    databaseUrl: demo ? undefined : data.DATABASE_URL,
+    trustedProxies: data.TRUSTED_PROXIES,
+    mapTiles: { url: data.MAP_TILE_URL, credit: data.MAP_TILE_CREDIT },
+    logLevel: data.LOG_LEVEL,
+  };
+}

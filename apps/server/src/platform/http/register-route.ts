@@ -1,0 +1,59 @@
+import { languageOf } from '@single-shift/words';
+import type { FastifyInstance } from 'fastify';
+import { type Actor, contextFor, type Services } from '../context.ts';
+import { admit, type FindCaller } from './access.ts';
+import { idempotentRequest } from './idempotency-key.ts';
+import { problemSchema } from './problem-reply.ts';
+import { securityFor } from './reference.ts';
+import type { Access, Route } from './route.ts';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    actor: Actor;
+  }
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+}
+
+export function registerRoute(
+  app: FastifyInstance,
+  { services, findCaller }: { services: Services; findCaller: FindCaller },
+  tag: string,
+  route: Route,
+): void {
+  const { method, url, summary, access, params, query, body, status = 200 } = route;
+  app.route({
+    method,
+    url,
+    config: { access },
+    schema: {
+      summary,
+      description: `Access: \`${access}\``,
+      tags: [tag],
+      security: securityFor(access),
+      ...(params && { params }),
+      ...(query && { querystring: query }),
+      ...(body && { body }),
+      response: { [status]: route.reply, default: problemSchema },
+    },
+    // Before the body is read, so that a stranger learns nothing from its validation.
+    async onRequest(request, reply) {
+      reply.header('cache-control', 'no-store');
+      const visitor = contextFor(services, { kind: 'visitor' });
+      request.actor = await admit(visitor, request, access, findCaller);
+    },
+    handler(request, reply) {
+      const context = contextFor(services, request.actor);
+      context.language = languageOf(request.headers['accept-language']);
+      context.idempotent = idempotentRequest(request, request.actor);
+      reply.status(status);
+      return route.handle(context, {
+        params: request.params,
+        query: request.query,
+        body: request.body,
+        http: { request, reply },
+      });
+    },
+  });
+}

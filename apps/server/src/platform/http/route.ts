@@ -1,0 +1,59 @@
+import { fields, type StaffRole } from '@single-shift/rules';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Actor, Context, SignedIn, StaffActor, WorkerActor } from '../context.ts';
+
+/** Who may call a route. `staff` is any role, and a role includes admins. */
+export type Access = 'public' | 'worker' | 'staff' | StaffRole;
+
+type Caller<A extends Access> = A extends 'public'
+  ? Actor
+  : A extends 'worker'
+    ? SignedIn<WorkerActor>
+    : SignedIn<StaffActor>;
+
+export interface Route<
+  A extends Access = Access,
+  Params extends z.ZodType = z.ZodType,
+  Query extends z.ZodType = z.ZodType,
+  Body extends z.ZodType = z.ZodType,
+  Reply extends z.ZodType = z.ZodType,
+> {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  url: string;
+  summary: string;
+  access: A;
+  params?: Params;
+  query?: Query;
+  body?: Body;
+  /** Only what this names leaves the server. */
+  reply: Reply;
+  status?: 201 | 202;
+  handle(
+    context: Context<Caller<A>>,
+    input: {
+      params: z.output<Params>;
+      query: z.output<Query>;
+      body: z.output<Body>;
+      http: { request: FastifyRequest; reply: FastifyReply };
+    },
+  ): Promise<z.input<Reply>>;
+}
+
+/** Ties a handler's types to its schemas. */
+export const route = <
+  A extends Access,
+  Params extends z.ZodType,
+  Query extends z.ZodType,
+  Body extends z.ZodType,
+  Reply extends z.ZodType,
+>(
+  definition: Route<A, Params, Query, Body, Reply>,
+): Route => definition;
+
+export const idParams = z.object({ id: fields.id });
+
+export const emptyReply = z.object({});
+
+/** The reply of an action that has nothing to report. */
+export const done = () => ({});

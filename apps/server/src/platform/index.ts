@@ -1,0 +1,10 @@
+import type { Feature } from './feature.ts';
+import { healthRoute } from './http/health.ts';
+import { forgetOldKeys } from './idempotency.ts';
+
+/** The platform's own share of routes and upkeep. */
+export const platform: Feature = {
+  name: 'platform',
+  routes: [healthRoute],
+  sweeps: [{ name: 'forget idempotency keys', everySeconds: 3600, run: forgetOldKeys }],
+};

@@ -1,0 +1,40 @@
+import { argon2, hash, randomBytes, timingSafeEqual } from 'node:crypto';
+import { promisify } from 'node:util';
+
+export const newToken = (): string => randomBytes(32).toString('base64url');
+
+/** For values too random to guess. Anything a person could type needs `hashPassword`. */
+export const digest = (value: string): string => hash('sha256', value, 'base64url');
+
+// OWASP's minimum for Argon2id. Each hash records its cost, so this can be raised later.
+const COST = { memory: 19_456, passes: 2, parallelism: 1 };
+
+const derive = (password: string, nonce: Buffer, cost: typeof COST): Promise<Buffer> =>
+  promisify(argon2)('argon2id', {
+    // A password typed in full-width letters on one keyboard must work on another.
+    message: password.normalize('NFKC'),
+    nonce,
+    tagLength: 32,
+    ...cost,
+  });
+
+export async function hashPassword(password: string): Promise<string> {
+  const salt = randomBytes(16);
+  const tag = await derive(password, salt, COST);
+  const { memory, passes, parallelism } = COST;
+  return ['argon2id', memory, passes, parallelism, salt.toString('hex'), tag.toString('hex')].join(
+    '$',
+  );
+}
+
+/** Takes as long with no hash as with one, so that timing does not tell who has an account. */
+export async function verifyPassword(password: string, stored?: string | null): Promise<boolean> {
+  if (!stored) {
+    await hashPassword(password);
+    return false;
+  }
+  const [, memory, passes, parallelism, salt = '', tag = ''] = stored.split('$');
+  const cost = { memory: Number(memory), passes: Number(passes), parallelism: Number(parallelism) };
+  const candidate = await derive(password, Buffer.from(salt, 'hex'), cost);
+  return timingSafeEqual(candidate, Buffer.from(tag, 'hex'));
+}
