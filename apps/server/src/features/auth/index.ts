@@ -1,0 +1,23 @@
+import type { Feature } from '../../platform/feature.ts';
+import { adminRoutes } from './admin-routes.ts';
+import { resetMailJob } from './reset-password.ts';
+import { forgetExpiredSessions } from './sessions.ts';
+import { staffSessionRoutes } from './staff-session-routes.ts';
+import { forgetOldAttempts } from './throttle.ts';
+import { workerRoutes } from './worker-routes.ts';
+
+export { findAccount, readAccount } from './accounts.ts';
+export { findCaller } from './sessions.ts';
+export { signUp } from './sign-up.ts';
+export { addApiToken, addStaff } from './staff-accounts.ts';
+export { hasAdmin } from './staff-view.ts';
+
+export const auth: Feature = {
+  name: 'auth',
+  routes: [...workerRoutes, ...staffSessionRoutes, ...adminRoutes],
+  jobs: [resetMailJob],
+  sweeps: [
+    { name: 'forget sessions', everySeconds: 3600, run: forgetExpiredSessions },
+    { name: 'forget attempts', everySeconds: 900, run: forgetOldAttempts },
+  ],
+};

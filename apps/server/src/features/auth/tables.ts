@@ -1,0 +1,27 @@
+import type { StaffRole } from '@single-shift/rules';
+import type { Generated } from 'kysely';
+
+declare module '../../platform/db/tables.ts' {
+  interface Tables {
+    accounts: { id: string; email: string; passwordHash: string; agreedAt: Date; createdAt: Date };
+    staff: {
+      id: string;
+      name: string;
+      role: StaffRole;
+      email: string | null;
+      passwordHash: string | null;
+      disabled: Generated<boolean>;
+      createdAt: Date;
+    };
+    sessions: {
+      id: string;
+      tokenHash: string;
+      workerId: string | null;
+      staffId: string | null;
+      createdAt: Date;
+      expiresAt: Date | null;
+    };
+    resetCodes: { workerId: string; codeHash: string; expiresAt: Date };
+    attemptCounts: { key: string; attempts: number; resetsAt: Date };
+  }
+}

@@ -1,0 +1,1 @@
+export { approvedYenOf, postEarning } from './entries.ts';

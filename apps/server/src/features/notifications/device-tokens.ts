@@ -1,0 +1,25 @@
+import type { Context, SignedIn, WorkerActor } from '../../platform/context.ts';
+import type { Db } from '../../platform/db/tables.ts';
+import { write } from '../../platform/write.ts';
+
+/** A token follows its phone: whoever signed in there last is the one it reaches. */
+export const saveDeviceToken = (context: Context<SignedIn<WorkerActor>>, token: string) =>
+  write(context, 'device_token.save', async ({ db }) => {
+    const { id: workerId, sessionId } = context.actor;
+    await db.deleteFrom('deviceTokens').where('sessionId', '=', sessionId).execute();
+    await db
+      .insertInto('deviceTokens')
+      .values({ token, workerId, sessionId })
+      .onConflict((conflict) => conflict.column('token').doUpdateSet({ workerId, sessionId }))
+      .execute();
+    return workerId;
+  });
+
+export async function deviceTokenOf(db: Db, sessionId: string): Promise<string | null> {
+  const device = await db
+    .selectFrom('deviceTokens')
+    .select('token')
+    .where('sessionId', '=', sessionId)
+    .executeTakeFirst();
+  return device?.token ?? null;
+}

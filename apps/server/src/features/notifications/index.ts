@@ -1,0 +1,18 @@
+import type { Feature } from '../../platform/feature.ts';
+import { mailJob, pushJob } from './delivery.ts';
+import { invariants } from './invariants.ts';
+import { routes } from './routes.ts';
+
+export { deviceTokenOf } from './device-tokens.ts';
+export { notify } from './notify.ts';
+export { putInOutbox } from './outbox.ts';
+export { queuePush } from './push-queue.ts';
+export { addRecipient, readPreferences, savePreferences } from './recipients.ts';
+export { sendMail } from './send-mail.ts';
+
+export const notifications: Feature = {
+  name: 'notifications',
+  routes,
+  jobs: [pushJob, mailJob],
+  invariants,
+};

@@ -1,0 +1,23 @@
+import type { Context, WorkerActor } from '../../platform/context.ts';
+import type { Db } from '../../platform/db/tables.ts';
+import type { Push } from '../../platform/providers.ts';
+import { write } from '../../platform/write.ts';
+
+/** Keeps a push for the app to collect when it next opens. */
+export async function queuePush(db: Db, { workerId, notificationId }: Push): Promise<void> {
+  await db
+    .insertInto('queuedPushes')
+    .values({ workerId, notificationId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export const markShown = (context: Context<WorkerActor>, notificationIds: string[]) =>
+  write(context, 'notification.shown', async ({ db }) => {
+    await db
+      .deleteFrom('queuedPushes')
+      .where('workerId', '=', context.actor.id)
+      .where('notificationId', 'in', notificationIds)
+      .execute();
+    return context.actor.id;
+  });

@@ -1,0 +1,22 @@
+import type { Language } from '@single-shift/rules';
+import { formatPhone } from '@single-shift/words';
+import type { Context } from '../../platform/context.ts';
+import { readAgency } from '../agency/index.ts';
+
+/** Mails a worker in their language, signed by the agency. Only jobs may call it. */
+export async function sendMail(
+  { db, providers }: Context,
+  workerId: string,
+  compose: (language: Language) => { title: string; body: string },
+): Promise<void> {
+  const { email, language } = await db
+    .selectFrom('recipients')
+    .innerJoin('accounts', 'accounts.id', 'recipients.workerId')
+    .select(['email', 'language'])
+    .where('workerId', '=', workerId)
+    .executeTakeFirstOrThrow();
+  const { name, phone } = await readAgency(db);
+  const { title, body } = compose(language);
+  const signature = phone ? `${name}\n${formatPhone(phone)}` : name;
+  await providers.mailer.send(email, title, `${body}\n\n${signature}`);
+}

@@ -1,0 +1,28 @@
+import type { Language } from '@single-shift/rules';
+import type { Generated } from 'kysely';
+import type { Notice } from './notice.ts';
+
+declare module '../../platform/db/tables.ts' {
+  interface Tables {
+    recipients: {
+      workerId: string;
+      language: Language;
+      prefecture: string | null;
+      pushPromo: Generated<boolean>;
+      pushShift: Generated<boolean>;
+      locationAllowed: Generated<boolean>;
+      lastSequence: Generated<number>;
+      readSequence: Generated<number>;
+    };
+    notifications: {
+      id: string;
+      workerId: string;
+      sequence: number;
+      notice: Notice;
+      createdAt: Date;
+    };
+    deviceTokens: { token: string; workerId: string; sessionId: string };
+    queuedPushes: { workerId: string; notificationId: string };
+    outbox: { id: string; recipient: string; subject: string; body: string; createdAt: Date };
+  }
+}

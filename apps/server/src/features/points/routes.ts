@@ -1,0 +1,55 @@
+import { POINT_SOURCES, pointAdjustmentForm } from '@single-shift/rules';
+import { z } from 'zod';
+import { FIRST_PAGE, pageQuery, pageSchema } from '../../platform/db/page.ts';
+import { idParams, route } from '../../platform/http/route.ts';
+import { adjustPoints } from './adjust.ts';
+import { readPoints } from './ledger.ts';
+
+const pointEntrySchema = z
+  .object({
+    id: z.string(),
+    delta: z.int(),
+    source: z.enum(POINT_SOURCES),
+    refId: z.string().nullable(),
+    reason: z.string().nullable(),
+    createdAt: z.date(),
+  })
+  .meta({ id: 'PointEntry' });
+
+const pointsSchema = pageSchema(pointEntrySchema)
+  .extend({ balance: z.int() })
+  .meta({ id: 'Points' });
+
+export const routes = [
+  route({
+    method: 'GET',
+    url: '/points',
+    summary: 'The balance and its history, newest first',
+    access: 'worker',
+    query: pageQuery,
+    reply: pointsSchema,
+    handle: ({ db, actor }, { query }) => readPoints(db, actor.id, query),
+  }),
+  route({
+    method: 'GET',
+    url: '/staff/workers/:id/points',
+    summary: "A worker's balance and its history",
+    access: 'staff',
+    params: idParams,
+    query: pageQuery,
+    reply: pointsSchema,
+    handle: ({ db }, { params, query }) => readPoints(db, params.id, query),
+  }),
+  route({
+    method: 'POST',
+    url: '/staff/workers/:id/points',
+    summary: "Adjust a worker's balance",
+    access: 'coordinator',
+    params: idParams,
+    body: pointAdjustmentForm,
+    reply: pointsSchema,
+    status: 201,
+    handle: async (context, { params, body }) =>
+      readPoints(context.db, await adjustPoints(context, params.id, body), FIRST_PAGE),
+  }),
+];

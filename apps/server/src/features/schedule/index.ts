@@ -1,0 +1,6 @@
+import type { Feature } from '../../platform/feature.ts';
+import { routes } from './routes.ts';
+
+export { heldTimesAround, heldTimesFrom, holdTime, releaseTime } from './held-times.ts';
+
+export const schedule: Feature = { name: 'schedule', routes };

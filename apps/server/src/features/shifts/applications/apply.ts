@@ -1,0 +1,75 @@
+import { applicationExpiry, refusalToApply } from '@single-shift/rules';
+import type { Context, WorkerActor } from '../../../platform/context.ts';
+import { newId } from '../../../platform/ids.ts';
+import { refused } from '../../../platform/problem.ts';
+import { type Tx, write } from '../../../platform/write.ts';
+import { readAgency } from '../../agency/index.ts';
+import { heldTimesAround, holdTime } from '../../schedule/index.ts';
+import { lockWorker } from '../../workers/index.ts';
+import { takeSlot } from '../postings/slots.ts';
+import { readPublishedPosting } from '../postings/view.ts';
+
+export async function apply(context: Context<WorkerActor>, postingId: string): Promise<string> {
+  await turnAwayIfFull(context, postingId);
+
+  return write(context, 'application.apply', async (tx) => {
+    const { db, now } = tx;
+    const worker = await lockWorker(tx, context.actor.id);
+    const posting = await readPublishedPosting(db, postingId);
+    const heldTimes = await heldTimesAround(db, worker.id, posting.date);
+
+    const refusal = refusalToApply({ worker, posting, heldTimes }, now);
+    if (refusal) throw refused(refusal);
+    if (await wasDeclined(tx, worker.id, postingId)) throw refused({ code: 'already_declined' });
+
+    const id = newId();
+    const { startsAt, endsAt } = posting;
+    const { applicationExpiryHours: expiryHours } = await readAgency(db);
+    await db
+      .insertInto('applications')
+      .values({
+        id,
+        workerId: worker.id,
+        postingId,
+        status: 'applied',
+        startsAt,
+        endsAt,
+        expiresAt: applicationExpiry({ appliedAt: now, startsAt, expiryHours }),
+        createdAt: now,
+        updatedAt: now,
+      })
+      .execute();
+    await holdTime(tx, worker.id, posting);
+    // Last, because everyone else in a rush waits on the posting's row from here to the commit.
+    await takeSlot(tx, posting);
+    return id;
+  });
+}
+
+/**
+ * Most of a rush arrives too late, and is answered without a transaction. Someone who has applied
+ * before goes on, since their request may be a retry that must be replayed.
+ */
+async function turnAwayIfFull({ db, actor, now }: Context<WorkerActor>, postingId: string) {
+  const ownApplication = db
+    .selectFrom('applications')
+    .select('id')
+    .where((application) => application.and({ workerId: actor.id, postingId }));
+  const full = await db
+    .selectFrom('postings')
+    .select('id')
+    .where((posting) => posting.and({ id: postingId, publication: 'open' }))
+    .where('deadline', '>', now)
+    .whereRef('filled', '>=', 'slots')
+    .where(({ not, exists }) => not(exists(ownApplication)))
+    .executeTakeFirst();
+  if (full) throw refused({ code: 'full' });
+}
+
+/** A coordinator's no stands. After a withdrawal or an expiry the worker may try again. */
+const wasDeclined = ({ db }: Tx, workerId: string, postingId: string) =>
+  db
+    .selectFrom('applications')
+    .select('id')
+    .where((application) => application.and({ workerId, postingId, endCause: 'agency' }))
+    .executeTakeFirst();

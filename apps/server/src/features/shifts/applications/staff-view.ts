@@ -1,0 +1,66 @@
+import { APPLICATION_STATUSES, type ApplicationStatus, fields } from '@single-shift/rules';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../../../platform/context.ts';
+import { byInstant, newestFirst, pageQuery, readPage } from '../../../platform/db/page.ts';
+import type { Db } from '../../../platform/db/tables.ts';
+import { notFound } from '../../../platform/problem.ts';
+import { profileSchema } from '../../workers/index.ts';
+import { applicationSchema, selectApplications, toApplications } from './view.ts';
+
+const applicantSchema = profileSchema.extend({ completedCount: z.int(), noShowCount: z.int() });
+
+export const staffApplicationSchema = applicationSchema
+  .extend({ worker: applicantSchema })
+  .meta({ id: 'StaffApplication' });
+
+export const staffApplicationQuery = pageQuery.extend({
+  status: z.enum(APPLICATION_STATUSES).optional(),
+  postingId: fields.id.optional(),
+  workerId: fields.id.optional(),
+  ended: fields.flag.optional().describe('Whether the shift is over.'),
+});
+
+const countOf = (status: ApplicationStatus) =>
+  sql<number>`(select count(*) from applications past where past.worker_id = workers.id and past.status = ${status})`;
+
+// Keys inside JSON are not renamed on their way out, so each is named here as we want it.
+const PROFILE_COLUMNS = profileSchema
+  .keyof()
+  .options.map((name) => sql`${sql.lit(name)}, ${sql.ref(`workers.${name}`)}`);
+
+const applicant = sql<z.output<typeof applicantSchema>>`(
+  select json_build_object(${sql.join(PROFILE_COLUMNS)},
+    'completedCount', ${countOf('completed')}, 'noShowCount', ${countOf('no_show')})
+  from workers where workers.id = applications.worker_id)`;
+
+const selectForStaff = (db: Db) => selectApplications(db).select(applicant.as('worker'));
+
+/** What needs an answer comes soonest first, and what is settled newest first. */
+function orderFor(status: ApplicationStatus | undefined) {
+  if (status === 'applied') return byInstant('applications', 'expiresAt');
+  return status === 'confirmed' ? byInstant('applications', 'endsAt') : newestFirst('id');
+}
+
+export async function listStaffApplications(
+  { db, now }: Context,
+  { status, postingId, workerId, ended, ...request }: z.output<typeof staffApplicationQuery>,
+) {
+  let applications = selectForStaff(db);
+  if (status) applications = applications.where('status', '=', status);
+  if (postingId) applications = applications.where('postingId', '=', postingId);
+  if (workerId) applications = applications.where('workerId', '=', workerId);
+  if (ended !== undefined) applications = applications.where('endsAt', ended ? '<=' : '>', now);
+
+  const page = await readPage(applications, orderFor(status), request);
+  return { ...page, items: await toApplications(db, page.items) };
+}
+
+export async function readStaffApplication(db: Db, id: string) {
+  const [application] = await toApplications(
+    db,
+    await selectForStaff(db).where('id', '=', id).execute(),
+  );
+  if (!application) throw notFound();
+  return application;
+}

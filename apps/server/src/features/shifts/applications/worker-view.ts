@@ -1,0 +1,54 @@
+import { ACTIVE_STATUSES, fields, SECTION_STATUSES, SECTIONS } from '@single-shift/rules';
+import { z } from 'zod';
+import type { Context, WorkerActor } from '../../../platform/context.ts';
+import { byInstant, newestFirst, pageQuery, readPage } from '../../../platform/db/page.ts';
+import type { Db } from '../../../platform/db/tables.ts';
+import { notFound } from '../../../platform/problem.ts';
+import { selectApplications, toApplications } from './view.ts';
+
+export const ownApplicationQuery = pageQuery.extend({
+  section: z.enum(SECTIONS).optional(),
+  postingId: fields.id.optional(),
+});
+
+const ORDERS = {
+  applied: byInstant('applications', 'startsAt'),
+  confirmed: byInstant('applications', 'startsAt'),
+  completed: byInstant('applications', 'startsAt', 'desc'),
+  cancelled: byInstant('applications', 'updatedAt', 'desc'),
+};
+
+const selectOwn = ({ db, actor }: Context<WorkerActor>) =>
+  selectApplications(db).where('workerId', '=', actor.id);
+
+export async function listOwnApplications(
+  context: Context<WorkerActor>,
+  { section, postingId, ...request }: z.output<typeof ownApplicationQuery>,
+) {
+  let own = selectOwn(context);
+  if (section) own = own.where('status', 'in', SECTION_STATUSES[section]);
+  if (postingId) own = own.where('postingId', '=', postingId);
+
+  const page = await readPage(own, section ? ORDERS[section] : newestFirst('id'), request);
+  return { ...page, items: await toApplications(context.db, page.items) };
+}
+
+export async function readOwnApplication(context: Context<WorkerActor>, id: string) {
+  const [application] = await toApplications(
+    context.db,
+    await selectOwn(context).where('id', '=', id).execute(),
+  );
+  if (!application) throw notFound();
+  return application;
+}
+
+/** The postings that a worker has applied for or booked, and not yet started. */
+export const upcomingShiftsOf = (db: Db, workerId: string, now: Date) =>
+  db
+    .selectFrom('applications')
+    .innerJoin('postings', 'postings.id', 'applications.postingId')
+    .selectAll('postings')
+    .where('workerId', '=', workerId)
+    .where('status', 'in', ACTIVE_STATUSES)
+    .where('applications.startsAt', '>', now)
+    .execute();

@@ -1,0 +1,34 @@
+import type { Feature } from '../../platform/feature.ts';
+import { expireUnanswered } from './applications/expire.ts';
+import { staffApplicationRoutes } from './applications/staff-routes.ts';
+import { workerApplicationRoutes } from './applications/worker-routes.ts';
+import { attentionRoute } from './attention.ts';
+import { invariants } from './invariants.ts';
+import { staffPostingRoutes } from './postings/staff-routes.ts';
+import { workerPostingRoutes } from './postings/worker-routes.ts';
+import { venueRoutes } from './venues/routes.ts';
+
+export { apply } from './applications/apply.ts';
+export { concludeShift } from './applications/conclude.ts';
+export { confirm } from './applications/confirm.ts';
+export { decline } from './applications/decline.ts';
+export { lockApplication } from './applications/lock.ts';
+export { currentTerms } from './applications/terms.ts';
+export { upcomingShiftsOf } from './applications/worker-view.ts';
+export { createPosting } from './postings/create.ts';
+export { editPosting } from './postings/edit.ts';
+export { createVenue } from './venues/create.ts';
+
+export const shifts: Feature = {
+  name: 'shifts',
+  routes: [
+    ...workerPostingRoutes,
+    ...workerApplicationRoutes,
+    ...venueRoutes,
+    ...staffPostingRoutes,
+    ...staffApplicationRoutes,
+    attentionRoute,
+  ],
+  sweeps: [{ name: 'expire applications', everySeconds: 5, run: expireUnanswered }],
+  invariants,
+};

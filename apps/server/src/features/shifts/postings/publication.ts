@@ -1,0 +1,45 @@
+import type { Publication } from '@single-shift/rules';
+import type { Context } from '../../../platform/context.ts';
+import { notFound, refused } from '../../../platform/problem.ts';
+import { type Tx, write } from '../../../platform/write.ts';
+import { checkDeadlineIsAhead, checkMinimumWage, checkStartIsAhead } from './checks.ts';
+
+const lockPosting = ({ db }: Tx, id: string) =>
+  db
+    .selectFrom('postings')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(notFound);
+
+async function setPublication({ db }: Tx, id: string, publication: Publication): Promise<string> {
+  await db.updateTable('postings').set({ publication }).where('id', '=', id).execute();
+  return id;
+}
+
+/** Opens a draft or a closed posting. Time has passed since it was saved, so it is checked anew. */
+export const publishPosting = (context: Context, id: string) =>
+  write(context, 'posting.publish', async (tx) => {
+    const posting = await lockPosting(tx, id);
+    if (posting.publication === 'open') throw refused({ code: 'already_published' });
+    checkStartIsAhead(posting, tx.now);
+    checkDeadlineIsAhead(posting, tx.now);
+    await checkMinimumWage(tx, posting);
+    return setPublication(tx, id, 'open');
+  });
+
+/** Stops new applications. Those already made stand. */
+export const closePosting = (context: Context, id: string) =>
+  write(context, 'posting.close', async (tx) => {
+    const posting = await lockPosting(tx, id);
+    if (posting.publication !== 'open') throw refused({ code: 'not_published' });
+    return setPublication(tx, id, 'closed');
+  });
+
+export const deleteDraft = (context: Context, id: string) =>
+  write(context, 'posting.delete', async (tx) => {
+    const posting = await lockPosting(tx, id);
+    if (posting.publication !== 'draft') throw refused({ code: 'already_published' });
+    await tx.db.deleteFrom('postings').where('id', '=', id).execute();
+    return id;
+  });

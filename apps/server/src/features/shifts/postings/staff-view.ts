@@ -1,0 +1,53 @@
+import { addDays, fields, instantAt } from '@single-shift/rules';
+import { z } from 'zod';
+import { byInstant, mapPage, pageQuery, readPage } from '../../../platform/db/page.ts';
+import type { Db } from '../../../platform/db/tables.ts';
+import { notFound } from '../../../platform/problem.ts';
+import { postingSchema, selectPostings, toPosting } from './view.ts';
+
+export const staffPostingSchema = postingSchema
+  .extend({
+    version: z.int(),
+    dayContact: z.string(),
+    waitingCount: z.int().describe('How many of `filled` still wait for an answer.'),
+  })
+  .meta({ id: 'StaffPosting' });
+
+export const staffPostingQuery = pageQuery.extend({
+  publication: z.enum(['draft', 'open', 'closed']).optional(),
+  venueId: fields.id.optional(),
+  dateFrom: fields.day.optional(),
+  dateTo: fields.day.optional(),
+  hasFreeSlots: fields.flag.optional(),
+  latestFirst: fields.flag.optional(),
+});
+
+const selectForStaff = (db: Db) =>
+  selectPostings(db).select((posting) =>
+    posting
+      .selectFrom('applications')
+      .select((applications) => applications.fn.countAll<number>().as('count'))
+      .whereRef('applications.postingId', '=', 'postings.id')
+      .where('applications.status', '=', 'applied')
+      .$asScalar()
+      .$notNull()
+      .as('waitingCount'),
+  );
+
+export const readStaffPosting = async (db: Db, id: string) =>
+  toPosting(
+    await selectForStaff(db).where('postings.id', '=', id).executeTakeFirstOrThrow(notFound),
+  );
+
+export async function listStaffPostings(db: Db, query: z.output<typeof staffPostingQuery>) {
+  const { publication, venueId, dateFrom, dateTo } = query;
+  let postings = selectForStaff(db);
+  if (publication) postings = postings.where('publication', '=', publication);
+  if (venueId) postings = postings.where('venueId', '=', venueId);
+  if (dateFrom) postings = postings.where('startsAt', '>=', instantAt(dateFrom));
+  if (dateTo) postings = postings.where('startsAt', '<', instantAt(addDays(dateTo, 1)));
+  if (query.hasFreeSlots) postings = postings.whereRef('filled', '<', 'slots');
+
+  const order = byInstant('postings', 'startsAt', query.latestFirst ? 'desc' : 'asc');
+  return mapPage(await readPage(postings, order, query), toPosting);
+}

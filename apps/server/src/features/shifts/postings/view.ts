@@ -1,0 +1,83 @@
+import {
+  CATEGORIES,
+  estimatedYen,
+  POSTING_STATUSES,
+  postingStatus,
+  spanOf,
+  termsSchema,
+} from '@single-shift/rules';
+import type { InferResult } from 'kysely';
+import { z } from 'zod';
+import { isAnyOf } from '../../../platform/db/expressions.ts';
+import type { Db } from '../../../platform/db/tables.ts';
+import { notFound } from '../../../platform/problem.ts';
+
+/** What any worker may see. The day's contact is not part of it. */
+export const postingSchema = termsSchema
+  .extend({
+    id: z.string(),
+    status: z.enum(POSTING_STATUSES),
+    category: z.enum(CATEGORIES),
+    venueId: z.string(),
+    prefecture: z.string(),
+    area: z.string(),
+    nearestStation: z.string(),
+    lat: z.number(),
+    lng: z.number(),
+    distanceMeters: z.int().optional().describe('Only in a search from a position.'),
+    startsAt: z.date(),
+    endsAt: z.date(),
+    deadline: z.date(),
+    estimatedYen: z.int(),
+    slots: z.int(),
+    filled: z.int(),
+    noExperienceOk: z.boolean(),
+    trainingRecommended: z.boolean(),
+    adultsOnly: z.boolean(),
+    featured: z.boolean(),
+  })
+  .meta({ id: 'Posting' });
+
+export const selectPostings = (db: Db) =>
+  db
+    .selectFrom('postings')
+    .innerJoin('venues', 'venues.id', 'postings.venueId')
+    .innerJoin('employers', 'employers.id', 'venues.employerId')
+    .selectAll('postings')
+    .select(['venues.name as venueName', 'area', 'address', 'nearestStation', 'lat', 'lng'])
+    .select(['employerId', 'employers.name as employerName']);
+
+type PostingRow = InferResult<ReturnType<typeof selectPostings>>[number];
+
+export const toPosting = <Row extends PostingRow>(row: Row) => ({
+  ...row,
+  ...spanOf(row),
+  status: postingStatus(row),
+  estimatedYen: estimatedYen(row),
+});
+
+export type Posting = ReturnType<typeof toPosting<PostingRow>>;
+
+export const readPosting = async (db: Db, id: string): Promise<Posting> =>
+  toPosting(
+    await selectPostings(db).where('postings.id', '=', id).executeTakeFirstOrThrow(notFound),
+  );
+
+/** To a worker, a draft does not exist. */
+export async function readPublishedPosting(db: Db, id: string): Promise<Posting> {
+  const posting = await readPosting(db, id);
+  if (posting.status === 'draft') throw notFound();
+  return posting;
+}
+
+/** Gives each row its posting, in one query for them all. */
+export async function withPostings<Row extends { postingId: string }>(db: Db, rows: Row[]) {
+  if (rows.length === 0) return [];
+  const ids = rows.map((row) => row.postingId);
+  const postings = await selectPostings(db).where(isAnyOf('postings.id', ids)).execute();
+  const byId = new Map(postings.map((posting) => [posting.id, toPosting(posting)]));
+  return rows.flatMap((row) => {
+    const posting = byId.get(row.postingId);
+    return posting ? { ...row, posting } : [];
+  });
+}

@@ -1,0 +1,45 @@
+import type {
+  ApplicationStatus,
+  Day,
+  EndCause,
+  PostingInput,
+  Publication,
+  Terms,
+  VenueInput,
+} from '@single-shift/rules';
+import type { Generated } from 'kysely';
+
+declare module '../../platform/db/tables.ts' {
+  interface Tables {
+    employers: { id: string; name: string; foldedName: string };
+    venues: Omit<VenueInput, 'employerName'> & {
+      id: string;
+      employerId: string;
+      foldedName: string;
+    };
+    minimumWages: { prefecture: string; effectiveFrom: Day; hourlyYen: number };
+    postings: PostingInput & {
+      id: string;
+      version: Generated<number>;
+      publication: Publication;
+      prefecture: string;
+      startsAt: Date;
+      filled: Generated<number>;
+    };
+    applications: {
+      id: string;
+      workerId: string;
+      postingId: string;
+      status: ApplicationStatus;
+      startsAt: Date;
+      endsAt: Date;
+      expiresAt: Date;
+      endCause: EndCause | null;
+      endReason: string | null;
+      endedByStaffId: string | null;
+      createdAt: Date;
+      updatedAt: Date;
+    };
+    bookingTerms: { applicationId: string; version: number; terms: Terms; issuedAt: Date };
+  }
+}

@@ -1,0 +1,35 @@
+import type { VenueInput } from '@single-shift/rules';
+import type { Context } from '../../../platform/context.ts';
+import { notFound, refused } from '../../../platform/problem.ts';
+import { write } from '../../../platform/write.ts';
+import { revisePostings } from '../applications/revise.ts';
+import { toVenueRow } from './venue-row.ts';
+
+/** A venue's name and address are terms of its bookings, so its workers hear of a change. */
+export const editVenue = (context: Context, id: string, venue: VenueInput) =>
+  write(context, 'venue.edit', async (tx) => {
+    const postings = tx.db.selectFrom('postings').select('id').where('venueId', '=', id);
+    const upcoming = await postings.where('startsAt', '>', tx.now).execute();
+
+    await revisePostings(
+      tx,
+      upcoming.map((posting) => posting.id),
+      async () => {
+        const before = await tx.db
+          .selectFrom('venues')
+          .select(['prefecture', 'employerId'])
+          .where('id', '=', id)
+          .forUpdate()
+          .executeTakeFirstOrThrow(notFound);
+        const row = await toVenueRow(tx, venue);
+        // The minimum wage and the contract's other party hang on these two.
+        const isAnotherVenue =
+          row.prefecture !== before.prefecture || row.employerId !== before.employerId;
+        if (isAnotherVenue && (await postings.limit(1).executeTakeFirst())) {
+          throw refused({ code: 'venue_in_use' });
+        }
+        await tx.db.updateTable('venues').set(row).where('id', '=', id).execute();
+      },
+    );
+    return id;
+  });

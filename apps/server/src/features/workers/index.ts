@@ -1,0 +1,7 @@
+import type { Feature } from '../../platform/feature.ts';
+import { routes } from './routes.ts';
+
+export { lockWorker, lockWorkers } from './lock.ts';
+export { findProfile, profileSchema, storeProfile, type Worker } from './profile.ts';
+
+export const workers: Feature = { name: 'workers', routes };

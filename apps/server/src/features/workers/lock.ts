@@ -1,0 +1,23 @@
+import { isAnyOf } from '../../platform/db/expressions.ts';
+import { refused } from '../../platform/problem.ts';
+import type { Tx } from '../../platform/write.ts';
+import type { Worker } from './profile.ts';
+
+/**
+ * Whatever changes a worker's bookings, time or money takes this lock first, so one worker's
+ * writes run one at a time. Taking it in id order, and before any posting, rules out deadlock.
+ */
+export const lockWorkers = ({ db }: Tx, workerIds: string[]): Promise<Worker[]> =>
+  db
+    .selectFrom('workers')
+    .selectAll()
+    .where(isAnyOf('id', workerIds))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+
+export async function lockWorker(tx: Tx, workerId: string): Promise<Worker> {
+  const [worker] = await lockWorkers(tx, [workerId]);
+  if (!worker) throw refused({ code: 'profile_required' });
+  return worker;
+}

@@ -1,0 +1,41 @@
+import {
+  GENDERS,
+  ID_STATUSES,
+  type Profile,
+  STUDENT_TYPES,
+  WORK_STATUSES,
+} from '@single-shift/rules';
+import { z } from 'zod';
+import type { Db } from '../../platform/db/tables.ts';
+import type { Tx } from '../../platform/write.ts';
+import { readAccount } from '../auth/index.ts';
+import { indexWorker } from './directory.ts';
+
+export const profileSchema = z.object({
+  id: z.string(),
+  familyName: z.string(),
+  givenName: z.string(),
+  kana: z.string(),
+  birthDate: z.string(),
+  phone: z.string(),
+  gender: z.enum(GENDERS).nullable(),
+  studentType: z.enum(STUDENT_TYPES),
+  experienceTags: z.array(z.string()),
+  workStatus: z.enum(WORK_STATUSES),
+  idStatus: z.enum(ID_STATUSES),
+});
+export type Worker = z.output<typeof profileSchema>;
+
+export const findProfile = (db: Db, workerId: string): Promise<Worker | undefined> =>
+  db.selectFrom('workers').selectAll().where('id', '=', workerId).executeTakeFirst();
+
+/** Leaves the worker locked. */
+export async function storeProfile(tx: Tx, workerId: string, profile: Profile): Promise<void> {
+  const { email } = await readAccount(tx.db, workerId);
+  await tx.db
+    .insertInto('workers')
+    .values({ id: workerId, ...profile })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(profile))
+    .execute();
+  await indexWorker(tx, { id: workerId, email, ...profile });
+}

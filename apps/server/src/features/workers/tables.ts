@@ -1,0 +1,9 @@
+import type { IdStatus, Profile } from '@single-shift/rules';
+import type { Generated } from 'kysely';
+
+declare module '../../platform/db/tables.ts' {
+  interface Tables {
+    workers: Profile & { id: string; idStatus: Generated<IdStatus> };
+    workerSearchKeys: { workerId: string; key: string };
+  }
+}

@@ -1,0 +1,64 @@
+import { account } from './features/account/index.ts';
+import { agency } from './features/agency/index.ts';
+import { auth, findCaller } from './features/auth/index.ts';
+import { notifications } from './features/notifications/index.ts';
+import { pay } from './features/pay/index.ts';
+import { points } from './features/points/index.ts';
+import { schedule } from './features/schedule/index.ts';
+import { shifts } from './features/shifts/index.ts';
+import { workers } from './features/workers/index.ts';
+import { startBackground } from './platform/background.ts';
+import type { Services } from './platform/context.ts';
+import type { Connection } from './platform/db/connection.ts';
+import { migrate } from './platform/db/migrate.ts';
+import { createHttpServer } from './platform/http/server.ts';
+import { platform } from './platform/index.ts';
+import { checkInvariants } from './platform/invariants.ts';
+import { openJobQueue } from './platform/job-queue.ts';
+
+export const FEATURES = [
+  platform,
+  agency,
+  notifications,
+  auth,
+  workers,
+  schedule,
+  shifts,
+  pay,
+  points,
+  account,
+];
+
+export type System = Awaited<ReturnType<typeof assembleSystem>>;
+
+/** Puts the features on a database, migrating it first. Nothing runs until it is asked to. */
+export async function assembleSystem(connection: Connection, given: Omit<Services, 'db' | 'jobs'>) {
+  const { db } = connection;
+  await migrate(db);
+  const services: Services = {
+    ...given,
+    db,
+    jobs: await openJobQueue(connection.jobOptions, given.log),
+  };
+  let stopSweeps: (() => Promise<void>) | undefined;
+
+  return {
+    services,
+    createHttpServer: () => createHttpServer(services, FEATURES, findCaller),
+    check: () =>
+      checkInvariants(
+        db,
+        FEATURES.flatMap((feature) => feature.invariants ?? []),
+      ),
+    async startBackground() {
+      const jobs = FEATURES.flatMap((feature) => feature.jobs ?? []);
+      const sweeps = FEATURES.flatMap((feature) => feature.sweeps ?? []);
+      stopSweeps = await startBackground(services, jobs, [...sweeps, ...connection.upkeep]);
+    },
+    async close() {
+      await stopSweeps?.();
+      await services.jobs.stop();
+      await connection.close();
+    },
+  };
+}
