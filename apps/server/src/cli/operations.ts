@@ -1,0 +1,52 @@
+import { apiTokenForm, inputErrorOf, staffAccountForm } from '@single-shift/rules';
+import { z } from 'zod';
+import { addApiToken, addStaff } from '../features/auth/index.ts';
+import { contextFor } from '../platform/context.ts';
+import { invalidInput, Problem } from '../platform/problem.ts';
+import type { System } from '../system.ts';
+
+/** What the operator can ask for. It is plain data, so that it can cross the control socket. */
+const operationSchema = z.discriminatedUnion('command', [
+  staffAccountForm.extend({ command: z.literal('staff add') }),
+  apiTokenForm.extend({ command: z.literal('token add') }),
+  z.object({ command: z.literal('check') }),
+]);
+export type OperationRequest = { command: z.output<typeof operationSchema>['command'] };
+
+export const outcomeSchema = z.object({ ok: z.boolean(), output: z.string() });
+export type Outcome = z.output<typeof outcomeSchema>;
+
+async function check(system: System): Promise<Outcome> {
+  const findings = await system.check();
+  const lines = findings.map(({ statement, brokenBy }) =>
+    brokenBy.length === 0 ? `ok      ${statement}` : `BROKEN  ${statement}: ${brokenBy.join(', ')}`,
+  );
+  return { ok: findings.every(({ brokenBy }) => brokenBy.length === 0), output: lines.join('\n') };
+}
+
+async function dispatch(system: System, request: unknown): Promise<Outcome> {
+  const { data: operation, error } = operationSchema.safeParse(request, { reportInput: true });
+  if (error) throw invalidInput(error.issues.map(inputErrorOf));
+
+  const context = contextFor(system.services, { kind: 'operator' });
+  switch (operation.command) {
+    case 'staff add': {
+      const { name, email, password, role } = operation;
+      await addStaff(context, { name, email, password, role });
+      return { ok: true, output: `Added ${email} as ${role}.` };
+    }
+    case 'token add':
+      return {
+        ok: true,
+        output: await addApiToken(context, { name: operation.name, role: operation.role }),
+      };
+    case 'check':
+      return check(system);
+  }
+}
+
+export const perform = (system: System, request: unknown): Promise<Outcome> =>
+  dispatch(system, request).catch((error: unknown) => {
+    if (error instanceof Problem) return { ok: false, output: error.message };
+    throw error;
+  });
