@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+
+// Valid, invented input. A test overrides only what it is about.
+
+export const PASSWORD = 'correct horse';
+
+export const uniqueEmail = () => `${randomUUID()}@example.com`;
+
+export const PROFILE = {
+  familyName: '佐藤',
+  givenName: '花子',
+  kana: 'サトウ ハナコ',
+  birthDate: '1995-05-20',
+  phone: '09000001234',
+  studentType: 'none' as const,
+  experienceTags: [],
+  workStatus: 'unrestricted' as const,
+};
+
+export const VENUE = {
+  name: 'ホテル白波',
+  employerName: '株式会社白波ホテルズ',
+  prefecture: '13' as const,
+  area: '表参道',
+  address: '東京都港区北青山3-20-1',
+  lat: 35.6664,
+  lng: 139.7112,
+  nearestStation: '表参道駅',
+};
+
+/** All but the venue and the date. */
+export const POSTING = {
+  title: '披露宴サービススタッフ',
+  category: 'bridal' as const,
+  startTime: '10:00',
+  endTime: '15:00',
+  breakMinutes: 0,
+  hourlyYen: 1400,
+  slots: 3,
+  noExperienceOk: true,
+  dailyPayOk: true,
+  duties: ['料理とドリンクの配膳'],
+  dressCode: '黒の革靴',
+  meetingPoint: 'B1 従業員入口',
+  whatToBring: ['黒の靴下'],
+  dayContact: '木村 090-0000-2001',
+};
