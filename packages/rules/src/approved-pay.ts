@@ -9,12 +9,6 @@ export interface EarlierWork {
   monthOvertimeMinutes: number;
 }
 
-export const NO_EARLIER_WORK: EarlierWork = {
-  dayMinutes: 0,
-  weekMinutes: 0,
-  monthOvertimeMinutes: 0,
-};
-
 export interface WorkedMinutes {
   workedMinutes: number;
   nightMinutes: number;

@@ -25,7 +25,6 @@ const textThat = (isValid: (text: string) => boolean, problem: InputProblem, max
     .refine(isValid, { ...failing(problem), abort: true });
 
 // PostgreSQL cannot store NUL, and half of a surrogate pair is not text.
-// oxlint-disable-next-line no-control-regex
 const isStorable = (text: string): boolean => !/[\0\ud800-\udfff]/u.test(text);
 
 /** Kept as typed but for its outer spaces: even NFC rewrites some name kanji. */

@@ -47,7 +47,7 @@ type Issue = z.core.$ZodIssue | z.core.$ZodRawIssue;
 
 function problemOf(issue: Issue): InputProblem {
   if (issue.code === 'custom' && issue.params) {
-    // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- `failing` is their only source
+    // `failing` is the only source of these.
     return issue.params as InputProblem;
   }
   if (issue.input === undefined || issue.input === null || issue.input === '') {
