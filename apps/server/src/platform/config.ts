@@ -1,6 +1,10 @@
 import path from 'node:path';
 import { z } from 'zod';
 
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')], {
+  error: 'expected addresses, CIDR ranges or "loopback", with commas between them',
+});
+
 const settings = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -9,7 +13,11 @@ const settings = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'expected an address that starts with postgres://')
     .optional(),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.trim().split(/\s*,\s*/))
+    .pipe(z.array(proxy))
+    .optional(),
   MAP_TILE_URL: z
     .url({ protocol: /^https?$/ })
     .includes('{z}')
@@ -28,7 +36,7 @@ export function readConfig(environment: NodeJS.ProcessEnv, { demo = false } = {}
   const { data, error } = settings.safeParse(given);
   if (error) {
     const faults = error.issues.map(
-      (issue) => `Bad setting ${issue.path.join('')}: ${issue.message}`,
+      (issue) => `Bad setting ${String(issue.path[0])}: ${issue.message}`,
     );
     throw new OperatorError(faults.join('\n'));
   }

@@ -27,8 +27,13 @@ export function runCommand(args: string[], settings: Settings, input = '') {
 export type ServerProcess = Awaited<ReturnType<typeof startServer>>;
 
 /** Starts the real program on a free port of the loopback address. */
-export async function startServer(command: 'serve' | 'demo', settings: Settings) {
-  const child = spawn(process.execPath, ['--import', SHIFTABLE_CLOCK, MAIN, command], {
+export async function startServer(
+  command: 'serve' | 'demo',
+  settings: Settings,
+  preloads: string[] = [],
+) {
+  const imports = [SHIFTABLE_CLOCK, ...preloads].map((file) => `--import=${file}`);
+  const child = spawn(process.execPath, [...imports, MAIN, command], {
     env: environment(settings),
     stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
   });

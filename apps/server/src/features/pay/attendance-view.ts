@@ -18,8 +18,8 @@ export const readAttendance = (db: Db, applicationId: string) =>
   db
     .selectFrom('attendances')
     .selectAll()
-    .select(({ ref }) =>
-      approvedYenOf(ref('attendances.applicationId')).$notNull().as('approvedYen'),
+    .select((row) =>
+      approvedYenOf(row.ref('attendances.applicationId')).$notNull().as('approvedYen'),
     )
     .where('applicationId', '=', applicationId)
     .executeTakeFirstOrThrow();

@@ -18,11 +18,10 @@ async function serveBuild(pages: FastifyInstance, root: string): Promise<void> {
     root,
     redirect: true,
     cacheControl: false,
-    setHeaders: (reply, file) =>
-      reply.header(
-        'cache-control',
-        HASHED_FILE.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache',
-      ),
+    setHeaders(reply, file) {
+      const isHashed = HASHED_FILE.test(file);
+      reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+    },
   });
   // The app's own router knows its pages. A missing script must not be answered with one.
   pages.setNotFoundHandler((request, reply) => {

@@ -61,7 +61,7 @@ async function turnAwayIfFull({ db, actor, now }: Context<WorkerActor>, postingI
     .where((posting) => posting.and({ id: postingId, publication: 'open' }))
     .where('deadline', '>', now)
     .whereRef('filled', '>=', 'slots')
-    .where(({ not, exists }) => not(exists(ownApplication)))
+    .where((posting) => posting.not(posting.exists(ownApplication)))
     .executeTakeFirst();
   if (full) throw refused({ code: 'full' });
 }

@@ -36,9 +36,9 @@ export const selectApplications = (db: Db) =>
   db
     .selectFrom('applications')
     .selectAll('applications')
-    .select(({ ref }) => [
-      approvedYenOf(ref('applications.id')).as('approvedYen'),
-      revisedTermsOf(ref('applications.id')).as('revisedTerms'),
+    .select((row) => [
+      approvedYenOf(row.ref('applications.id')).as('approvedYen'),
+      revisedTermsOf(row.ref('applications.id')).as('revisedTerms'),
     ]);
 
 type ApplicationRow = InferResult<ReturnType<typeof selectApplications>>[number];

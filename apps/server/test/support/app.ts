@@ -1,0 +1,86 @@
+import type { StaffRole } from '@single-shift/rules';
+import { test as base, expect, inject } from 'vitest';
+import { localMailer } from '../../src/adapters/local-mailer.ts';
+import { localNotifier } from '../../src/adapters/local-notifier.ts';
+import { addApiToken } from '../../src/features/auth/index.ts';
+import { startBackground } from '../../src/platform/background.ts';
+import { contextFor } from '../../src/platform/context.ts';
+import { createLog } from '../../src/platform/log.ts';
+import { assembleSystem, FEATURES } from '../../src/system.ts';
+import { arrangerAt } from './arrange.ts';
+import { bearer, callerAt } from './caller.ts';
+import { connectToCopyOf, QUIET_CONFIG } from './template.ts';
+
+/** Each test starts at this time, a Wednesday morning. Its postings are on the Saturday. */
+const START = '2027-01-06T09:00+09:00';
+const SATURDAY = '2027-01-09';
+
+async function startApp() {
+  let now = new Date(START);
+  const clock = () => now;
+  const connection = await connectToCopyOf(inject('template'));
+  const providers = {
+    mailer: localMailer(connection.db, clock),
+    notifier: localNotifier(connection.db),
+  };
+  // The tests are the trusted proxy, so that they can call from many addresses.
+  const config = { ...QUIET_CONFIG, trustedProxies: ['loopback'] };
+  const system = await assembleSystem(connection, {
+    config,
+    clock,
+    log: createLog('error'),
+    providers,
+  });
+  const { services } = system;
+  // Jobs run by themselves. Sweeps wait for `sweep`, so that a test can look just before one.
+  await startBackground(
+    services,
+    FEATURES.flatMap((feature) => feature.jobs ?? []),
+    [],
+  );
+
+  const http = system.createHttpServer();
+  const origin = await http.listen({ host: '127.0.0.1', port: 0 });
+  const tokenFor = (role: StaffRole) =>
+    addApiToken(contextFor(services, { kind: 'operator' }), { name: role, role });
+
+  return {
+    ...arrangerAt(origin, await tokenFor('admin'), SATURDAY),
+    system,
+    db: services.db,
+    providers,
+    staffAs: async (role: StaffRole) => callerAt(origin, bearer(await tokenFor(role))),
+    setTime(instant: string): void {
+      now = new Date(instant);
+    },
+    async sweep(): Promise<void> {
+      for (const sweep of FEATURES.flatMap((feature) => feature.sweeps ?? [])) {
+        await sweep.run(contextFor(services, { kind: 'system' }));
+      }
+    },
+    stop: () => http.close().then(() => system.close()),
+  };
+}
+
+export type App = Awaited<ReturnType<typeof startApp>>;
+
+/** A file's tests share one real server and database, and must leave every invariant holding. */
+export const test = base.extend<{ fileApp: App; app: App }>({
+  fileApp: [
+    // oxlint-disable-next-line no-empty-pattern -- Vitest reads the fixtures needed from it
+    async ({}, provide) => {
+      const app = await startApp();
+      await provide(app);
+      await app.stop();
+    },
+    { scope: 'file' },
+  ],
+  async app({ fileApp }, provide) {
+    const providers = { ...fileApp.providers };
+    fileApp.setTime(START);
+    await provide(fileApp);
+    Object.assign(fileApp.providers, providers);
+    const findings = await fileApp.system.check();
+    expect(findings.filter(({ brokenBy }) => brokenBy.length > 0)).toEqual([]);
+  },
+});

@@ -1,0 +1,60 @@
+type HeaderValues = Record<string, string>;
+
+export type Caller = ReturnType<typeof callerAt>;
+
+/** Calls a server over HTTP, as any client would. */
+export function callerAt(origin: string, ownHeaders: HeaderValues = {}) {
+  async function send(method: string, url: string, body?: unknown, headers: HeaderValues = {}) {
+    const response = await fetch(origin + url, {
+      method,
+      headers: {
+        'content-type': 'application/json',
+        'accept-language': 'en',
+        ...ownHeaders,
+        ...headers,
+      },
+      ...(body !== undefined && { body: typeof body === 'string' ? body : JSON.stringify(body) }),
+    });
+    const text = await response.text();
+    return {
+      status: response.status,
+      headers: response.headers,
+      text,
+      body: text && JSON.parse(text),
+    };
+  }
+  const sender = (method: string) => (url: string, body?: unknown, headers?: HeaderValues) =>
+    send(method, url, body, headers);
+
+  return {
+    send,
+    get: (url: string, headers?: HeaderValues) => send('GET', url, undefined, headers),
+    post: sender('POST'),
+    put: sender('PUT'),
+    patch: sender('PATCH'),
+    delete: sender('DELETE'),
+    /** The same caller at another server. */
+    at: (otherOrigin: string) => callerAt(otherOrigin, ownHeaders),
+  };
+}
+
+export const bearer = (token: string) => ({ authorization: `Bearer ${token}` });
+
+/** The body of a call that only arranges a test, and so must succeed. */
+export async function ok(call: ReturnType<Caller['get']>) {
+  const { status, text, body } = await call;
+  if (status >= 300) throw new Error(`Expected success, got ${status} ${text}`);
+  return body;
+}
+
+/** Follows `nextCursor` to the end. */
+export async function allPages(caller: Caller, url: string) {
+  const items = [];
+  let cursor = '';
+  do {
+    const page = await ok(caller.get(`${url}&cursor=${cursor}`));
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return items;
+}
