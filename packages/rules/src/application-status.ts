@@ -19,8 +19,15 @@ const NEXT_STATUSES: Partial<Record<ApplicationStatus, ApplicationStatus[]>> = {
 export const canMove = (from: ApplicationStatus, to: ApplicationStatus): boolean =>
   NEXT_STATUSES[from]?.includes(to) ?? false;
 
+/** A record of what happened on the day can be taken back, which leaves the booking confirmed. */
+export const canReverse = (status: ApplicationStatus): boolean =>
+  status === 'completed' || status === 'no_show';
+
 /** Work that is still to come, so a change to its posting reaches the worker. */
 export const ACTIVE_STATUSES: readonly ApplicationStatus[] = ['applied', 'confirmed'];
+
+/** On the day's roster. */
+export const BOOKED_STATUSES: readonly ApplicationStatus[] = ['confirmed', 'completed', 'no_show'];
 
 /** Counted in a posting's `filled`. */
 export const SLOT_TAKING_STATUSES: readonly ApplicationStatus[] = [

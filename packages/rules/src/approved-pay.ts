@@ -1,5 +1,7 @@
 import type { Wage } from './estimated-pay.ts';
-import { nightMinutes, paidMinutes, type Span, spanMinutes } from './shift-time.ts';
+import { type Day, monthStartOf, weekStartOf } from './japan-time.ts';
+import { nightMinutes, paidMinutes, type Span, spanMinutes, spanOf } from './shift-time.ts';
+import { sumOf } from './sum.ts';
 
 /** What was approved before this shift. Those minutes count first toward each threshold. */
 export interface EarlierWork {
@@ -62,3 +64,31 @@ export function workedPay(
     overtimeYen: total - withNight,
   };
 }
+
+/** Across all employers, as the Labour Standards Act, art. 38, counts hours. */
+export function earlierWorkOn(
+  day: Day,
+  approved: readonly (WorkedMinutes & { workDate: Day })[],
+): EarlierWork {
+  const inSame = (periodOf: (day: Day) => Day) =>
+    approved.filter((work) => periodOf(work.workDate) === periodOf(day));
+  return {
+    dayMinutes: sumOf(
+      inSame((itself) => itself),
+      (work) => work.workedMinutes,
+    ),
+    weekMinutes: sumOf(
+      inSame(weekStartOf),
+      (work) => work.workedMinutes - work.dailyOvertimeMinutes,
+    ),
+    monthOvertimeMinutes: sumOf(inSame(monthStartOf), (work) => work.overtimeMinutes),
+  };
+}
+
+/** What a posting pays if it is worked as planned, and is the only work of its week. */
+export const plannedPay = (posting: Wage & { date: Day }): WorkedPay =>
+  workedPay(
+    posting,
+    { ...spanOf(posting), breakMinutes: posting.breakMinutes },
+    earlierWorkOn(posting.date, []),
+  );

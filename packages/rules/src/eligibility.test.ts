@@ -23,6 +23,7 @@ const eightHours = (day: number) => shift(day, '08:00', '16:00');
 
 function verdict(worker, posting, held = []) {
   const heldTimes = held.map((each) => ({
+    kind: 'shift',
     subjectId: each.id,
     date: each.date,
     paidMinutes: paidMinutes(each),

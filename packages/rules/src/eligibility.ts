@@ -8,10 +8,12 @@ import {
 import type { PostingStatus } from './posting-status.ts';
 import type { ApplyRefusal, WorkRefusal } from './refusal.ts';
 import { overlaps, type Span, spanOf } from './shift-time.ts';
+import type { HeldTimeKind } from './vocabulary.ts';
 
 /** A stretch of a worker's time that is spoken for. */
 export interface HeldTime extends Span, WorkOnDay {
-  /** What holds it: a posting's id. */
+  kind: HeldTimeKind;
+  /** What holds it: a posting's or a training session's id. */
   subjectId: string;
 }
 
@@ -21,6 +23,18 @@ interface Candidacy<Posting> {
   heldTimes: readonly HeldTime[];
 }
 
+export function overlapRefusal(span: Span, heldTimes: readonly HeldTime[]): WorkRefusal | null {
+  const clash = heldTimes.find((held) => overlaps(held, span));
+  if (!clash) return null;
+  return {
+    code: 'overlap',
+    with: clash.kind,
+    date: dayOf(clash.startsAt),
+    startTime: timeOf(clash.startsAt),
+    endTime: timeOf(clash.endsAt),
+  };
+}
+
 /** Time held for this very posting is left out, so a standing booking can be checked again. */
 export function refusalToWork({
   worker,
@@ -28,15 +42,8 @@ export function refusalToWork({
   heldTimes,
 }: Candidacy<Shift>): WorkRefusal | null {
   const others = heldTimes.filter((held) => held.subjectId !== posting.id);
-  const span = spanOf(posting);
-  const clash = others.find((held) => overlaps(held, span));
-  if (!clash) return lawfulHoursRefusal(worker, posting, others);
-  return {
-    code: 'overlap',
-    date: dayOf(clash.startsAt),
-    startTime: timeOf(clash.startsAt),
-    endTime: timeOf(clash.endsAt),
-  };
+  const otherWork = others.filter((held) => held.kind === 'shift');
+  return overlapRefusal(spanOf(posting), others) ?? lawfulHoursRefusal(worker, posting, otherWork);
 }
 
 interface Availability {

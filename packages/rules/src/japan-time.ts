@@ -40,3 +40,15 @@ export const weekdayOf = (day: Day): number => new Date(day).getUTCDay();
 export const weekStartOf = (day: Day): Day => addDays(day, -weekdayOf(day));
 
 export const monthStartOf = (day: Day): Day => `${day.slice(0, 7)}-01`;
+
+/** A date that the month lacks becomes the 1st of the next, as the Civil Code counts a period. */
+export function addMonths(day: Day, months: number): Day {
+  const firstOfMonth = (offset: number): Day => {
+    const first = new Date(monthStartOf(day));
+    first.setUTCMonth(first.getUTCMonth() + offset);
+    return dayOf(first);
+  };
+  const sameDate = addDays(firstOfMonth(months), Number(day.slice(8)) - 1);
+  const nextMonth = firstOfMonth(months + 1);
+  return sameDate < nextMonth ? sameDate : nextMonth;
+}

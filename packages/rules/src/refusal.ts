@@ -1,5 +1,7 @@
 import type { ApplicationStatus } from './application-status.ts';
+import type { PhotoSide } from './identity.ts';
 import type { Day, TimeOfDay } from './japan-time.ts';
+import type { HeldTimeKind, PayoutHold, PayoutStatus } from './vocabulary.ts';
 
 export interface HoursFigures {
   usedMinutes: number;
@@ -9,7 +11,7 @@ export interface HoursFigures {
 
 /** Why this worker cannot work this shift, with the figures behind it. */
 export type WorkRefusal =
-  | { code: 'overlap'; date: Day; startTime: TimeOfDay; endTime: TimeOfDay }
+  | { code: 'overlap'; with: HeldTimeKind; date: Day; startTime: TimeOfDay; endTime: TimeOfDay }
   | { code: 'too_young'; allowedFrom: Day }
   | { code: 'adults_only' }
   | { code: 'minor_night_work' }
@@ -25,9 +27,31 @@ export type ApplyRefusal =
   | { code: 'deadline_passed' }
   | { code: 'full' };
 
+/** About identity checks and money. */
+export type PayRefusal =
+  | { code: 'identity_under_review' }
+  | { code: 'identity_verified' }
+  | { code: 'identity_not_pending' }
+  | { code: 'identity_check_needed' }
+  | { code: 'upload_not_started' }
+  | { code: 'side_not_collected' }
+  | { code: 'photos_missing'; sides: PhotoSide[] }
+  | { code: 'nothing_to_recover' }
+  | { code: 'identity_required' }
+  | { code: 'bank_account_required' }
+  | { code: 'already_requested_today' }
+  | { code: 'nothing_to_pay' }
+  | { code: 'amount_changed'; netYen: number }
+  | { code: 'payout_held'; hold: PayoutHold }
+  | { code: 'wrong_payout_status'; currentStatus: PayoutStatus }
+  | { code: 'sent_by_provider' }
+  | { code: 'nothing_to_resolve' }
+  | { code: 'earnings_in_other_payout' };
+
 /** Every way in which a rule can say no to a well-formed request. */
 export type Refusal =
   | ApplyRefusal
+  | PayRefusal
   | { code: 'profile_required' }
   | { code: 'already_declined' }
   | { code: 'wrong_status'; currentStatus: ApplicationStatus }
@@ -43,6 +67,13 @@ export type Refusal =
   | { code: 'already_published' }
   | { code: 'not_published' }
   | { code: 'venue_in_use' }
+  | { code: 'not_shift_day' }
+  | { code: 'session_full' }
+  | { code: 'session_started' }
+  | { code: 'session_not_started' }
+  | { code: 'session_cancelled' }
+  | { code: 'already_booked' }
+  | { code: 'not_booked' }
   | { code: 'email_taken' }
   | { code: 'last_admin' }
   | { code: 'not_enough_points'; balance: number };

@@ -21,7 +21,7 @@ export const foldName = (text: string): string =>
     .toLowerCase()
     .replace(/[\s・]/g, '');
 
-/** A code read out over the phone or copied from a mail. */
+/** Digits as they are read out, or copied from a mail or a passbook. */
 export const normaliseCode = (text: string): string =>
   narrow(text).replace(DASHES, '').replace(/\s/g, '');
 

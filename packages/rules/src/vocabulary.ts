@@ -31,3 +31,19 @@ export type PointSource = (typeof POINT_SOURCES)[number];
 export const PREFECTURES: readonly string[] = Array.from({ length: 47 }, (_, index) =>
   String(index + 1).padStart(2, '0'),
 );
+
+export const HELD_TIME_KINDS = ['shift', 'training'] as const;
+export type HeldTimeKind = (typeof HELD_TIME_KINDS)[number];
+
+export const PAYOUT_STATUSES = ['requested', 'processing', 'paid', 'failed'] as const;
+export type PayoutStatus = (typeof PAYOUT_STATUSES)[number];
+
+export const PAYOUT_KINDS = ['same_day', 'cash'] as const;
+export type PayoutKind = (typeof PAYOUT_KINDS)[number];
+
+/** What staff must see to before a payout can go on. */
+export const PAYOUT_HOLDS = ['account', 'tax', 'dispute'] as const;
+export type PayoutHold = (typeof PAYOUT_HOLDS)[number];
+
+export const PAY_STATUSES = ['ready', 'on_payday', 'requested', 'processing', 'paid'] as const;
+export type PayStatus = (typeof PAY_STATUSES)[number];

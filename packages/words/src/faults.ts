@@ -10,11 +10,14 @@ function wording(fault: Fault): Bilingual {
         ja: 'リクエストを読み取れません。正しいJSONを application/json で送ってください。',
         en: 'The request could not be read. Send valid JSON as application/json.',
       };
-    case 'body_too_large':
+    case 'body_too_large': {
+      const { limitKilobytes } = fault;
+      const limit = limitKilobytes < 1024 ? `${limitKilobytes} kB` : `${limitKilobytes / 1024} MB`;
       return {
-        ja: `送信内容が上限の${fault.limitKilobytes} kBを超えています。`,
-        en: `The request is over the limit of ${fault.limitKilobytes} kB.`,
+        ja: `送信内容が上限の${limit}を超えています。`,
+        en: `What was sent is over the limit of ${limit}.`,
       };
+    }
     case 'unauthenticated':
       return { ja: 'もう一度ログインしてください。', en: 'Please sign in again.' };
     case 'invalid_credentials':

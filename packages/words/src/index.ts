@@ -7,3 +7,4 @@ export * from './labels.ts';
 export * from './prefectures.ts';
 export * from './refusals.ts';
 export * from './term-changes.ts';
+export * from './pay-labels.ts';

@@ -129,6 +129,55 @@ function wording(problem: InputProblem, name: string): Bilingual {
         ja: `${name}が最低賃金（1時間あたり${formatYen(problem.minimum)}）を下回っています。`,
         en: `${name} is under the minimum wage of ${formatYen(problem.minimum)} an hour.`,
       };
+    case 'not_digits': {
+      const { minimum, maximum } = problem;
+      return minimum === maximum
+        ? {
+            ja: `${name}は${maximum}桁の数字で入力してください。`,
+            en: `${name} must be ${maximum} digits.`,
+          }
+        : {
+            ja: `${name}は${maximum}桁以内の数字で入力してください。`,
+            en: `${name} must be at most ${maximum} digits.`,
+          };
+    }
+    case 'not_bank_name':
+      return {
+        ja: `${name}は通帳のとおり、カタカナか英字で入力してください。`,
+        en: `${name} must be in kana or the letters A to Z, as in your passbook.`,
+      };
+    case 'bank_name_too_long':
+      return {
+        ja: `${name}は${problem.maximum}文字以内にしてください（濁点・半濁点も1文字です）。`,
+        en: `${name} must fit in ${problem.maximum} characters, counting each voicing mark as one.`,
+      };
+    case 'not_japan_post_symbol':
+      return {
+        ja: `${name}は、1か0で始まり0で終わる5桁の数字です。`,
+        en: `${name} must be 5 digits that start with 1 or 0 and end with 0.`,
+      };
+    case 'not_japan_post_number':
+      return {
+        ja: `${name}を確認してください。記号が1で始まる口座は末尾が1の8桁以内、0で始まる口座は7桁以内です。`,
+        en: `${name} must end in 1 for a symbol that starts with 1, or have at most 7 digits for one that starts with 0.`,
+      };
+    case 'not_an_image':
+      return {
+        ja: `${name}を読み取れません。JPEG・PNG・WebPの画像を送ってください。`,
+        en: `${name} could not be read. Send a JPEG, PNG or WebP image.`,
+      };
+    case 'too_many_pixels':
+      return {
+        ja: `${name}が大きすぎます（上限は${problem.maximum}メガピクセル）。`,
+        en: `${name} is over the limit of ${problem.maximum} megapixels.`,
+      };
+    case 'overlaps_other_work':
+      return {
+        ja: `${name}が、この方の承認済みの別の勤務と重なっています。`,
+        en: `${name} overlaps hours already approved for this worker's other shift.`,
+      };
+    case 'wrong_password':
+      return { ja: `${name}が違います。`, en: `${name} is wrong.` };
     case 'unknown':
       return { ja: `${name}が見つかりません。`, en: `${name} was not found.` };
     case 'taken':

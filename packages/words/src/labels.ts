@@ -7,6 +7,7 @@ import type {
   PostingStatus,
   StaffRole,
   StudentType,
+  TrainingStatus,
   WorkStatus,
 } from '@single-shift/rules';
 import type { Bilingual } from './bilingual.ts';
@@ -75,4 +76,10 @@ export const POINT_SOURCE_LABELS: Record<PointSource, Bilingual> = {
   quiz: { ja: 'クイズ', en: 'Quiz' },
   exchange: { ja: 'ギフト交換', en: 'Gift card exchange' },
   adjust: { ja: '事務局による調整', en: 'Adjustment by the agency' },
+};
+
+export const TRAINING_STATUS_LABELS: Record<TrainingStatus, Bilingual> = {
+  booked: { ja: '予約済み', en: 'Booked' },
+  cancelled: { ja: 'キャンセル', en: 'Cancelled' },
+  attended: { ja: '受講済み', en: 'Attended' },
 };

@@ -2,6 +2,7 @@ import type { HoursFigures, Language, Refusal } from '@single-shift/rules';
 import type { Bilingual } from './bilingual.ts';
 import { formatDay, formatDuration, formatFullDay, formatShiftTime } from './format.ts';
 import { APPLICATION_STATUS_LABELS } from './labels.ts';
+import { wordPayRefusal } from './pay-refusals.ts';
 
 function hoursUsed({ usedMinutes, limitMinutes, shiftMinutes }: HoursFigures, language: Language) {
   const [used, limit, shift] = [usedMinutes, limitMinutes, shiftMinutes].map((minutes) =>
@@ -15,11 +16,16 @@ function hoursUsed({ usedMinutes, limitMinutes, shiftMinutes }: HoursFigures, la
 
 function wording(refusal: Refusal): Bilingual {
   switch (refusal.code) {
-    case 'overlap':
+    case 'overlap': {
+      const { ja, en } =
+        refusal.with === 'training'
+          ? { ja: '研修', en: 'a training session' }
+          : { ja: 'シフト', en: 'a shift' };
       return {
-        ja: `${formatShiftTime(refusal, 'ja')}のシフトと時間が重なっています。`,
-        en: `This overlaps a shift on ${formatShiftTime(refusal, 'en')}.`,
+        ja: `${formatShiftTime(refusal, 'ja')}の${ja}と時間が重なっています。`,
+        en: `This overlaps ${en} on ${formatShiftTime(refusal, 'en')}.`,
       };
+    }
     case 'too_young':
       return {
         ja: `法律により、働けるのは${formatFullDay(refusal.allowedFrom, 'ja')}からです。`,
@@ -126,6 +132,23 @@ function wording(refusal: Refusal): Bilingual {
         ja: '求人のある会場は、都道府県と雇用主を変更できません。新しい会場として登録してください。',
         en: 'A venue with postings keeps its prefecture and employer. Add a new venue instead.',
       };
+    case 'not_shift_day':
+      return {
+        ja: '遅刻や欠勤の連絡は、開始の24時間前から終了まで送れます。',
+        en: 'A late or absence notice can be sent from 24 hours before the start until the end.',
+      };
+    case 'session_full':
+      return { ja: 'この研修は満席です。', en: 'This session is full.' };
+    case 'session_started':
+      return { ja: 'この研修はすでに始まっています。', en: 'This session has already started.' };
+    case 'session_not_started':
+      return { ja: 'この研修はまだ始まっていません。', en: 'This session has not started yet.' };
+    case 'session_cancelled':
+      return { ja: 'この研修は中止になりました。', en: 'This session was cancelled.' };
+    case 'already_booked':
+      return { ja: 'この研修は予約済みです。', en: 'You have already booked this session.' };
+    case 'not_booked':
+      return { ja: 'この研修の予約はありません。', en: 'There is no booking for this session.' };
     case 'email_taken':
       return {
         ja: 'このメールアドレスはすでに登録されています。',
@@ -138,6 +161,8 @@ function wording(refusal: Refusal): Bilingual {
         ja: `ポイントが足りません（残高${refusal.balance}）。`,
         en: `Not enough points: the balance is ${refusal.balance}.`,
       };
+    default:
+      return wordPayRefusal(refusal);
   }
 }
 

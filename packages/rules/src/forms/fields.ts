@@ -17,7 +17,11 @@ export const typed = <Schema extends z.ZodType>(read: (text: string) => unknown,
     schema,
   );
 
-const textThat = (isValid: (text: string) => boolean, problem: InputProblem, maxLength = 64) =>
+export const textThat = (
+  isValid: (text: string) => boolean,
+  problem: InputProblem,
+  maxLength = 64,
+) =>
   z
     .string()
     .min(1, { abort: true })

@@ -30,6 +30,15 @@ export type InputProblem =
   | { code: 'break_too_long' }
   | { code: 'break_too_short'; minimum: number }
   | { code: 'below_minimum_wage'; minimum: number }
+  | { code: 'not_digits'; minimum: number; maximum: number }
+  | { code: 'not_bank_name' }
+  | { code: 'bank_name_too_long'; maximum: number }
+  | { code: 'not_japan_post_symbol' }
+  | { code: 'not_japan_post_number' }
+  | { code: 'not_an_image' }
+  | { code: 'too_many_pixels'; maximum: number }
+  | { code: 'overlaps_other_work' }
+  | { code: 'wrong_password' }
   | { code: 'unknown' }
   | { code: 'taken' }
   | { code: 'wrong_code' };

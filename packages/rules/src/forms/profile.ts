@@ -49,3 +49,9 @@ export const preferencesForm = z
     locationAllowed: z.boolean(),
   })
   .partial();
+
+/** What an identity check vouches for. */
+export const changesCheckedDetails = (before: Profile, after: Profile): boolean =>
+  (['familyName', 'givenName', 'kana', 'birthDate'] as const).some(
+    (field) => before[field] !== after[field],
+  );

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { CANCELLATION_CAUSES } from '../application-status.ts';
-import { MINUTE_MS, MINUTES_PER_DAY } from '../japan-time.ts';
-import { spanMinutes } from '../shift-time.ts';
-import { blankable, freeText, instant, phone, requiredText, wholeNumber } from './fields.ts';
+import { blankable, freeText, phone, requiredText, timeOfDay, wholeNumber } from './fields.ts';
 import { failing } from './input-error.ts';
 
 export const declineForm = z.object({
@@ -14,26 +12,8 @@ export const agencyCancellationForm = z.object({
   reason: requiredText(500).describe('Shown to the worker.'),
 });
 
-// Pay is by the minute. A started minute is paid whole, so seconds never cost the worker.
-const toMinute = (round: (minutes: number) => number) =>
-  instant.transform((time) => new Date(round(time.getTime() / MINUTE_MS) * MINUTE_MS));
-
-export const attendanceForm = z
-  .object({
-    checkIn: toMinute(Math.floor),
-    checkOut: toMinute(Math.ceil),
-    breakMinutes: wholeNumber(0, MINUTES_PER_DAY),
-  })
-  .superRefine(({ checkIn, checkOut, breakMinutes }, context) => {
-    const minutes = spanMinutes({ startsAt: checkIn, endsAt: checkOut });
-    if (minutes <= 0) context.addIssue(failing({ code: 'not_after_start' }, 'checkOut'));
-    else if (minutes > MINUTES_PER_DAY)
-      context.addIssue(failing({ code: 'over_a_day' }, 'checkOut'));
-    else if (breakMinutes >= minutes) {
-      context.addIssue(failing({ code: 'break_too_long' }, 'breakMinutes'));
-    }
-  });
-export type RecordedTimes = z.output<typeof attendanceForm>;
+/** For a step that someone must later be able to understand. */
+export const reasonForm = z.object({ reason: requiredText(500) });
 
 export const pointAdjustmentForm = z.object({
   delta: wholeNumber(-100_000, 100_000).refine(
@@ -50,5 +30,8 @@ export const agencyForm = z.object({
   terms: freeText(15_000),
   privacyNotice: freeText(15_000),
   applicationExpiryHours: wholeNumber(1, 720),
+  // From the 10th, so that a payday moved back past holidays never falls before the close.
+  paydayOfMonth: wholeNumber(10, 28),
+  payoutCutoff: timeOfDay.describe('A payout asked for from this time on is sent the next day.'),
 });
 export type AgencySettings = z.output<typeof agencyForm>;

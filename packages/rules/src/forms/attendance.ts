@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { MINUTE_MS, MINUTES_PER_DAY } from '../japan-time.ts';
+import { spanMinutes } from '../shift-time.ts';
+import { blankable, instant, requiredText, wholeNumber } from './fields.ts';
+import { failing } from './input-error.ts';
+
+// Pay is by the minute. A started minute is paid whole, so seconds never cost the worker.
+const toMinute = (round: (minutes: number) => number) =>
+  instant.transform((time) => new Date(round(time.getTime() / MINUTE_MS) * MINUTE_MS));
+
+const timeFields = z.object({
+  checkIn: toMinute(Math.floor),
+  checkOut: toMinute(Math.ceil),
+  breakMinutes: wholeNumber(0, MINUTES_PER_DAY),
+});
+export type RecordedTimes = z.output<typeof timeFields>;
+
+function checkTimes({ checkIn, checkOut, breakMinutes }: RecordedTimes, context: z.RefinementCtx) {
+  const minutes = spanMinutes({ startsAt: checkIn, endsAt: checkOut });
+  if (minutes <= 0) {
+    context.addIssue(failing({ code: 'not_after_start' }, 'checkOut'));
+  } else if (minutes > MINUTES_PER_DAY) {
+    context.addIssue(failing({ code: 'over_a_day' }, 'checkOut'));
+  } else if (breakMinutes >= minutes) {
+    context.addIssue(failing({ code: 'break_too_long' }, 'breakMinutes'));
+  }
+}
+
+const extraYen = blankable(wholeNumber(0, 100_000));
+const reason = requiredText(500).describe('Shown on the payslip.');
+
+export const attendanceForm = timeFields
+  .extend({
+    extraYen: extraYen.describe('Added to the pay that is worked out. It needs a reason.'),
+    reason: blankable(reason),
+  })
+  .superRefine(checkTimes)
+  .refine(
+    (approval) => !approval.extraYen || approval.reason,
+    failing({ code: 'required' }, 'reason'),
+  );
+export type Approval = z.output<typeof attendanceForm>;
+
+export const correctionForm = timeFields
+  .extend({ extraYen: extraYen.describe('The new total added. Unchanged if left out.'), reason })
+  .superRefine(checkTimes);
+export type Correction = z.output<typeof correctionForm>;

@@ -1,0 +1,92 @@
+import type { PayRefusal } from '@single-shift/rules';
+import type { Bilingual } from './bilingual.ts';
+import { formatYen } from './format.ts';
+import { PAYOUT_HOLD_LABELS, PAYOUT_STATUS_LABELS, PHOTO_SIDE_LABELS } from './pay-labels.ts';
+
+export function wordPayRefusal(refusal: PayRefusal): Bilingual {
+  switch (refusal.code) {
+    case 'identity_under_review':
+      return {
+        ja: '本人確認の審査中は変更できません。',
+        en: 'This cannot be changed while your ID is under review.',
+      };
+    case 'identity_verified':
+      return { ja: '本人確認は完了しています。', en: 'Your identity is already verified.' };
+    case 'identity_not_pending':
+      return {
+        ja: 'この方には審査待ちの書類がありません。',
+        en: 'This worker has no ID waiting for review.',
+      };
+    case 'identity_check_needed':
+      return {
+        ja: '氏名や生年月日を変更すると、本人確認がもう一度必要になります。',
+        en: 'Changing your name or birth date means verifying your identity again.',
+      };
+    case 'upload_not_started':
+      return { ja: '先に本人確認書類の種類を選んでください。', en: 'Choose an ID type first.' };
+    case 'side_not_collected':
+      return {
+        ja: 'この書類の裏面は受け付けられません。',
+        en: 'The back of this document is never collected.',
+      };
+    case 'photos_missing': {
+      const sides = refusal.sides.map((side) => PHOTO_SIDE_LABELS[side]);
+      return {
+        ja: `次の写真がまだ届いていません: ${sides.map((side) => side.ja).join('、')}`,
+        en: `These photos have not arrived yet: ${sides.map((side) => side.en).join(', ')}`,
+      };
+    }
+    case 'nothing_to_recover':
+      return {
+        ja: 'このシフトに、同意の必要な過払いはありません。',
+        en: 'This shift has no overpayment that needs consent.',
+      };
+    case 'identity_required':
+      return {
+        ja: '日払いには本人確認が必要です。',
+        en: 'Verify your identity to get paid today.',
+      };
+    case 'bank_account_required':
+      return { ja: '振込先の口座を登録してください。', en: 'Add a bank account to be paid into.' };
+    case 'already_requested_today':
+      return {
+        ja: '日払いの申請は1日1回です。明日また申請できます。',
+        en: 'You can ask once a day. Try again tomorrow.',
+      };
+    case 'nothing_to_pay':
+      return {
+        ja: 'いま受け取れる給与はありません。',
+        en: 'There is nothing to pay out right now.',
+      };
+    case 'amount_changed':
+      return {
+        ja: `受取額が${formatYen(refusal.netYen)}に変わりました。確認してからもう一度お試しください。`,
+        en: `The amount is now ${formatYen(refusal.netYen)}. Check it and try again.`,
+      };
+    case 'payout_held':
+      return {
+        ja: `支払いは保留中です（${PAYOUT_HOLD_LABELS[refusal.hold].ja}）。`,
+        en: `Payment is on hold: ${PAYOUT_HOLD_LABELS[refusal.hold].en.toLowerCase()}.`,
+      };
+    case 'wrong_payout_status':
+      return {
+        ja: `この支払いは現在「${PAYOUT_STATUS_LABELS[refusal.currentStatus].ja}」のため、この操作はできません。`,
+        en: `That cannot be done while this payout is marked “${PAYOUT_STATUS_LABELS[refusal.currentStatus].en}”.`,
+      };
+    case 'sent_by_provider':
+      return {
+        ja: 'この支払いは振込サービスが送金します。',
+        en: 'The payout provider sends this one.',
+      };
+    case 'nothing_to_resolve':
+      return {
+        ja: 'この支払いに、対応の必要な保留はありません。',
+        en: 'This payout has no such hold to clear.',
+      };
+    case 'earnings_in_other_payout':
+      return {
+        ja: '同じ給与が別の支払いに入っています。先にそちらを失敗にしてください。',
+        en: 'The same earnings are in another payout. Mark that one as failed first.',
+      };
+  }
+}
