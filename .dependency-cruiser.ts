@@ -14,6 +14,7 @@ const SERVER_FEATURES = [
   'pay',
   'points',
   'account',
+  'attention',
 ];
 
 /** Libraries that reach the phone's hardware or storage, and so need a web twin or a test double. */

@@ -1,11 +1,14 @@
 import { account } from './features/account/index.ts';
 import { agency } from './features/agency/index.ts';
+import { attention } from './features/attention/index.ts';
 import { auth, findCaller } from './features/auth/index.ts';
+import { identity } from './features/identity/index.ts';
 import { notifications } from './features/notifications/index.ts';
 import { pay } from './features/pay/index.ts';
 import { points } from './features/points/index.ts';
 import { schedule } from './features/schedule/index.ts';
 import { shifts } from './features/shifts/index.ts';
+import { training } from './features/training/index.ts';
 import { workers } from './features/workers/index.ts';
 import { startBackground } from './platform/background.ts';
 import type { Services } from './platform/context.ts';
@@ -15,6 +18,7 @@ import { createHttpServer } from './platform/http/server.ts';
 import { platform } from './platform/index.ts';
 import { checkInvariants } from './platform/invariants.ts';
 import { openJobQueue } from './platform/job-queue.ts';
+import { openVault } from './platform/vault.ts';
 
 export const FEATURES = [
   platform,
@@ -24,20 +28,28 @@ export const FEATURES = [
   workers,
   schedule,
   shifts,
+  training,
+  identity,
   pay,
   points,
   account,
+  attention,
 ];
 
 export type System = Awaited<ReturnType<typeof assembleSystem>>;
 
 /** Puts the features on a database, migrating it first. Nothing runs until it is asked to. */
-export async function assembleSystem(connection: Connection, given: Omit<Services, 'db' | 'jobs'>) {
+export async function assembleSystem(
+  connection: Connection,
+  given: Omit<Services, 'db' | 'jobs' | 'vault'>,
+) {
   const { db } = connection;
   await migrate(db);
+  const vault = await openVault(db, given.config);
   const services: Services = {
     ...given,
     db,
+    vault,
     jobs: await openJobQueue(connection.jobOptions, given.log),
   };
   let stopSweeps: (() => Promise<void>) | undefined;

@@ -1,5 +1,4 @@
-import { localMailer } from '../adapters/local-mailer.ts';
-import { localNotifier } from '../adapters/local-notifier.ts';
+import { localProviders } from '../adapters/local-providers.ts';
 import type { Config } from '../platform/config.ts';
 import type { Connection } from '../platform/db/connection.ts';
 import { openEmbedded } from '../platform/db/embedded.ts';
@@ -17,9 +16,11 @@ export async function openSystem(config: Config, given?: Connection): Promise<Sy
     (config.databaseUrl
       ? await connectToPostgres(config.databaseUrl, log)
       : await openEmbedded(config.dataDir));
-  const providers = {
-    mailer: localMailer(connection.db, clock),
-    notifier: localNotifier(connection.db),
-  };
-  return assembleSystem(connection, { config, clock, log, providers });
+  const providers = localProviders(config, connection.db, clock);
+  return assembleSystem(connection, { config, clock, log, providers }).catch(
+    async (error: unknown) => {
+      await connection.close();
+      throw error;
+    },
+  );
 }

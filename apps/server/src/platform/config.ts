@@ -13,6 +13,9 @@ const settings = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'expected an address that starts with postgres://')
     .optional(),
+  DATA_KEY: z.string().min(32, 'expected at least 32 random characters').optional(),
+  PAYOUT_PROVIDER: z.enum(['office', 'simulated']).optional(),
+  PAYOUT_FEE_YEN: z.coerce.number().int().min(0).max(10_000).default(0),
   TRUSTED_PROXIES: z
     .string()
     .transform((list) => list.trim().split(/\s*,\s*/))
@@ -46,6 +49,9 @@ export function readConfig(environment: NodeJS.ProcessEnv, { demo = false } = {}
     // The demo keeps to its own embedded database, so that sample data never meets real data.
     dataDir: path.resolve(data.DATA_DIR, demo ? 'demo' : ''),
     databaseUrl: demo ? undefined : data.DATABASE_URL,
+    dataKey: data.DATA_KEY,
+    payoutProvider: data.PAYOUT_PROVIDER ?? (demo ? 'simulated' : 'office'),
+    payoutFeeYen: data.PAYOUT_FEE_YEN,
     trustedProxies: data.TRUSTED_PROXIES,
     mapTiles: { url: data.MAP_TILE_URL, credit: data.MAP_TILE_CREDIT },
     logLevel: data.LOG_LEVEL,

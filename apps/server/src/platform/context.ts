@@ -5,6 +5,7 @@ import type { IdempotentRequest } from './idempotency.ts';
 import type { JobQueue } from './job-queue.ts';
 import type { Log } from './log.ts';
 import type { Providers } from './providers.ts';
+import type { Vault } from './vault.ts';
 
 export type Clock = () => Date;
 
@@ -15,6 +16,7 @@ export interface Services {
   clock: Clock;
   log: Log;
   providers: Providers;
+  vault: Vault;
 }
 
 export interface WorkerActor {

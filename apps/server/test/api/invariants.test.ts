@@ -4,6 +4,8 @@ import { checkInvariants } from '../../src/platform/invariants.ts';
 import { FEATURES } from '../../src/system.ts';
 import { type App, test } from '../support/app.ts';
 import { ok } from '../support/caller.ts';
+import { addPayableWorker, requestPayout, work } from '../support/pay.ts';
+import { TRAINING } from '../support/samples.ts';
 
 const INVARIANTS = FEATURES.flatMap((feature) => feature.invariants ?? []);
 
@@ -14,22 +16,26 @@ const DAMAGE = [
   'delete from held_times',
   "update postings set starts_at = starts_at + interval '1 hour'",
   'delete from booking_terms',
+  'update training_sessions set booked = 0',
+  "delete from held_times where kind = 'training'",
+  "update workers set id_status = 'pending'",
+  "insert into id_photos select worker_id, 'front', worker_id from id_documents",
   'delete from attendances',
+  'update payout_items set live = false',
+  'delete from payout_items',
+  'update payout_taxes set tax_yen = 1',
   'update point_balances set balance = balance + 1',
 ];
 
 async function populate(app: App) {
-  const worker = await app.addWorker();
-  await worker.book(await app.addPosting({ date: '2027-01-20' }));
-  const { id } = await worker.book(await app.addPosting());
-  app.setTime('2027-01-10T09:00+09:00');
-  await ok(
-    app.staff.post(`/staff/applications/${id}/approve`, {
-      checkIn: '2027-01-09T10:00',
-      checkOut: '2027-01-09T15:00',
-      breakMinutes: 0,
-    }),
+  const worker = await addPayableWorker(app);
+  await worker.book(await app.addPosting());
+  await work(app, worker, { date: '2027-01-04' });
+  await ok(requestPayout(worker));
+  const session = await ok(
+    app.staff.post('/staff/training', { ...TRAINING, startsAt: '2027-01-20T10:00' }),
   );
+  await ok(worker.post(`/training/${session.id}/book`));
   await ok(app.staff.post(`/staff/workers/${worker.id}/points`, { delta: 5, reason: 'お礼' }));
 }
 
@@ -51,6 +57,12 @@ test.for([
   ['update postings set filled = slots + 1', 'postings_never_overfill'],
   ["update held_times set ends_at = ends_at + interval '30 days'", 'held_times_never_overlap'],
   ['update point_balances set balance = -1', 'point_balances_balance_check'],
+  ['update training_sessions set booked = capacity + 1', 'training_never_overfills'],
+  ['update payouts set amount_yen = amount_yen + 1', 'append-only'],
+  [
+    'insert into payout_items select (select max(id::text)::uuid from payouts), entry_id from payout_items on conflict (payout_id, entry_id) do nothing',
+    'earnings_are_paid_once',
+  ],
   ['update earning_entries set base_yen = 0', 'append-only'],
 ] as const)('the database itself refuses: %s', async ([statement, complaint], { app }) => {
   await populate(app);

@@ -2,10 +2,10 @@ import { addDays, DAY_MS, dayOf, workerMayCancel } from '@single-shift/rules';
 import { expect, test } from 'vitest';
 import { topUpSampleData } from '../../src/demo/index.ts';
 import { openSystem } from '../../src/cli/open-system.ts';
-import { readConfig } from '../../src/platform/config.ts';
 import { allPages, bearer, callerAt, ok } from '../support/caller.ts';
 import { install } from '../support/installation.ts';
 import { query } from '../support/postgres.ts';
+import { QUIET_CONFIG } from '../support/template.ts';
 
 async function signIn(origin: string, handle: string) {
   const credentials = { email: `${handle}@example.com`, password: 'demo-password' };
@@ -50,6 +50,13 @@ test(
       [true, false],
       [true, true],
     ]);
+    const offers = [hanako, await signIn(origin, 'yui')].map((worker) =>
+      ok(worker.get('/earnings/summary')),
+    );
+    expect(await Promise.all(offers)).toMatchObject([
+      { today: { netYen: 8400, refusal: { code: 'identity_required' } } },
+      { today: { netYen: 8400, refusal: null } },
+    ]);
     expect(await installation.run('check --demo')).toMatchObject({ code: 0 });
     expect(
       await query(
@@ -65,7 +72,11 @@ test(
   { timeout: 120_000 },
   async () => {
     await using installation = await install('postgres');
-    const system = await openSystem(readConfig({ DATABASE_URL: installation.databaseUrl }));
+    const system = await openSystem({
+      ...QUIET_CONFIG,
+      dataDir: installation.dataDir,
+      databaseUrl: installation.databaseUrl,
+    });
     const topUpAt = async (now: Date) => {
       await topUpSampleData({ ...system.services, clock: () => now });
       return (

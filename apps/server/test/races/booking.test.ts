@@ -22,9 +22,9 @@ test(
   'the control, with no guard on the slots, oversells, and `check` says so',
   { timeout: 120_000 },
   async () => {
-    await using cluster = await startCluster([
-      path.join(import.meta.dirname, 'without-slot-guard.ts'),
-    ]);
+    await using cluster = await startCluster({
+      preloads: [path.join(import.meta.dirname, 'without-slot-guard.ts')],
+    });
     await query(
       cluster.databaseUrl,
       'alter table postings drop constraint postings_never_overfill',

@@ -4,8 +4,8 @@ import { install } from '../support/installation.ts';
 export type Cluster = Awaited<ReturnType<typeof startCluster>>;
 
 /** Two server processes, started at the same moment on one empty PostgreSQL database. */
-export async function startCluster(preloads: string[] = []) {
-  const installation = await install('postgres');
+export async function startCluster({ preloads = [] as string[], settings = {} } = {}) {
+  const installation = await install('postgres', settings);
   const [first, second] = await Promise.all([
     installation.start('serve', preloads),
     installation.start('serve', preloads),
@@ -14,6 +14,7 @@ export async function startCluster(preloads: string[] = []) {
   return {
     ...installation,
     ...arranger,
+    servers: [first, second] as const,
     addWorkers: (count: number) =>
       Promise.all(Array.from({ length: count }, () => arranger.addWorker())),
     /** Sends even turns to one process and odd turns to the other. */

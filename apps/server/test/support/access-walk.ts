@@ -1,8 +1,11 @@
+import fs from 'node:fs';
 import { randomUUID } from 'node:crypto';
 import { mayActAs, STAFF_ROLES } from '@single-shift/rules';
 import type { FastifyInstance, RouteOptions } from 'fastify';
 import type { App } from './app.ts';
 import { type Caller, ok } from './caller.ts';
+import { addPayableWorker, requestPayout, work } from './pay.ts';
+import { PHOTO_FILE } from './samples.ts';
 
 const PUBLIC_API = new Set([
   'GET /health',
@@ -16,11 +19,24 @@ const PUBLIC_API = new Set([
 const PUBLIC_PAGES = /^GET \/($|openapi\.json$|(docs|app|office)(\/|$))/;
 
 /** Worker routes whose `:id` names something that every worker may see. */
-const SHARED_SUBJECTS = /^\/postings\//;
+const SHARED_SUBJECTS = /^\/(postings|training|banks)\//;
+
+/** Input that passes every route's validation, so that only its guard can refuse it. */
+function inputFor(method: string, url: string): [body?: unknown, headers?: Record<string, string>] {
+  if (url.startsWith('/uploads/'))
+    return [fs.readFileSync(PHOTO_FILE), { 'content-type': 'image/png' }];
+  return method === 'GET' ? [] : [{ minutes: 5 }];
+}
 
 /** A worker with something of every kind, and the values that would show a leak of it. */
 async function addVictim(app: App) {
-  const victim = await app.addWorker({ familyName: '被害', phone: '08000009999' });
+  const victim = await addPayableWorker(
+    app,
+    { holderKana: 'ヒガイ シヤ' },
+    { familyName: '被害', phone: '08000009999' },
+  );
+  const worked = await work(app, victim, { date: '2027-01-04' });
+  const payout = await ok(requestPayout(victim));
   const applied = await ok(victim.apply(await app.addPosting({ date: '2027-01-12' })));
   const booked = await victim.book(await app.addPosting({ dayContact: 'for the booked alone' }));
   await ok(victim.put('/me/device-token', { token: 'victim-phone' }));
@@ -28,11 +44,14 @@ async function addVictim(app: App) {
     app.staff.post(`/staff/workers/${victim.id}/points`, { delta: 7, reason: 'victim-points' }),
   );
   return {
-    ownIds: [victim.id, applied.id, booked.id],
+    ownIds: [worked.id, victim.id, applied.id, booked.id],
     postingId: booked.postingId,
     secrets: [
       victim.id,
       victim.email,
+      worked.id,
+      payout.id,
+      'ヒガイ',
       applied.id,
       booked.id,
       '被害',
@@ -57,7 +76,9 @@ export async function accessFaults(app: App, http: FastifyInstance): Promise<str
   async function walk(method: string, url: string, access = '') {
     const name = `${method} ${url}`;
     const call = (caller: Caller, id: string = randomUUID()) =>
-      caller.at(origin).send(method, url.replace(/:\w+/g, id));
+      caller
+        .at(origin)
+        .send(method, url.replace(':side', 'front').replace(/:\w+/g, id), ...inputFor(method, url));
     const expectStatus = async (who: string, reply: ReturnType<typeof call>, status: number) => {
       if ((await reply).status !== status) faults.push(`${name} lets in ${who}`);
     };

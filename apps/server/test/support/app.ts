@@ -1,7 +1,10 @@
+import fs from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
 import type { StaffRole } from '@single-shift/rules';
 import { test as base, expect, inject } from 'vitest';
-import { localMailer } from '../../src/adapters/local-mailer.ts';
-import { localNotifier } from '../../src/adapters/local-notifier.ts';
+import { localProviders } from '../../src/adapters/local-providers.ts';
+import { simulatedPayouts } from '../../src/adapters/simulated-payouts.ts';
 import { addApiToken } from '../../src/features/auth/index.ts';
 import { startBackground } from '../../src/platform/background.ts';
 import { contextFor } from '../../src/platform/context.ts';
@@ -19,12 +22,10 @@ async function startApp() {
   let now = new Date(START);
   const clock = () => now;
   const connection = await connectToCopyOf(inject('template'));
-  const providers = {
-    mailer: localMailer(connection.db, clock),
-    notifier: localNotifier(connection.db),
-  };
+  const dataDir = await fs.mkdtemp(path.join(os.tmpdir(), 'single-shift-test-'));
   // The tests are the trusted proxy, so that they can call from many addresses.
-  const config = { ...QUIET_CONFIG, trustedProxies: ['loopback'] };
+  const config = { ...QUIET_CONFIG, dataDir, trustedProxies: ['loopback'] };
+  const providers = localProviders(config, connection.db, clock);
   const system = await assembleSystem(connection, {
     config,
     clock,
@@ -48,9 +49,15 @@ async function startApp() {
     ...arrangerAt(origin, await tokenFor('admin'), SATURDAY),
     system,
     db: services.db,
+    config,
     providers,
+    simulatePayouts() {
+      providers.payouts = simulatedPayouts(connection.db, clock);
+      return providers.payouts;
+    },
     staffAs: async (role: StaffRole) => callerAt(origin, bearer(await tokenFor(role))),
-    setTime(instant: string): void {
+    now: clock,
+    setTime(instant: string | Date): void {
       now = new Date(instant);
     },
     async sweep(): Promise<void> {
@@ -58,7 +65,11 @@ async function startApp() {
         await sweep.run(contextFor(services, { kind: 'system' }));
       }
     },
-    stop: () => http.close().then(() => system.close()),
+    async stop(): Promise<void> {
+      await http.close();
+      await system.close();
+      await fs.rm(dataDir, { recursive: true });
+    },
   };
 }
 
@@ -76,10 +87,11 @@ export const test = base.extend<{ fileApp: App; app: App }>({
     { scope: 'file' },
   ],
   async app({ fileApp }, provide) {
-    const providers = { ...fileApp.providers };
+    const [providers, config] = [{ ...fileApp.providers }, { ...fileApp.config }];
     fileApp.setTime(START);
     await provide(fileApp);
     Object.assign(fileApp.providers, providers);
+    Object.assign(fileApp.config, config);
     const findings = await fileApp.system.check();
     expect(findings.filter(({ brokenBy }) => brokenBy.length > 0)).toEqual([]);
   },

@@ -13,14 +13,18 @@ export function callerAt(origin: string, ownHeaders: HeaderValues = {}) {
         ...ownHeaders,
         ...headers,
       },
-      ...(body !== undefined && { body: typeof body === 'string' ? body : JSON.stringify(body) }),
+      ...(body !== undefined && {
+        body: typeof body === 'string' || body instanceof Uint8Array ? body : JSON.stringify(body),
+      }),
     });
-    const text = await response.text();
+    const bytes = Buffer.from(await response.arrayBuffer());
+    const text = bytes.toString();
+    const isJson = response.headers.get('content-type')?.includes('json');
     return {
       status: response.status,
       headers: response.headers,
       text,
-      body: text && JSON.parse(text),
+      body: isJson ? JSON.parse(text) : bytes,
     };
   }
   const sender = (method: string) => (url: string, body?: unknown, headers?: HeaderValues) =>

@@ -9,12 +9,17 @@ import { runCommand, type ServerProcess, startServer } from './server-process.ts
 export type Installation = Awaited<ReturnType<typeof install>>;
 
 /** An empty place for the real program to run, as an operator would have it. */
-export async function install(database: 'embedded' | 'postgres') {
+export async function install(database: 'embedded' | 'postgres', ownSettings = {}) {
   const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'single-shift-test-'));
   // Longer than a socket's path may be.
   const dataDir = path.join(folder, 'a-deep-folder-'.repeat(8));
   const databaseUrl = database === 'postgres' ? await createDatabase() : '';
-  const settings = { DATA_DIR: dataDir, DATABASE_URL: databaseUrl, LOG_LEVEL: 'error' };
+  const settings = {
+    DATA_DIR: dataDir,
+    DATABASE_URL: databaseUrl,
+    LOG_LEVEL: 'error',
+    ...ownSettings,
+  };
   const servers: ServerProcess[] = [];
 
   const run = (command: string, { input = '', more = {} } = {}) =>

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 
 // Valid, invented input. A test overrides only what it is about.
 
@@ -44,4 +45,23 @@ export const POSTING = {
   meetingPoint: 'B1 従業員入口',
   whatToBring: ['黒の靴下'],
   dayContact: '木村 090-0000-2001',
+};
+
+export const BANK_ACCOUNT = {
+  bankCode: '0005',
+  branchCode: '001',
+  type: 'ordinary' as const,
+  number: '7654321',
+  holderKana: 'サトウ ハナコ',
+};
+
+/** An invented ID. */
+export const PHOTO_FILE = path.join(import.meta.dirname, '../../src/demo/sample-id/front.png');
+
+/** All but the start. */
+export const TRAINING = {
+  category: 'bridal' as const,
+  prefecture: '13' as const,
+  place: '東京研修室',
+  capacity: 2,
 };

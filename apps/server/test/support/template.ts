@@ -15,7 +15,10 @@ declare module 'vitest' {
   }
 }
 
-export const QUIET_CONFIG = readConfig({ LOG_LEVEL: 'error' });
+export const QUIET_CONFIG = readConfig({
+  LOG_LEVEL: 'error',
+  DATA_KEY: 'a key for tests, long enough to be taken',
+});
 
 export async function connectToCopyOf(template: Template): Promise<Connection> {
   if ('url' in template) {

@@ -1,4 +1,5 @@
 import { preferencesForm, profileForm } from '@single-shift/rules';
+import { z } from 'zod';
 import { route } from '../../platform/http/route.ts';
 import { savePreferences } from '../notifications/index.ts';
 import { meSchema, readMe } from './me.ts';
@@ -18,7 +19,12 @@ export const routes = [
     url: '/me/profile',
     summary: 'Save the profile',
     access: 'worker',
-    body: profileForm,
+    body: profileForm.extend({
+      checkAgain: z
+        .boolean()
+        .optional()
+        .describe('Agrees to verify again, after changing a verified name or birth date.'),
+    }),
     reply: meSchema,
     handle: (context, { body }) => saveProfile(context, body).then(() => readMe(context)),
   }),

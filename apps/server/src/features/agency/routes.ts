@@ -12,6 +12,8 @@ const agencySchema = z
     terms: z.string(),
     privacyNotice: z.string(),
     applicationExpiryHours: z.int(),
+    paydayOfMonth: z.int(),
+    payoutCutoff: z.string(),
     resetByMail: z.boolean().describe('False when a reset code must be asked for by phone.'),
     mapTiles: z.object({ url: z.string(), credit: z.string() }),
   })

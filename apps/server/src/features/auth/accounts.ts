@@ -4,7 +4,7 @@ import { notFound } from '../../platform/problem.ts';
 export const readAccount = (db: Db, id: string) =>
   db
     .selectFrom('accounts')
-    .select(['id', 'email', 'createdAt'])
+    .select(['id', 'email', 'passwordResetAt', 'createdAt'])
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
 

@@ -8,6 +8,7 @@ import { workerRoutes } from './worker-routes.ts';
 
 export { findAccount, readAccount } from './accounts.ts';
 export { findCaller } from './sessions.ts';
+export { askForPassword } from './sign-in.ts';
 export { signUp } from './sign-up.ts';
 export { addApiToken, addStaff } from './staff-accounts.ts';
 export { hasAdmin } from './staff-view.ts';

@@ -81,7 +81,11 @@ export async function resetPassword(
       .where((row) => row.and(issued))
       .returning('workerId')
       .executeTakeFirstOrThrow(wrongCode);
-    await tx.db.updateTable('accounts').set({ passwordHash }).where('id', '=', workerId).execute();
+    await tx.db
+      .updateTable('accounts')
+      .set({ passwordHash, passwordResetAt: tx.now })
+      .where('id', '=', workerId)
+      .execute();
     await endSessions(tx, { workerId });
     await forgiveGuesses(tx, { purpose: 'worker sign-in', email, address });
     token = await startWorkerSession(tx, workerId);

@@ -1,8 +1,8 @@
-import type { Context } from '../../platform/context.ts';
-import { failed } from '../../platform/problem.ts';
+import type { Context, WorkerActor } from '../../platform/context.ts';
+import { failed, invalidField } from '../../platform/problem.ts';
 import { verifyPassword } from '../../platform/secrets.ts';
 import { write } from '../../platform/write.ts';
-import { findAccount } from './accounts.ts';
+import { findAccount, readAccount } from './accounts.ts';
 import { startStaffSession, startWorkerSession } from './sessions.ts';
 import { type Guess, throttled } from './throttle.ts';
 
@@ -13,30 +13,41 @@ export interface Credentials {
 
 const wrongCredentials = () => failed({ code: 'invalid_credentials' });
 
-async function checkPassword<Account extends { passwordHash: string | null }>(
+const withPassword = <Account extends { passwordHash: string | null }>(
   context: Context,
   guess: Guess,
   password: string,
   account: Account | undefined,
-): Promise<Account> {
-  const known = await throttled(context, guess, async () =>
+) =>
+  throttled(context, guess, async () =>
     (await verifyPassword(password, account?.passwordHash)) ? account : undefined,
   );
-  if (!known) throw wrongCredentials();
-  return known;
-}
 
-export async function signInWorker(
+async function workerWithPassword(
   context: Context,
   { email, password }: Credentials,
   address: string,
 ) {
-  const account = await checkPassword(
-    context,
-    { purpose: 'worker sign-in', email, address },
-    password,
-    await findAccount(context.db, email),
-  );
+  const account = await findAccount(context.db, email);
+  return withPassword(context, { purpose: 'worker sign-in', email, address }, password, account);
+}
+
+/** For a step that a stolen phone alone must not be enough for. Guesses count as sign-ins. */
+export async function askForPassword(
+  context: Context<WorkerActor>,
+  password: string,
+  address: string,
+) {
+  const { email } = await readAccount(context.db, context.actor.id);
+  if (!(await workerWithPassword(context, { email, password }, address))) {
+    throw invalidField('password', { code: 'wrong_password' });
+  }
+}
+
+export async function signInWorker(context: Context, credentials: Credentials, address: string) {
+  const account = await workerWithPassword(context, credentials, address);
+  if (!account) throw wrongCredentials();
+
   let token = '';
   await write(context, 'session.start', async (tx) => {
     // A reset that ran while the password was being checked must end this session too.
@@ -57,7 +68,7 @@ export async function signInStaff(
   { email, password }: Credentials,
   address: string,
 ) {
-  const { id, role } = await checkPassword(
+  const staff = await withPassword(
     context,
     { purpose: 'staff sign-in', email, address },
     password,
@@ -67,6 +78,9 @@ export async function signInStaff(
       .where((row) => row.and({ email, disabled: false }))
       .executeTakeFirst(),
   );
+  if (!staff) throw wrongCredentials();
+
+  const { id, role } = staff;
   let token = '';
   await write({ ...context, actor: { kind: 'staff', id, role } }, 'session.start', async (tx) => {
     token = await startStaffSession(tx, id);

@@ -3,7 +3,14 @@ import type { Generated } from 'kysely';
 
 declare module '../../platform/db/tables.ts' {
   interface Tables {
-    accounts: { id: string; email: string; passwordHash: string; agreedAt: Date; createdAt: Date };
+    accounts: {
+      id: string;
+      email: string;
+      passwordHash: string;
+      passwordResetAt: Date | null;
+      agreedAt: Date;
+      createdAt: Date;
+    };
     staff: {
       id: string;
       name: string;

@@ -1,26 +1,75 @@
-import type { Day } from '@single-shift/rules';
+import type { Day, RecordedTimes } from '@single-shift/rules';
 import { type Expression, sql } from 'kysely';
+import { z } from 'zod';
 import { newId } from '../../platform/ids.ts';
 import type { Tx } from '../../platform/write.ts';
 
-export interface Earning {
+export const payLinesSchema = z.object({
+  baseYen: z.int(),
+  nightYen: z.int(),
+  overtimeYen: z.int(),
+  extraYen: z.int(),
+  transportYen: z.int(),
+});
+export type PayLines = z.output<typeof payLinesSchema>;
+
+const LINES = payLinesSchema.keyof().options;
+
+const linesFrom = (yenOf: (line: keyof PayLines) => number): PayLines =>
+  payLinesSchema.parse(Object.fromEntries(LINES.map((line) => [line, yenOf(line)])));
+
+export const NO_PAY = linesFrom(() => 0);
+
+export const ENTRY_KINDS = ['approval', 'correction', 'reversal'] as const;
+
+/** Whose work an entry pays for, and why it was made. */
+export interface EntryHeading extends Partial<RecordedTimes> {
+  kind: (typeof ENTRY_KINDS)[number];
   applicationId: string;
   workerId: string;
   workerName: string;
   employerId: string;
   workDate: Day;
-  baseYen: number;
-  nightYen: number;
-  overtimeYen: number;
-  transportYen: number;
+  dailyPayOk: boolean;
+  reason: string | null;
 }
 
-/** Entries never change: the database refuses it. */
-export async function postEarning({ db, now }: Tx, earning: Earning): Promise<void> {
-  await db
+/** For a query over entries: the total of each line. */
+export const LINE_TOTALS = LINES.map((line) =>
+  sql<number>`coalesce(sum(${sql.ref(line)}), 0)`.as(line),
+);
+
+export const postedPay = ({ db }: Tx, applicationId: string): Promise<PayLines> =>
+  db
+    .selectFrom('earningEntries')
+    .select(LINE_TOTALS)
+    .where('applicationId', '=', applicationId)
+    .executeTakeFirstOrThrow();
+
+export const isSamePay = (a: PayLines, b: PayLines): boolean =>
+  LINES.every((line) => a[line] === b[line]);
+
+/**
+ * Brings a shift's pay to `due`. Entries never change, so this adds one for the difference, and
+ * returns its amount. The worker must be locked.
+ */
+export async function postDifference(
+  tx: Tx,
+  heading: EntryHeading,
+  due: PayLines,
+): Promise<number> {
+  const posted = await postedPay(tx, heading.applicationId);
+  const { amountYen } = await tx.db
     .insertInto('earningEntries')
-    .values({ id: newId(), ...earning, createdAt: now })
-    .execute();
+    .values({
+      id: newId(),
+      ...heading,
+      ...linesFrom((line) => due[line] - posted[line]),
+      createdAt: tx.now,
+    })
+    .returning('amountYen')
+    .executeTakeFirstOrThrow();
+  return amountYen;
 }
 
 /** The sum of an application's entries, or null while it has none. */

@@ -1,1 +1,10 @@
-export { approvedYenOf, postEarning } from './entries.ts';
+export {
+  approvedYenOf,
+  ENTRY_KINDS,
+  isSamePay,
+  LINE_TOTALS,
+  NO_PAY,
+  payLinesSchema,
+  postDifference,
+  postedPay,
+} from './entries.ts';

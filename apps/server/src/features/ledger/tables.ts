@@ -1,8 +1,17 @@
+import type { RecordedTimes } from '@single-shift/rules';
 import type { GeneratedAlways } from 'kysely';
-import type { Earning } from './entries.ts';
+import type { EntryHeading, PayLines } from './entries.ts';
 
 declare module '../../platform/db/tables.ts' {
   interface Tables {
-    earningEntries: Earning & { id: string; amountYen: GeneratedAlways<number>; createdAt: Date };
+    earningEntries: Omit<EntryHeading, keyof RecordedTimes> &
+      PayLines & {
+        id: string;
+        checkIn: Date | null;
+        checkOut: Date | null;
+        breakMinutes: number | null;
+        amountYen: GeneratedAlways<number>;
+        createdAt: Date;
+      };
   }
 }

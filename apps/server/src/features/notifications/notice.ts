@@ -10,18 +10,36 @@ export const payloadWith = <Shape extends z.ZodRawShape>(more: Shape) =>
         status: z.enum(APPLICATION_STATUSES),
       })
       .extend(more),
-    z.object({ type: z.literal('posting_changed'), applicationId: z.string() }).extend(more),
+    z
+      .object({
+        type: z.enum(['posting_changed', 'record_reversed', 'pay_corrected']),
+        applicationId: z.string(),
+      })
+      .extend(more),
+    z.object({ type: z.literal('training_cancelled'), sessionId: z.string() }).extend(more),
+    z
+      .object({ type: z.literal('identity_status'), status: z.enum(['verified', 'rejected']) })
+      .extend(more),
+    z.object({ type: z.literal('bank_account_changed') }).extend(more),
+    z
+      .object({
+        type: z.literal('payout_status'),
+        payoutId: z.string(),
+        status: z.enum(['paid', 'failed']),
+      })
+      .extend(more),
   ]);
 
 /** What a push carries: enough for the app to open what it is about, and nothing personal. */
 export const payloadSchema = payloadWith({});
 
-type ShiftSummary = Pick<Terms, 'title' | 'venueName' | 'date' | 'startTime' | 'endTime'>;
-
 /** A payload with the facts, as they then stood, that word it in any language. */
 export type Notice = z.output<typeof payloadSchema> & {
-  postingId: string;
-  shift: ShiftSummary;
+  postingId?: string;
+  shift?: Pick<Terms, 'title' | 'venueName' | 'date' | 'startTime' | 'endTime'>;
+  session?: { startsAt: string; place: string };
+  receipt?: { amountYen: number; taxYen: number; feeYen: number; netYen: number };
+  differenceYen?: number;
   cause?: EndCause;
   reason?: string | null;
 };

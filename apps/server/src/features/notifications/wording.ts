@@ -1,5 +1,11 @@
 import type { ApplicationStatus, Language } from '@single-shift/rules';
-import { type Bilingual, formatShiftTime } from '@single-shift/words';
+import {
+  type Bilingual,
+  formatInstant,
+  formatShiftTime,
+  formatYen,
+  PAYSLIP_LABELS,
+} from '@single-shift/words';
 import type { Notice } from './notice.ts';
 
 const STATUS_TITLES: Record<ApplicationStatus, Bilingual> = {
@@ -11,16 +17,76 @@ const STATUS_TITLES: Record<ApplicationStatus, Bilingual> = {
   completed: { ja: '勤務が承認されました', en: 'Your hours were approved' },
   no_show: { ja: '無断欠勤として記録されました', en: 'You were marked as a no-show' },
 };
-const EXPIRED: Bilingual = { ja: '応募の回答期限が過ぎました', en: 'Your application expired' };
-const CHANGED: Bilingual = { ja: 'シフトの内容が変わりました', en: 'Your shift has changed' };
 
 function titleOf(notice: Notice): Bilingual {
-  if (notice.type === 'posting_changed') return CHANGED;
-  return notice.cause === 'expired' ? EXPIRED : STATUS_TITLES[notice.status];
+  switch (notice.type) {
+    case 'application_status':
+      return notice.cause === 'expired'
+        ? { ja: '応募の回答期限が過ぎました', en: 'Your application expired' }
+        : STATUS_TITLES[notice.status];
+    case 'posting_changed':
+      return { ja: 'シフトの内容が変わりました', en: 'Your shift has changed' };
+    case 'record_reversed':
+      return { ja: '勤務の記録が取り消されました', en: 'The record of your shift was taken back' };
+    case 'pay_corrected':
+      return { ja: '給与が訂正されました', en: 'Your pay was corrected' };
+    case 'training_cancelled':
+      return { ja: '研修が中止になりました', en: 'Your training session was cancelled' };
+    case 'identity_status':
+      return notice.status === 'verified'
+        ? { ja: '本人確認が完了しました', en: 'Your identity is verified' }
+        : { ja: '本人確認書類を再提出してください', en: 'Please send your ID again' };
+    case 'bank_account_changed':
+      return { ja: '振込先の口座が変更されました', en: 'Your bank account was changed' };
+    case 'payout_status':
+      return notice.status === 'paid'
+        ? { ja: '給与をお支払いしました', en: 'You have been paid' }
+        : { ja: 'お支払いができませんでした', en: 'Your payout did not go through' };
+  }
 }
 
+function adviceFor(notice: Notice): Bilingual | undefined {
+  if (notice.type === 'bank_account_changed') {
+    return {
+      ja: '心当たりがなければ、すぐに事務局へ連絡してください。',
+      en: 'If this was not you, contact the agency at once.',
+    };
+  }
+  if (notice.type === 'identity_status' && notice.status === 'verified') {
+    return {
+      ja: '日払いを申請できるようになりました。',
+      en: 'You can now ask to be paid the same day.',
+    };
+  }
+  if (notice.type === 'payout_status' && notice.status === 'failed') {
+    return {
+      ja: '給与はなくなっていません。もう一度申請できます。',
+      en: 'Your earnings are safe, and you can ask again.',
+    };
+  }
+  return undefined;
+}
+
+const APPROVED: Bilingual = { ja: '支給額', en: 'Earned' };
+const DIFFERENCE: Bilingual = { ja: '差額', en: 'Difference' };
+
 export function wordNotice(notice: Notice, language: Language): { title: string; body: string } {
-  const { shift, reason } = notice;
-  const lines = [formatShiftTime(shift, language), `${shift.title} · ${shift.venueName}`, reason];
-  return { title: titleOf(notice)[language], body: lines.filter(Boolean).join('\n') };
+  const { shift, session, receipt, differenceYen, reason } = notice;
+  const figure = (label: Bilingual, yen: number) => `${label[language]} ${formatYen(yen)}`;
+  const lines = [
+    shift && [formatShiftTime(shift, language), `${shift.title} · ${shift.venueName}`],
+    session && [formatInstant(session.startsAt, language), session.place],
+    receipt && [
+      figure(PAYSLIP_LABELS.netYen, receipt.netYen),
+      [
+        figure(APPROVED, receipt.amountYen),
+        figure(PAYSLIP_LABELS.taxYen, receipt.taxYen),
+        figure(PAYSLIP_LABELS.feeYen, receipt.feeYen),
+      ].join(' · '),
+    ],
+    differenceYen && figure(DIFFERENCE, differenceYen),
+    reason,
+    adviceFor(notice)?.[language],
+  ];
+  return { title: titleOf(notice)[language], body: lines.flat().filter(Boolean).join('\n') };
 }

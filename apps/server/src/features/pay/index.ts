@@ -1,7 +1,22 @@
 import type { Feature } from '../../platform/feature.ts';
+import { attendanceRoutes } from './attendance/routes.ts';
+import { earningRoutes } from './earnings/routes.ts';
 import { invariants } from './invariants.ts';
-import { routes } from './routes.ts';
+import { staffPayoutRoutes } from './payouts/staff-routes.ts';
+import { exchangeWithProvider, sendTransferJob } from './payouts/transfer.ts';
+import { workerPayoutRoutes } from './payouts/worker-routes.ts';
 
-export { approve } from './approve.ts';
+export { approve } from './attendance/approve.ts';
+export { waitingPayouts } from './payouts/holds.ts';
+export { requestPayout } from './payouts/request.ts';
+export { settleByHand } from './payouts/settle.ts';
 
-export const pay: Feature = { name: 'pay', routes, invariants };
+export const pay: Feature = {
+  name: 'pay',
+  routes: [...earningRoutes, ...workerPayoutRoutes, ...attendanceRoutes, ...staffPayoutRoutes],
+  jobs: [sendTransferJob],
+  sweeps: [
+    { name: 'exchange with the payout provider', everySeconds: 1, run: exchangeWithProvider },
+  ],
+  invariants,
+};

@@ -1,23 +1,48 @@
 import {
   addDays,
   type Day,
+  dayOf,
   LIMIT_REACH_DAYS,
   paidMinutes,
   type ShiftTimes,
   spanOf,
 } from '@single-shift/rules';
-import type { Db } from '../../platform/db/tables.ts';
+import type { Db, Tables } from '../../platform/db/tables.ts';
 import type { Tx } from '../../platform/write.ts';
 
-/** Holds a shift's time, or moves the hold to its new times. The worker must be locked. */
-export async function holdTime({ db }: Tx, workerId: string, shift: ShiftTimes & { id: string }) {
-  const time = { date: shift.date, ...spanOf(shift), paidMinutes: paidMinutes(shift) };
+/** Holds the time, or moves an existing hold to it. The worker must be locked. */
+async function hold({ db }: Tx, held: Tables['heldTimes']): Promise<void> {
   await db
     .insertInto('heldTimes')
-    .values({ workerId, subjectId: shift.id, ...time })
-    .onConflict((conflict) => conflict.columns(['workerId', 'subjectId']).doUpdateSet(time))
+    .values(held)
+    .onConflict((conflict) => conflict.columns(['workerId', 'subjectId']).doUpdateSet(held))
     .execute();
 }
+
+export const holdShift = (tx: Tx, workerId: string, shift: ShiftTimes & { id: string }) =>
+  hold(tx, {
+    workerId,
+    kind: 'shift',
+    subjectId: shift.id,
+    date: shift.date,
+    ...spanOf(shift),
+    paidMinutes: paidMinutes(shift),
+  });
+
+export const holdTraining = (
+  tx: Tx,
+  workerId: string,
+  { id, startsAt, endsAt }: { id: string; startsAt: Date; endsAt: Date },
+) =>
+  hold(tx, {
+    workerId,
+    kind: 'training',
+    subjectId: id,
+    date: dayOf(startsAt),
+    startsAt,
+    endsAt,
+    paidMinutes: 0,
+  });
 
 export async function releaseTime({ db }: Tx, workerId: string, subjectId: string) {
   await db
@@ -29,7 +54,7 @@ export async function releaseTime({ db }: Tx, workerId: string, subjectId: strin
 const selectFrom = (db: Db, workerId: string, day: Day) =>
   db
     .selectFrom('heldTimes')
-    .select(['subjectId', 'date', 'startsAt', 'endsAt', 'paidMinutes'])
+    .select(['kind', 'subjectId', 'date', 'startsAt', 'endsAt', 'paidMinutes'])
     .where('workerId', '=', workerId)
     .where('date', '>=', addDays(day, -LIMIT_REACH_DAYS));
 

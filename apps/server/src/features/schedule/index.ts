@@ -1,6 +1,12 @@
 import type { Feature } from '../../platform/feature.ts';
 import { routes } from './routes.ts';
 
-export { heldTimesAround, heldTimesFrom, holdTime, releaseTime } from './held-times.ts';
+export {
+  heldTimesAround,
+  heldTimesFrom,
+  holdShift,
+  holdTraining,
+  releaseTime,
+} from './held-times.ts';
 
 export const schedule: Feature = { name: 'schedule', routes };

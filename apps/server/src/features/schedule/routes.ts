@@ -1,4 +1,4 @@
-import { dayOf } from '@single-shift/rules';
+import { dayOf, HELD_TIME_KINDS } from '@single-shift/rules';
 import { z } from 'zod';
 import { pageSchema } from '../../platform/db/page.ts';
 import { route } from '../../platform/http/route.ts';
@@ -6,7 +6,8 @@ import { heldTimesFrom } from './held-times.ts';
 
 const heldTimeSchema = z
   .object({
-    subjectId: z.string().describe('The posting that holds it.'),
+    kind: z.enum(HELD_TIME_KINDS),
+    subjectId: z.string().describe('The posting or training session that holds it.'),
     date: z.string(),
     startsAt: z.date(),
     endsAt: z.date(),

@@ -19,7 +19,8 @@ export const invariants: Invariant[] = [
         select worker_id, posting_id as subject_id, starts_at, ends_at, true as applied
         from applications where ${isAnyOf('status', TIME_HOLDING_STATUSES)}
       ) holders
-      full join held_times using (worker_id, subject_id, starts_at, ends_at)
+      full join (select * from held_times where kind = 'shift') held
+        using (worker_id, subject_id, starts_at, ends_at)
       where applied is null or paid_minutes is null`,
   },
   {

@@ -1,6 +1,7 @@
 import type {
   ApplicationStatus,
   Day,
+  DayNoticeKind,
   EndCause,
   PostingInput,
   Publication,
@@ -39,6 +40,15 @@ declare module '../../platform/db/tables.ts' {
       endedByStaffId: string | null;
       createdAt: Date;
       updatedAt: Date;
+    };
+    dayNotices: {
+      id: string;
+      applicationId: string;
+      kind: DayNoticeKind;
+      minutes: number | null;
+      message: string | null;
+      seen: boolean;
+      createdAt: Date;
     };
     bookingTerms: { applicationId: string; version: number; terms: Terms; issuedAt: Date };
   }

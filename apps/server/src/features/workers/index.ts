@@ -2,6 +2,13 @@ import type { Feature } from '../../platform/feature.ts';
 import { routes } from './routes.ts';
 
 export { lockWorker, lockWorkers } from './lock.ts';
-export { findProfile, profileSchema, storeProfile, type Worker } from './profile.ts';
+export {
+  findProfile,
+  profileSchema,
+  setIdStatus,
+  storeProfile,
+  withWorkers,
+  type Worker,
+} from './profile.ts';
 
 export const workers: Feature = { name: 'workers', routes };

@@ -1,11 +1,14 @@
 import {
   GENDERS,
   ID_STATUSES,
+  type IdStatus,
   type Profile,
   STUDENT_TYPES,
   WORK_STATUSES,
 } from '@single-shift/rules';
 import { z } from 'zod';
+import { attach } from '../../platform/db/attach.ts';
+import { isAnyOf } from '../../platform/db/expressions.ts';
 import type { Db } from '../../platform/db/tables.ts';
 import type { Tx } from '../../platform/write.ts';
 import { readAccount } from '../auth/index.ts';
@@ -39,3 +42,15 @@ export async function storeProfile(tx: Tx, workerId: string, profile: Profile): 
     .execute();
   await indexWorker(tx, { id: workerId, email, ...profile });
 }
+
+export async function setIdStatus({ db }: Tx, workerId: string, idStatus: IdStatus): Promise<void> {
+  await db.updateTable('workers').set({ idStatus }).where('id', '=', workerId).execute();
+}
+
+export const withWorkers = <Row extends { workerId: string }>(db: Db, rows: Row[]) =>
+  attach(
+    rows,
+    'worker',
+    (row) => row.workerId,
+    (ids) => db.selectFrom('workers').selectAll().where(isAnyOf('id', ids)).execute(),
+  );

@@ -23,6 +23,7 @@ export const pageSchema = <Item extends z.ZodType>(item: Item) =>
 export const KEY = {
   id: fields.id,
   instant: fields.instant,
+  day: fields.day,
   number: z.number(),
   integer: z.int32(),
   text: fields.freeText(300),

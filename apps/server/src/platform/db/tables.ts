@@ -10,6 +10,7 @@ export interface Tables {
     action: string;
     subjectId: string;
   };
+  dataKey: { fingerprint: string };
   idempotencyKeys: {
     callerId: string;
     key: string;

@@ -1,10 +1,13 @@
 import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import type { Actor } from '../context.ts';
 import type { IdempotentRequest } from '../idempotency.ts';
 import { invalidField } from '../problem.ts';
 import { digest } from '../secrets.ts';
 
 const MAX_KEY_LENGTH = 255;
+
+export const keyHeader = z.looseObject({ 'idempotency-key': z.string().min(1) });
 
 // A quick hash of a password would be easier to crack than the slow one that we keep.
 const withoutPassword = (name: string, value: unknown) => (name === 'password' ? undefined : value);
@@ -19,7 +22,7 @@ export function idempotentRequest(
   if (!applies || typeof key !== 'string' || !key || !('id' in actor)) return undefined;
 
   if (key.length > MAX_KEY_LENGTH) {
-    throw invalidField('Idempotency-Key', { code: 'too_long', maximum: MAX_KEY_LENGTH });
+    throw invalidField('idempotency-key', { code: 'too_long', maximum: MAX_KEY_LENGTH });
   }
   const fingerprint = digest(JSON.stringify([request.url, request.body], withoutPassword));
   return { callerId: actor.id, key, fingerprint };

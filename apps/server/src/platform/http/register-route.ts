@@ -2,7 +2,7 @@ import { languageOf } from '@single-shift/words';
 import type { FastifyInstance } from 'fastify';
 import { type Actor, contextFor, type Services } from '../context.ts';
 import { admit, type FindCaller } from './access.ts';
-import { idempotentRequest } from './idempotency-key.ts';
+import { idempotentRequest, keyHeader } from './idempotency-key.ts';
 import { problemSchema } from './problem-reply.ts';
 import { securityFor } from './reference.ts';
 import type { Access, Route } from './route.ts';
@@ -23,19 +23,26 @@ export function registerRoute(
   route: Route,
 ): void {
   const { method, url, summary, access, params, query, body, status = 200 } = route;
+  const { uploadMegabytes, replyType, needsKey } = route;
+  const replySchema = replyType
+    ? { content: { [replyType]: { schema: route.reply } } }
+    : route.reply;
   app.route({
     method,
     url,
     config: { access },
+    bodyLimit: uploadMegabytes && uploadMegabytes * 1024 * 1024,
     schema: {
       summary,
       description: `Access: \`${access}\``,
       tags: [tag],
       security: securityFor(access),
+      ...(uploadMegabytes && { consumes: ['application/octet-stream'] }),
+      ...(needsKey && { headers: keyHeader }),
       ...(params && { params }),
       ...(query && { querystring: query }),
       ...(body && { body }),
-      response: { [status]: route.reply, default: problemSchema },
+      response: { [status]: replySchema, default: problemSchema },
     },
     // Before the body is read, so that a stranger learns nothing from its validation.
     async onRequest(request, reply) {
@@ -48,6 +55,7 @@ export function registerRoute(
       context.language = languageOf(request.headers['accept-language']);
       context.idempotent = idempotentRequest(request, request.actor);
       reply.status(status);
+      if (replyType) reply.type(replyType);
       return route.handle(context, {
         params: request.params,
         query: request.query,

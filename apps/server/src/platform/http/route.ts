@@ -26,6 +26,12 @@ export interface Route<
   params?: Params;
   query?: Query;
   body?: Body;
+  /** The body is a file of at most this size, under any content type. */
+  uploadMegabytes?: number;
+  /** The reply is a file of this type, and not JSON. */
+  replyType?: string;
+  /** The request moves money, so it is refused without an `Idempotency-Key`. */
+  needsKey?: boolean;
   /** Only what this names leaves the server. */
   reply: Reply;
   status?: 201 | 202;
@@ -57,3 +63,5 @@ export const emptyReply = z.object({});
 
 /** The reply of an action that has nothing to report. */
 export const done = () => ({});
+
+export const fileBytes = z.instanceof(Buffer).meta({ type: 'string', format: 'binary' });

@@ -33,3 +33,11 @@ export function applyZodSchemas(app: FastifyInstance): void {
     (request, text, done) => parseJson(request, text || '{}', done),
   );
 }
+
+/** What a file is must be judged from its bytes, whatever its sender calls it. */
+export function acceptAnyBytes(scope: FastifyInstance): void {
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
+    done(null, bytes),
+  );
+}

@@ -8,7 +8,7 @@ import type { FindCaller } from './access.ts';
 import { sendProblem } from './problem-reply.ts';
 import { documentRoutes, serveReference } from './reference.ts';
 import { registerRoute } from './register-route.ts';
-import { applyZodSchemas } from './schemas.ts';
+import { acceptAnyBytes, applyZodSchemas } from './schemas.ts';
 import { serveWebApps } from './web-apps.ts';
 
 const BODY_LIMIT_BYTES = 128 * 1024;
@@ -48,11 +48,14 @@ export function createHttpServer(
   });
   documentRoutes(app);
 
-  app.register(async (api) => {
-    for (const { name, routes = [] } of features) {
-      for (const route of routes) registerRoute(api, { services, findCaller }, name, route);
+  for (const { name, routes = [] } of features) {
+    for (const route of routes) {
+      app.register(async (scope) => {
+        if (route.uploadMegabytes) acceptAnyBytes(scope);
+        registerRoute(scope, { services, findCaller }, name, route);
+      });
     }
-  });
+  }
   app.register(async (pages) => {
     pages.addHook('onRoute', (page) => {
       page.config = { ...page.config, access: 'public' };

@@ -4,7 +4,7 @@ import { newId } from '../../../platform/ids.ts';
 import { refused } from '../../../platform/problem.ts';
 import { type Tx, write } from '../../../platform/write.ts';
 import { readAgency } from '../../agency/index.ts';
-import { heldTimesAround, holdTime } from '../../schedule/index.ts';
+import { heldTimesAround, holdShift } from '../../schedule/index.ts';
 import { lockWorker } from '../../workers/index.ts';
 import { takeSlot } from '../postings/slots.ts';
 import { readPublishedPosting } from '../postings/view.ts';
@@ -39,7 +39,7 @@ export async function apply(context: Context<WorkerActor>, postingId: string): P
         updatedAt: now,
       })
       .execute();
-    await holdTime(tx, worker.id, posting);
+    await holdShift(tx, worker.id, posting);
     // Last, because everyone else in a rush waits on the posting's row from here to the commit.
     await takeSlot(tx, posting);
     return id;

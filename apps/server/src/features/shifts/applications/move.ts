@@ -23,7 +23,7 @@ export function checkMove(application: LockedApplication, status: ApplicationSta
   throw refused({ code: 'wrong_status', currentStatus: application.status });
 }
 
-/** Every change of status passes here, with what follows for the slot, the time and the inbox. */
+/** Every move of status passes here, with what follows for the slot, the time and the inbox. */
 export async function moveApplication(
   tx: Tx,
   application: LockedApplication,

@@ -1,6 +1,15 @@
-import type { Posting } from '../postings/view.ts';
+import type { Terms } from '@single-shift/rules';
 
-export function noticeAbout(applicationId: string, posting: Posting) {
-  const { id: postingId, title, venueName, date, startTime, endTime } = posting;
-  return { applicationId, postingId, shift: { title, venueName, date, startTime, endTime } };
-}
+export const shiftSummary = ({ title, venueName, date, startTime, endTime }: Terms) => ({
+  title,
+  venueName,
+  date,
+  startTime,
+  endTime,
+});
+
+export const noticeAbout = (applicationId: string, posting: Terms & { id: string }) => ({
+  applicationId,
+  postingId: posting.id,
+  shift: shiftSummary(posting),
+});

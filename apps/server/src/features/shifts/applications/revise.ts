@@ -11,7 +11,7 @@ import { refused } from '../../../platform/problem.ts';
 import { StaleRead, type Tx } from '../../../platform/write.ts';
 import { readAgency } from '../../agency/index.ts';
 import { notify } from '../../notifications/index.ts';
-import { heldTimesAround, holdTime } from '../../schedule/index.ts';
+import { heldTimesAround, holdShift } from '../../schedule/index.ts';
 import { lockWorkers } from '../../workers/index.ts';
 import { type Posting, withPostings } from '../postings/view.ts';
 import type { LockedApplication } from './lock.ts';
@@ -73,7 +73,7 @@ async function carryThrough(tx: Tx, application: LockedApplication, posting: Pos
   if (reason) throw refused({ code: 'edit_breaks_booking', workerName: fullName(worker), reason });
   if (changesBetween(before, posting).length === 0) return;
 
-  await holdTime(tx, worker.id, posting);
+  await holdShift(tx, worker.id, posting);
   await retime(tx, application, posting);
   const isBooked = application.status === 'confirmed';
   if (isBooked) await issueTerms(tx, id, posting);

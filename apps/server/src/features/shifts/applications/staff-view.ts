@@ -1,7 +1,13 @@
-import { APPLICATION_STATUSES, type ApplicationStatus, fields } from '@single-shift/rules';
+import {
+  APPLICATION_STATUSES,
+  type ApplicationStatus,
+  BOOKED_STATUSES,
+  fields,
+} from '@single-shift/rules';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../../platform/context.ts';
+import { isAnyOf } from '../../../platform/db/expressions.ts';
 import { byInstant, newestFirst, pageQuery, readPage } from '../../../platform/db/page.ts';
 import type { Db } from '../../../platform/db/tables.ts';
 import { notFound } from '../../../platform/problem.ts';
@@ -18,6 +24,7 @@ export const staffApplicationQuery = pageQuery.extend({
   status: z.enum(APPLICATION_STATUSES).optional(),
   postingId: fields.id.optional(),
   workerId: fields.id.optional(),
+  booked: fields.flag.optional().describe('Only those that are confirmed, completed or a no-show.'),
   ended: fields.flag.optional().describe('Whether the shift is over.'),
 });
 
@@ -44,10 +51,18 @@ function orderFor(status: ApplicationStatus | undefined) {
 
 export async function listStaffApplications(
   { db, now }: Context,
-  { status, postingId, workerId, ended, ...request }: z.output<typeof staffApplicationQuery>,
+  {
+    status,
+    postingId,
+    workerId,
+    ended,
+    booked,
+    ...request
+  }: z.output<typeof staffApplicationQuery>,
 ) {
   let applications = selectForStaff(db);
   if (status) applications = applications.where('status', '=', status);
+  if (booked) applications = applications.where('status', 'in', BOOKED_STATUSES);
   if (postingId) applications = applications.where('postingId', '=', postingId);
   if (workerId) applications = applications.where('workerId', '=', workerId);
   if (ended !== undefined) applications = applications.where('endsAt', ended ? '<=' : '>', now);
@@ -56,11 +71,12 @@ export async function listStaffApplications(
   return { ...page, items: await toApplications(db, page.items) };
 }
 
+export async function readStaffApplications(db: Db, ids: string[]) {
+  return toApplications(db, await selectForStaff(db).where(isAnyOf('id', ids)).execute());
+}
+
 export async function readStaffApplication(db: Db, id: string) {
-  const [application] = await toApplications(
-    db,
-    await selectForStaff(db).where('id', '=', id).execute(),
-  );
+  const [application] = await readStaffApplications(db, [id]);
   if (!application) throw notFound();
   return application;
 }

@@ -1,6 +1,5 @@
 import { type Terms, termsSchema } from '@single-shift/rules';
 import { type Expression, sql } from 'kysely';
-import type { Db } from '../../../platform/db/tables.ts';
 import type { Tx } from '../../../platform/write.ts';
 import type { Posting } from '../postings/view.ts';
 
@@ -17,16 +16,10 @@ export async function issueTerms({ db, now }: Tx, applicationId: string, posting
     .execute();
 }
 
-export async function currentTerms(db: Db, applicationId: string): Promise<Terms> {
-  const { terms } = await db
-    .selectFrom('bookingTerms')
-    .select('terms')
-    .where('applicationId', '=', applicationId)
-    .orderBy('version', 'desc')
-    .limit(1)
-    .executeTakeFirstOrThrow();
-  return terms;
-}
+export const currentTermsOf = (applicationId: Expression<string>) =>
+  sql<Terms>`(
+    select terms from booking_terms where application_id = ${applicationId}
+    order by version desc limit 1)`;
 
 /** Every version of a booking's terms, oldest first, once there is more than one. */
 export const revisedTermsOf = (applicationId: Expression<string>) =>

@@ -8,6 +8,7 @@ import type { InferResult } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../../platform/db/tables.ts';
 import { approvedYenOf } from '../../ledger/index.ts';
+import { dayNoticeSchema, latestDayNoticeOf } from '../day-notices/latest.ts';
 import { postingSchema, withPostings } from '../postings/view.ts';
 import { revisedTermsOf } from './terms.ts';
 
@@ -28,6 +29,7 @@ export const applicationSchema = z
       .array(termChangeSchema.meta({ id: 'TermChange' }))
       .describe('How a confirmed shift now differs from what was agreed.'),
     dayContact: z.string().nullable().describe('Only while confirmed.'),
+    dayNotice: dayNoticeSchema.nullable().describe('The latest late or absence notice.'),
     posting: postingSchema,
   })
   .meta({ id: 'Application' });
@@ -39,6 +41,7 @@ export const selectApplications = (db: Db) =>
     .select((row) => [
       approvedYenOf(row.ref('applications.id')).as('approvedYen'),
       revisedTermsOf(row.ref('applications.id')).as('revisedTerms'),
+      latestDayNoticeOf(row.ref('applications.id')).as('dayNotice'),
     ]);
 
 type ApplicationRow = InferResult<ReturnType<typeof selectApplications>>[number];
@@ -49,6 +52,13 @@ export async function toApplications<Row extends ApplicationRow>(db: Db, rows: R
     const [agreed, current] = [row.revisedTerms?.at(0), row.revisedTerms?.at(-1)];
     const changes = isBooked && agreed && current ? changesBetween(agreed, current) : [];
     const dayContact = isBooked ? row.posting.dayContact : null;
-    return { ...row, userId: row.workerId, changed: changes.length > 0, changes, dayContact };
+    return {
+      ...row,
+      userId: row.workerId,
+      changed: changes.length > 0,
+      changes,
+      dayContact,
+      approvedYen: row.status === 'completed' ? row.approvedYen : null,
+    };
   });
 }

@@ -8,6 +8,7 @@ import {
 } from '@single-shift/rules';
 import type { InferResult } from 'kysely';
 import { z } from 'zod';
+import { attach } from '../../../platform/db/attach.ts';
 import { isAnyOf } from '../../../platform/db/expressions.ts';
 import type { Db } from '../../../platform/db/tables.ts';
 import { notFound } from '../../../platform/problem.ts';
@@ -70,14 +71,11 @@ export async function readPublishedPosting(db: Db, id: string): Promise<Posting>
   return posting;
 }
 
-/** Gives each row its posting, in one query for them all. */
-export async function withPostings<Row extends { postingId: string }>(db: Db, rows: Row[]) {
-  if (rows.length === 0) return [];
-  const ids = rows.map((row) => row.postingId);
-  const postings = await selectPostings(db).where(isAnyOf('postings.id', ids)).execute();
-  const byId = new Map(postings.map((posting) => [posting.id, toPosting(posting)]));
-  return rows.flatMap((row) => {
-    const posting = byId.get(row.postingId);
-    return posting ? { ...row, posting } : [];
-  });
-}
+export const withPostings = <Row extends { postingId: string }>(db: Db, rows: Row[]) =>
+  attach(
+    rows,
+    'posting',
+    (row) => row.postingId,
+    async (ids) =>
+      (await selectPostings(db).where(isAnyOf('postings.id', ids)).execute()).map(toPosting),
+  );

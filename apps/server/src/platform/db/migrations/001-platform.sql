@@ -23,3 +23,7 @@ end $$;
 
 create trigger append_only before update or delete on audit_entries
   for each row execute function refuse_change();
+
+-- Tells whether a key is the one that the stored data is encrypted with.
+create table data_key (fingerprint text not null);
+create unique index data_key_is_single on data_key ((true));

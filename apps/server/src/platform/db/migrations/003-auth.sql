@@ -2,6 +2,7 @@ create table accounts (
   id uuid primary key,
   email text not null unique,
   password_hash text not null,
+  password_reset_at timestamptz,
   -- Signing up is agreeing to the terms, the privacy notice and electronic notices.
   agreed_at timestamptz not null,
   created_at timestamptz not null

@@ -2,6 +2,7 @@ create extension if not exists btree_gist;
 
 create table held_times (
   worker_id uuid not null references workers,
+  kind text not null check (kind in ('shift', 'training')),
   subject_id uuid not null,
   date date not null,
   starts_at timestamptz not null,

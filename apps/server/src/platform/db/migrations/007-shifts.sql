@@ -113,3 +113,16 @@ create table booking_terms (
   issued_at timestamptz not null,
   primary key (application_id, version)
 );
+
+create table day_notices (
+  id uuid primary key,
+  application_id uuid not null references applications,
+  kind text not null check (kind in ('late', 'absence')),
+  minutes integer check ((minutes is not null) = (kind = 'late')),
+  message text,
+  seen boolean not null default false,
+  created_at timestamptz not null
+);
+create index on day_notices (application_id, id);
+-- A newer notice replaces one that the office has not yet seen.
+create unique index day_notices_unseen on day_notices (application_id) where not seen;

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { type App, test } from '../../../test/support/app.ts';
-import { ok } from '../../../test/support/caller.ts';
+import { type App, test } from '../../../../test/support/app.ts';
+import { ok } from '../../../../test/support/caller.ts';
 
 const AFTERWARDS = '2027-01-20T09:00+09:00';
 

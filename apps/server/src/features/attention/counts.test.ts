@@ -17,6 +17,9 @@ test('staff see what waits for them, the most pressing first', async ({ app }) =
     waiting: 2,
     toApprove: 1,
     drafts: 1,
+    dayNotices: 0,
+    identityChecks: 0,
+    payouts: 0,
   });
   expect(await listed('status=applied')).toMatchObject([{ id: sooner.id }, { id: later.id }]);
   expect(await listed('status=confirmed&ended=true')).toMatchObject([{ id: worked.id }]);

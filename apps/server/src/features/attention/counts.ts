@@ -1,0 +1,42 @@
+import { type Expression, sql } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../../platform/context.ts';
+import { waitingPayouts } from '../pay/index.ts';
+
+/** Past this a badge says "99+", and counting on would only cost time. */
+const COUNT_CAP = 100;
+
+export const attentionSchema = z
+  .object({
+    waiting: z.int().describe('Applications with no answer.'),
+    toApprove: z.int().describe('Bookings whose shift is over.'),
+    drafts: z.int().describe('Unpublished postings that are still ahead.'),
+    dayNotices: z.int().describe('Late and absence notices that nobody has seen.'),
+    identityChecks: z.int().describe('ID documents to review.'),
+    payouts: z.int().describe('Payouts that are unsettled or disputed.'),
+  })
+  .meta({ id: 'Attention', description: `Each count stops at ${COUNT_CAP}.` });
+
+const cappedCount = (rows: { limit(count: number): Expression<unknown> }) =>
+  sql<number>`(select count(*) from ${rows.limit(COUNT_CAP)} capped)`;
+
+export function countAttention({ db, now }: Context) {
+  const applications = db.selectFrom('applications').select('id');
+  const upcoming = db.selectFrom('postings').select('id').where('startsAt', '>', now);
+  return db
+    .selectNoFrom([
+      cappedCount(applications.where('status', '=', 'applied')).as('waiting'),
+      cappedCount(applications.where('status', '=', 'confirmed').where('endsAt', '<=', now)).as(
+        'toApprove',
+      ),
+      cappedCount(upcoming.where('publication', '=', 'draft')).as('drafts'),
+      cappedCount(db.selectFrom('dayNotices').select('id').where('seen', '=', false)).as(
+        'dayNotices',
+      ),
+      cappedCount(
+        db.selectFrom('idDocuments').select('workerId').where('submittedAt', 'is not', null),
+      ).as('identityChecks'),
+      cappedCount(db.selectFrom('payouts').select('id').where(waitingPayouts)).as('payouts'),
+    ])
+    .executeTakeFirstOrThrow();
+}

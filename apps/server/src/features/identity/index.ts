@@ -1,0 +1,25 @@
+import type { Feature } from '../../platform/feature.ts';
+import { bankRoutes } from './bank/routes.ts';
+import { deleteFileJob } from './documents/photos.ts';
+import { staffDocumentRoutes } from './documents/staff-routes.ts';
+import { workerDocumentRoutes } from './documents/worker-routes.ts';
+import { invariants } from './invariants.ts';
+
+export { approveAccount } from './bank/approve.ts';
+export { saveBankAccount } from './bank/save.ts';
+export {
+  bankAccountSchema,
+  currentBankAccount,
+  readBankAccounts,
+  unsealBankAccount,
+} from './bank/view.ts';
+export { verifyIdentity } from './documents/review.ts';
+export { submitIdentity } from './documents/submit.ts';
+export { startUpload, uploadPhoto } from './documents/upload.ts';
+
+export const identity: Feature = {
+  name: 'identity',
+  routes: [...workerDocumentRoutes, ...staffDocumentRoutes, ...bankRoutes],
+  jobs: [deleteFileJob],
+  invariants,
+};

@@ -1,0 +1,37 @@
+import type { Approval } from '@single-shift/rules';
+import type { Context } from '../../../platform/context.ts';
+import { write } from '../../../platform/write.ts';
+import { concludeShift, lockApplication } from '../../shifts/index.ts';
+import { trackEmployment } from '../tax/employment.ts';
+import { checkTimes } from './check-times.ts';
+import { priceHours } from './price.ts';
+
+/** Records the hours worked, completes the booking, and posts what they earn on its terms. */
+export const approve = (
+  context: Context,
+  applicationId: string,
+  { extraYen, reason, ...times }: Approval,
+) =>
+  write(context, 'attendance.approve', async (tx) => {
+    const application = await lockApplication(tx, applicationId);
+    await concludeShift(tx, application, 'completed');
+    await checkTimes(tx, application, times);
+
+    const { worker, posting } = application;
+    const attendance = await tx.db
+      .insertInto('attendances')
+      .values({
+        applicationId,
+        workerId: worker.id,
+        employerId: posting.employerId,
+        workDate: posting.date,
+        ...times,
+        extraYen: extraYen ?? 0,
+        approvedAt: tx.now,
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await priceHours(tx, { kind: 'approval', reason, worker, attendance });
+    await trackEmployment(tx, attendance);
+    return applicationId;
+  });

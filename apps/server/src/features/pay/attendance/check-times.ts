@@ -1,0 +1,23 @@
+import { overlaps, type RecordedTimes } from '@single-shift/rules';
+import { invalidField } from '../../../platform/problem.ts';
+import type { Tx } from '../../../platform/write.ts';
+import type { LockedApplication } from '../../shifts/index.ts';
+import { attendancesAround } from './nearby.ts';
+
+const spanOf = ({ checkIn, checkOut }: RecordedTimes) => ({ startsAt: checkIn, endsAt: checkOut });
+
+/** Catches a mistyped date, and minutes that would be paid for twice. */
+export async function checkTimes({ db }: Tx, application: LockedApplication, times: RecordedTimes) {
+  if (!overlaps(spanOf(times), application))
+    throw invalidField('checkIn', { code: 'outside_shift' });
+
+  const others = await attendancesAround(db, [application.workerId], application.posting.date, 3)
+    .where('applicationId', '<>', application.id)
+    .execute();
+  const clash = others.find((other) => overlaps(spanOf(times), spanOf(other)));
+  if (clash) {
+    throw invalidField(clash.checkIn < times.checkIn ? 'checkIn' : 'checkOut', {
+      code: 'overlaps_other_work',
+    });
+  }
+}

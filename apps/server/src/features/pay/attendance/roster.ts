@@ -1,0 +1,52 @@
+import { earlierWorkOn } from '@single-shift/rules';
+import { z } from 'zod';
+import type { Context } from '../../../platform/context.ts';
+import type { PageRequest } from '../../../platform/db/page.ts';
+import { listStaffApplications, staffApplicationSchema } from '../../shifts/index.ts';
+import { payslipSchema, readPayslips } from '../earnings/payslips.ts';
+import { attendancesAround, OVERTIME_REACH_DAYS } from './nearby.ts';
+
+export const rosterLineSchema = z
+  .object({
+    application: staffApplicationSchema,
+    payslip: payslipSchema.nullable(),
+    earlierWork: z
+      .object({ dayMinutes: z.int(), weekMinutes: z.int(), monthOvertimeMinutes: z.int() })
+      .describe(
+        'What counts before this shift toward overtime, so that pay can be shown as typed.',
+      ),
+  })
+  .meta({ id: 'RosterLine' });
+
+/** Everyone booked on a posting, with what was recorded and paid for each. */
+export async function readRoster(context: Context, postingId: string, request: PageRequest) {
+  const page = await listStaffApplications(context, { postingId, booked: true, ...request });
+  const [first] = page.items;
+  if (!first) return { ...page, items: [] };
+
+  const { date } = first.posting;
+  const [payslips, nearby] = await Promise.all([
+    readPayslips(
+      context.db,
+      page.items.map((application) => application.id),
+    ),
+    attendancesAround(
+      context.db,
+      page.items.map((application) => application.workerId),
+      date,
+      OVERTIME_REACH_DAYS,
+    ).execute(),
+  ]);
+  const byWorker = Map.groupBy(nearby, (attendance) => attendance.workerId);
+
+  const items = page.items.map((application) => {
+    const approved = byWorker.get(application.workerId) ?? [];
+    const ownPlace = approved.findIndex(({ applicationId }) => applicationId === application.id);
+    return {
+      application,
+      payslip: payslips.find(({ applicationId }) => applicationId === application.id) ?? null,
+      earlierWork: earlierWorkOn(date, ownPlace === -1 ? approved : approved.slice(0, ownPlace)),
+    };
+  });
+  return { ...page, items };
+}
