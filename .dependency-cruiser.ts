@@ -74,7 +74,7 @@ const packages: IForbiddenRuleType[] = [
     name: 'rules-is-pure',
     comment: 'The rules run on the server, the phone and the web, and do no I/O.',
     from: { path: '^packages/rules/src/', pathNot: TEST_CODE },
-    to: { pathNot: ['^packages/rules/src/', library(['zod'])] },
+    to: { pathNot: ['^packages/rules/src/', library(['zod', 'japanese-holidays'])] },
   },
   {
     name: 'words-imports-only-rules',

@@ -38,7 +38,7 @@ async function requested(app: App, number = '7654321') {
   function providerSays(outcome: PayoutOutcome) {
     app.providers.payouts = {
       ...provider,
-      reportResults: async (record) => void (await record(payout.id, outcome)),
+      reportResults: (record) => record(payout.id, outcome),
     };
     return after(0);
   }

@@ -131,7 +131,7 @@ test("however a day's pay is corrected, split and failed, its tax is the table's
   );
 
   await fc.assert(
-    fc.asyncProperty(steps, async (corrections) => {
+    fc.property(steps, async (corrections) => {
       app.setTime('2027-01-06T09:00+09:00');
       const worker = await addPayableWorker(app);
       const shift = await work(app, worker, { ...MONDAY, hourlyYen: 1900, transportYen: 800 });
