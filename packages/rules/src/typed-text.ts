@@ -15,6 +15,10 @@ export const normalisePhone = (text: string): string =>
     .replace(/[\s()]/g, '')
     .replace(/^\+810?/, '0');
 
+/** The first number to dial in a line such as `木村 090-1234-5678`. */
+export const phoneNumberIn = (text: string): string | undefined =>
+  /(?:^|\D)(0[1-9]\d{8,9})(?!\d)/.exec(narrow(text).replace(DASHES, '').replace(/[()]/g, ''))?.[1];
+
 /** For telling that two names are the same, or finding one. Never stored as the name itself. */
 export const foldName = (text: string): string =>
   normaliseKana(text)

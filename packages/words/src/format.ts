@@ -81,3 +81,12 @@ export const formatPhone = (digits: string): string =>
   digits.replace(/^(0120|0800|0570)(\d{3})(\d{3,4})$|^(0[36]|0[5-9]0)(\d{4})(\d{4})$/, (...match) =>
     match.slice(1, 7).filter(Boolean).join('-'),
   );
+
+/** `1月`, `Jan`, for a month written `2027-01`. */
+export function formatMonth(yearAndMonth: string, language: Language): string {
+  const { month, monthName = '' } = partsOf(yearAndMonth);
+  return { ja: `${month}月`, en: monthName }[language];
+}
+
+/** `+¥350`, `−¥700` */
+export const formatYenChange = (yen: number): string => (yen < 0 ? '' : '+') + formatYen(yen);

@@ -1,3 +1,4 @@
+export * from './bank-account.ts';
 export * from './bilingual.ts';
 export * from './faults.ts';
 export * from './field-names.ts';

@@ -67,7 +67,14 @@ export const PAYSLIP_LABELS = {
   overtimeYen: { ja: '時間外割増', en: 'Overtime premium' },
   extraYen: { ja: '追加支給', en: 'Extra pay' },
   transportYen: { ja: '交通費', en: 'Transport' },
+  amountYen: { ja: '支給額', en: 'Earned' },
   taxYen: { ja: '源泉所得税', en: 'Income tax' },
   feeYen: { ja: '手数料', en: 'Fee' },
   netYen: { ja: '手取り', en: 'Take-home' },
+} satisfies Record<string, Bilingual>;
+
+export const ENTRY_KIND_LABELS = {
+  approval: { ja: '承認', en: 'Approved' },
+  correction: { ja: '訂正', en: 'Corrected' },
+  reversal: { ja: '取り消し', en: 'Taken back' },
 } satisfies Record<string, Bilingual>;

@@ -21,7 +21,7 @@ export const PROFILE = {
 export const VENUE = {
   name: 'ホテル白波',
   employerName: '株式会社白波ホテルズ',
-  prefecture: '13' as const,
+  prefecture: '13',
   area: '表参道',
   address: '東京都港区北青山3-20-1',
   lat: 35.6664,
@@ -61,7 +61,7 @@ export const PHOTO_FILE = path.join(import.meta.dirname, '../../src/demo/sample-
 /** All but the start. */
 export const TRAINING = {
   category: 'bridal' as const,
-  prefecture: '13' as const,
+  prefecture: '13',
   place: '東京研修室',
   capacity: 2,
 };

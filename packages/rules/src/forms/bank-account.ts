@@ -60,7 +60,11 @@ function locate(
       ? { ...account, ...located }
       : refuse('number', { code: 'not_japan_post_number' });
   }
-  if (!branchCode) return refuse('branchCode', { code: 'required' });
+  if (!branchCode) {
+    // Japan Post can be given either way, and a form shows only one.
+    if (account.bankCode === JAPAN_POST_CODE) refuse('symbol', { code: 'required' });
+    return refuse('branchCode', { code: 'required' });
+  }
   if (!type) return refuse('type', { code: 'required' });
   if (number.length > 7) return refuse('number', { code: 'not_digits', minimum: 1, maximum: 7 });
   return { ...account, branchCode, type, number: number.padStart(7, '0') };

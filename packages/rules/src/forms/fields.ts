@@ -107,7 +107,10 @@ function withSecondsAndOffset(_match: string, time: string, seconds = ':00', off
   return time + seconds + offset;
 }
 
-export const prefecture = z.enum(PREFECTURES);
+export const prefecture = z
+  .string()
+  .refine((code) => PREFECTURES.includes(code))
+  .describe('A JIS code, from `01` to `47`. `13` is Tokyo.');
 
 /** A boolean in a query string. */
 export const flag = typed((text) => z.stringbool().safeParse(text).data ?? text, z.boolean());

@@ -67,7 +67,6 @@ function adviceFor(notice: Notice): Bilingual | undefined {
   return undefined;
 }
 
-const APPROVED: Bilingual = { ja: '支給額', en: 'Earned' };
 const DIFFERENCE: Bilingual = { ja: '差額', en: 'Difference' };
 
 export function wordNotice(notice: Notice, language: Language): { title: string; body: string } {
@@ -79,7 +78,7 @@ export function wordNotice(notice: Notice, language: Language): { title: string;
     receipt && [
       figure(PAYSLIP_LABELS.netYen, receipt.netYen),
       [
-        figure(APPROVED, receipt.amountYen),
+        figure(PAYSLIP_LABELS.amountYen, receipt.amountYen),
         figure(PAYSLIP_LABELS.taxYen, receipt.taxYen),
         figure(PAYSLIP_LABELS.feeYen, receipt.feeYen),
       ].join(' · '),

@@ -38,6 +38,8 @@ export function createHttpServer(
   app.register(helmet, {
     contentSecurityPolicy: {
       directives: {
+        // The web build reads a photo that it has just taken from a blob address.
+        connectSrc: ["'self'", 'blob:'],
         imgSrc: ["'self'", 'data:', 'blob:', new URL(config.mapTiles.url).origin],
         // It would break a demo opened over plain HTTP from a phone on the same network.
         upgradeInsecureRequests: null,

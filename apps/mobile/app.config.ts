@@ -1,0 +1,69 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const INDIGO = '#1f4788';
+const APP_ID = process.env.APP_ID ?? 'com.example.singleshift';
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+
+const PERMISSION_TEXTS = {
+  ja: {
+    NSLocationWhenInUseUsageDescription:
+      '近いシフトから順に表示するために使います。位置は保存しません。',
+    NSCameraUsageDescription: '日払いの本人確認で、書類と顔写真を撮影するために使います。',
+  },
+  en: {
+    NSLocationWhenInUseUsageDescription:
+      'Shows the nearest shifts first. Your position is not stored.',
+    NSCameraUsageDescription: 'Photographs your ID and your face, to verify you for same-day pay.',
+  },
+};
+
+const config: ExpoConfig = {
+  name: 'Single Shift',
+  slug: 'single-shift',
+  scheme: 'singleshift',
+  version,
+  orientation: 'portrait',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  locales: { ja: { ios: PERMISSION_TEXTS.ja }, en: { ios: PERMISSION_TEXTS.en } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: { NSCameraUsageDescription: PERMISSION_TEXTS.ja.NSCameraUsageDescription },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: INDIGO },
+    // The cache holds a worker's shifts, which should not follow a backup to another phone.
+    allowBackup: false,
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
+  web: { output: 'single', favicon: './assets/icon.png', lang: 'ja', themeColor: INDIGO },
+  experiments: { baseUrl: '/app' },
+  extra: { hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
+  plugins: [
+    // With async routes, a tab first opened offline would have no code to draw it.
+    ['expo-router', { asyncRoutes: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 200, backgroundColor: INDIGO },
+    ],
+    ['expo-localization', { supportedLocales: ['ja', 'en'] }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-notifications', { icon: './assets/mark.png', color: INDIGO }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: PERMISSION_TEXTS.ja.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey }],
+  ],
+};
+
+export default config;

@@ -1,0 +1,1 @@
+export { MyShiftsScreen as default } from '../../features/my-shifts/my-shifts-screen';

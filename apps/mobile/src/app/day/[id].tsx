@@ -1,0 +1,1 @@
+export { ShiftDayScreen as default } from '../../features/shift-day/shift-day-screen';

@@ -1,0 +1,1 @@
+export { PushPromptScreen as default } from '../features/onboarding/push-prompt-screen';

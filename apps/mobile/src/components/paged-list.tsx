@@ -1,0 +1,62 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Page } from '@single-shift/api-client';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOnline } from '../data/connection';
+import { itemsOf } from '../data/paging';
+import { refreshAll } from '../data/query-client';
+import { Column } from '../ui/layout';
+import { space } from '../ui/theme';
+import { NoDataYet } from './query-view';
+
+interface Props<Item> {
+  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+  keyOf: (item: Item) => string;
+  children: (item: Item) => ReactElement;
+  empty: ReactElement;
+  header?: ReactNode;
+}
+
+const Gap = () => <View style={{ height: space.md }} />;
+
+export function PagedList<Item>({ query, keyOf, children, empty, header }: Props<Item>) {
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const [isPulled, setIsPulled] = useState(false);
+
+  function refresh(): void {
+    setIsPulled(true);
+    void refreshAll().finally(() => setIsPulled(false));
+  }
+  const loadMore = () => query.fetchNextPage({ cancelRefetch: false });
+
+  return (
+    <FlashList
+      data={itemsOf(query.data)}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => children(item)}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={
+        header ? <Column style={{ paddingBottom: space.md }}>{header}</Column> : null
+      }
+      ListEmptyComponent={query.data ? empty : <NoDataYet query={query} />}
+      ListFooterComponent={
+        query.hasNextPage ? (
+          <NoDataYet query={{ ...query, isPaused: !isOnline, refetch: loadMore }} />
+        ) : null
+      }
+      onEndReached={() => query.hasNextPage && void loadMore()}
+      onEndReachedThreshold={1}
+      refreshing={isPulled && isOnline}
+      onRefresh={refresh}
+      // A new item at the top should be seen, not scrolled past.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        paddingHorizontal: space.lg,
+        paddingBottom: space.xl + insets.bottom,
+      }}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import { router, useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { refreshStale } from '../data/query-client';
+import { COMMON } from '../i18n/common';
+import { useLanguage } from '../i18n/language';
+import { IconButton } from '../ui/button';
+import { ChevronLeftIcon } from '../ui/icons';
+import { Column, Row } from '../ui/layout';
+import { Heading } from '../ui/text';
+import { COLUMN, space, TARGET, useTheme } from '../ui/theme';
+import { type Freshness, OfflineBanner } from './offline-banner';
+
+/** A page opened from a link has nothing behind it. */
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+interface Props {
+  title?: string;
+  children: ReactNode;
+  /** A tab, or a step of the first run, has no way back. */
+  root?: boolean;
+  actions?: ReactNode;
+  /** The main action, kept within reach of a thumb. */
+  footer?: ReactNode;
+  /** The content is a list that scrolls by itself. */
+  list?: boolean;
+  /** The query whose age the offline banner gives. */
+  source?: Freshness;
+}
+
+export function Screen({ title, children, root, actions, footer, list, source }: Props) {
+  const { colors } = useTheme();
+  const { t } = useLanguage();
+  const insets = useSafeAreaInsets();
+  // Screens stay mounted behind one another, so coming back must ask again.
+  useFocusEffect(useCallback(() => void refreshStale(), []));
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{ flex: 1, backgroundColor: colors.ground, paddingTop: insets.top }}
+    >
+      <Row style={[styles.header, !root && { paddingLeft: space.xs }]}>
+        {!root && <IconButton label={t(COMMON.back)} icon={ChevronLeftIcon} onPress={goBack} />}
+        <Column fill>{title ? <Heading size="title">{title}</Heading> : null}</Column>
+        {actions}
+      </Row>
+      <OfflineBanner source={source} />
+      {list ? (
+        <Column fill style={COLUMN}>
+          {children}
+        </Column>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: space.xl + (footer ? 0 : insets.bottom) },
+          ]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer ? (
+        <View style={{ backgroundColor: colors.card, paddingBottom: insets.bottom }}>
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    ...COLUMN,
+    minHeight: TARGET + space.xl,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  content: { ...COLUMN, flexGrow: 1, gap: space.md, paddingHorizontal: space.lg },
+  footer: { ...COLUMN, paddingHorizontal: space.lg, paddingVertical: space.md },
+});

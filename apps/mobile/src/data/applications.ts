@@ -1,0 +1,75 @@
+import {
+  type Application,
+  cursorPaging,
+  itemsOf,
+  newIdempotencyKey,
+  unwrap,
+} from '@single-shift/api-client';
+import type { Section } from '@single-shift/rules';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { api } from './api';
+import { cachedItems, startingFrom } from './paging';
+
+/** All that is still to come fits one page, so that it is all there offline. */
+const UPCOMING_PAGE_SIZE = 100;
+
+export function useApplications(section: Section) {
+  const limit = section === 'applied' || section === 'confirmed' ? UPCOMING_PAGE_SIZE : undefined;
+  return useInfiniteQuery({
+    queryKey: ['applications', section],
+    queryFn: ({ pageParam: cursor }) =>
+      unwrap(api.GET('/applications', { params: { query: { section, cursor, limit } } })),
+    ...cursorPaging,
+  });
+}
+
+export const useApplication = (id: string) =>
+  useQuery({
+    queryKey: ['application', id],
+    queryFn: () => unwrap(api.GET('/applications/{id}', { params: { path: { id } } })),
+    ...startingFrom(id, () => cachedItems<Application>('applications')),
+  });
+
+export function useActiveApplications(): Application[] {
+  return [
+    ...itemsOf(useApplications('confirmed').data),
+    ...itemsOf(useApplications('applied').data),
+  ];
+}
+
+export const useSchedule = () =>
+  useQuery({ queryKey: ['schedule'], queryFn: () => unwrap(api.GET('/schedule')) });
+
+/** Trying again after a lost reply sends the same key, and so finds the same application. */
+export function useApply(postingId: string) {
+  const [key] = useState(newIdempotencyKey);
+  return useMutation({
+    mutationFn: () =>
+      unwrap(
+        api.POST('/applications', { body: { postingId }, headers: { 'idempotency-key': key } }),
+      ),
+  });
+}
+
+export const useWithdraw = (id: string) =>
+  useMutation({
+    mutationFn: () => unwrap(api.POST('/applications/{id}/withdraw', { params: { path: { id } } })),
+  });
+
+export const useCancel = (id: string) =>
+  useMutation({
+    mutationFn: () => unwrap(api.POST('/applications/{id}/cancel', { params: { path: { id } } })),
+  });
+
+export const useReportLate = (id: string) =>
+  useMutation({
+    mutationFn: (body: { minutes: number; message: string | null }) =>
+      unwrap(api.POST('/applications/{id}/late', { params: { path: { id } }, body })),
+  });
+
+export const useReportAbsence = (id: string) =>
+  useMutation({
+    mutationFn: (body: { message: string | null }) =>
+      unwrap(api.POST('/applications/{id}/absence', { params: { path: { id } }, body })),
+  });

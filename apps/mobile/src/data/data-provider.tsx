@@ -1,0 +1,61 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { focusManager, onlineManager, type Query } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import type { ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { version } from '../../package.json';
+import { watchConnection } from '../device/connection';
+import { storage } from '../device/storage';
+import { CACHE_LIFETIME_MS, queryClient } from './query-client';
+import { useSession } from './session';
+
+/** Only these reach the disk. The profile, pay, bank and identity never do. */
+const SAVED_FOR_OFFLINE: unknown[] = [
+  'agency',
+  'viewer',
+  'postings',
+  'posting',
+  'applications',
+  'application',
+  'points',
+];
+
+/** Older searches are dropped, so that the saved cache stays small however much one browses. */
+const SEARCHES_SAVED = 8;
+
+function isSaved(query: Query): boolean {
+  const [kind] = query.queryKey;
+  if (query.state.data === undefined || !SAVED_FOR_OFFLINE.includes(kind)) return false;
+  if (kind !== 'postings') return true;
+  const searches = queryClient.getQueryCache().findAll({ queryKey: ['postings'] });
+  return (
+    searches.filter((other) => other.state.dataUpdatedAt > query.state.dataUpdatedAt).length <
+    SEARCHES_SAVED
+  );
+}
+
+const persister = createAsyncStoragePersister({ storage, key: 'cache', throttleTime: 250 });
+
+onlineManager.setEventListener(watchConnection);
+focusManager.setEventListener((report) => {
+  const subscription = AppState.addEventListener('change', (state) => report(state === 'active'));
+  return () => subscription.remove();
+});
+
+export function DataProvider({ children }: { children: ReactNode }) {
+  const cacheId = useSession((session) => session.cacheId);
+  return (
+    <PersistQueryClientProvider
+      key={cacheId}
+      client={queryClient}
+      persistOptions={{
+        persister,
+        buster: `${version} ${cacheId}`,
+        maxAge: CACHE_LIFETIME_MS,
+        dehydrateOptions: { shouldDehydrateQuery: isSaved },
+      }}
+    >
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Category, Day } from '@single-shift/rules';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { storage } from '../device/storage';
+
+export interface Filters {
+  dateFrom?: Day;
+  dateTo?: Day;
+  /** Unset follows the worker's own prefecture, and null is all of Japan. */
+  prefecture?: string | null;
+  area?: string;
+  category?: Category;
+  minHourlyYen?: number;
+  noExperienceOk?: boolean;
+  dailyPayOk?: boolean;
+}
+
+interface LocalState {
+  filters: Filters;
+  /** What has been packed, by application. */
+  ticks: Record<string, string[]>;
+  /** These two are about the device, and outlast a sign-out. */
+  pushAnswer: 'granted' | 'declined' | null;
+  locationDenied: boolean;
+}
+
+/** What the app remembers by itself between starts. */
+export const useLocalState = create(
+  persist((): LocalState => ({ filters: {}, ticks: {}, pushAnswer: null, locationDenied: false }), {
+    name: 'local-state',
+    storage: createJSONStorage(() => storage),
+  }),
+);
+
+export const resetLocalState = () => useLocalState.setState({ filters: {}, ticks: {} });
+
+export const changeFilters = (changes: Filters) =>
+  useLocalState.setState(({ filters }) => ({ filters: { ...filters, ...changes } }));

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { PagedList } from '../../components/paged-list';
+import { PostingCard } from '../../components/posting-card';
+import { Screen } from '../../components/screen';
+import { useViewer } from '../../data/me';
+import { useSearch } from '../../data/postings';
+import { COMMON } from '../../i18n/common';
+import { useLanguage } from '../../i18n/language';
+import { Button } from '../../ui/button';
+import { SearchIcon } from '../../ui/icons';
+import { Row } from '../../ui/layout';
+import { Placeholder } from '../../ui/placeholder';
+import { Heading } from '../../ui/text';
+import { AvailablePay } from './available-pay';
+import { HeaderActions } from './header-actions';
+import { LocationCard } from './location-card';
+import { NextShift } from './next-shift';
+
+const TEXT = {
+  greeting: (name: string) => ({ ja: `こんにちは、${name}さん`, en: `Hello, ${name}` }),
+  featured: { ja: 'おすすめのシフト', en: 'Featured shifts' },
+  all: { ja: 'すべて見る', en: 'See all' },
+  noneFeatured: { ja: 'いま、おすすめのシフトはありません', en: 'Nothing is featured right now' },
+};
+
+const openSearch = () => router.navigate('/search');
+
+export function HomeScreen() {
+  const { t } = useLanguage();
+  const viewer = useViewer().data;
+  const featured = useSearch({ featured: true, prefecture: viewer?.prefecture ?? undefined });
+  const header = (
+    <>
+      <NextShift />
+      <AvailablePay />
+      <LocationCard />
+      <Row spread>
+        <Heading>{t(TEXT.featured)}</Heading>
+        <Button kind="link" label={t(TEXT.all)} onPress={openSearch} />
+      </Row>
+    </>
+  );
+  const empty = (
+    <Placeholder icon={SearchIcon} title={t(TEXT.noneFeatured)}>
+      <Button label={t(COMMON.findShifts)} onPress={openSearch} />
+    </Placeholder>
+  );
+  return (
+    <Screen
+      root
+      list
+      title={t(TEXT.greeting(viewer?.givenName ?? ''))}
+      actions={<HeaderActions />}
+      source={featured}
+    >
+      <PagedList query={featured} keyOf={(posting) => posting.id} header={header} empty={empty}>
+        {(posting) => <PostingCard posting={posting} />}
+      </PagedList>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import type { Application } from '@single-shift/api-client';
+import { END_CAUSE_LABELS, formatInstant } from '@single-shift/words';
+import { router } from 'expo-router';
+import { ApplicationTags } from '../../components/application-tags';
+import { dotted } from '../../components/card-heading';
+import { LeaveShift } from '../../components/leave-shift';
+import { SentNotice } from '../../components/sent-notice';
+import { ShiftSummary } from '../../components/shift-summary';
+import { useNow } from '../../data/clock';
+import { useLanguage } from '../../i18n/language';
+import { Card } from '../../ui/card';
+import { Tappable } from '../../ui/tappable';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+
+const TEXT = {
+  answerBy: (time: string) => ({
+    ja: `${time}までに結果をお知らせします`,
+    en: `An answer comes by ${time}`,
+  }),
+  awaitingHours: {
+    ja: '勤務時間の承認を待っています',
+    en: 'Waiting for your hours to be approved',
+  },
+};
+
+function destinationOf({ id, status, postingId }: Application) {
+  if (status === 'confirmed') return `/day/${id}` as const;
+  return status === 'completed'
+    ? (`/earnings/${id}` as const)
+    : (`/postings/${postingId}` as const);
+}
+
+export function ApplicationCard({ application }: { application: Application }) {
+  const { t, language } = useLanguage();
+  const now = useNow();
+  const { status, posting, endCause, endReason } = application;
+  const note = dotted(
+    status === 'applied' && t(TEXT.answerBy(formatInstant(application.expiresAt, language))),
+    status === 'confirmed' && new Date(posting.endsAt) <= now && t(TEXT.awaitingHours),
+    endCause && endCause !== 'worker' && t(END_CAUSE_LABELS[endCause]),
+    endReason,
+  );
+  return (
+    <Card>
+      <Tappable
+        role="link"
+        onPress={() => router.push(destinationOf(application))}
+        style={{ gap: space.sm }}
+      >
+        <ApplicationTags application={application} />
+        <ShiftSummary posting={posting} yen={application.approvedYen ?? undefined} />
+        {note ? (
+          <Text size="small" quiet>
+            {note}
+          </Text>
+        ) : null}
+      </Tappable>
+      <SentNotice application={application} />
+      <LeaveShift key={application.id} application={application} />
+    </Card>
+  );
+}

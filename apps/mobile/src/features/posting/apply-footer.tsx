@@ -1,0 +1,41 @@
+import type { Posting } from '@single-shift/api-client';
+import { availabilityRefusal, refusalToApply } from '@single-shift/rules';
+import { describeRefusal, formatInstant } from '@single-shift/words';
+import { WriteButton } from '../../components/write-button';
+import { useSchedule } from '../../data/applications';
+import { useNow } from '../../data/clock';
+import { useMe } from '../../data/me';
+import { useLanguage } from '../../i18n/language';
+import { Callout } from '../../ui/callout';
+import { Text } from '../../ui/text';
+
+const TEXT = {
+  deadline: (time: string) => ({
+    ja: `応募締切 ${time} · 履歴書・面接なし`,
+    en: `Apply by ${time} · No résumé or interview`,
+  }),
+  apply: { ja: 'このシフトに応募する', en: 'Apply for this shift' },
+};
+
+export function ApplyFooter({ posting, onApply }: { posting: Posting; onApply: () => void }) {
+  const { t, language } = useLanguage();
+  const now = useNow();
+  const worker = useMe().data;
+  const heldTimes = useSchedule().data?.items;
+  const refusal =
+    worker?.hasProfile && heldTimes
+      ? refusalToApply({ worker, posting, heldTimes }, now)
+      : availabilityRefusal(posting, now);
+  return (
+    <>
+      {refusal ? (
+        <Callout tone="notice" text={describeRefusal(refusal, language)} />
+      ) : (
+        <Text size="small" quiet center>
+          {t(TEXT.deadline(formatInstant(posting.deadline, language)))}
+        </Text>
+      )}
+      <WriteButton label={t(TEXT.apply)} disabled={refusal !== null} onPress={onApply} />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useLocalState } from '../../data/local-state';
+import { registerDevice } from '../../data/me';
+import { markShown, useInbox } from '../../data/notifications';
+import { refreshAll } from '../../data/query-client';
+import { onNotificationTap, pushToken, showNotification } from '../../device/notifications';
+
+/** What fails here is tried again at the next start or fetch, and the inbox has it regardless. */
+const leaveForNextTime = () => undefined;
+
+/** Shows what the server has queued as local notifications, and keeps the screens in step. */
+export function usePushes(): void {
+  const inbox = useInbox().data?.pages[0];
+  const isGranted = useLocalState((state) => state.pushAnswer === 'granted');
+
+  const toShow = inbox?.toShow;
+  useEffect(() => {
+    if (!toShow?.length) return;
+    const unread = toShow.filter((push) => !push.read);
+    Promise.all(unread.map(showNotification))
+      .then(() => markShown(toShow.map((push) => push.id)))
+      .catch(leaveForNextTime);
+  }, [toShow]);
+
+  const newest = inbox?.items[0]?.sequence;
+  useEffect(() => {
+    if (newest) void refreshAll();
+  }, [newest]);
+
+  useEffect(() => {
+    if (!isGranted) return;
+    pushToken()
+      .then((token) => (token ? registerDevice(token) : undefined))
+      .catch(leaveForNextTime);
+  }, [isGranted]);
+
+  useEffect(() => onNotificationTap(() => router.navigate('/notifications')), []);
+}
