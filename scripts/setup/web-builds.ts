@@ -1,5 +1,6 @@
-import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, globSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { capture } from '../process/run.ts';
 import { workspaceScript } from '../process/workspace-script.ts';
 import { withProgress } from '../progress.ts';
@@ -18,6 +19,19 @@ async function buildIfStale(workspace: string, title: string): Promise<void> {
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) return;
 
   rmSync(stamp, { force: true });
-  await withProgress(title, () => capture(workspaceScript(workspace, 'build')));
+  await withProgress(title, async () => {
+    await capture(workspaceScript(workspace, 'build'));
+    compress(join(workspace, 'dist'));
+  });
   writeFileSync(stamp, fingerprint);
+}
+
+/** The server sends these twins to browsers that take them. Over plain HTTP that is gzip alone. */
+function compress(folder: string): void {
+  const quality = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+  for (const file of globSync(join(folder, '**/*.{js,css}'))) {
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes, quality));
+    writeFileSync(`${file}.gz`, gzipSync(bytes));
+  }
 }

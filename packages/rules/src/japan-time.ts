@@ -52,3 +52,9 @@ export function addMonths(day: Day, months: number): Day {
   const nextMonth = firstOfMonth(months + 1);
   return sameDate < nextMonth ? sameDate : nextMonth;
 }
+
+/** The moment closest to `planned` at which clocks show `time`, on whichever side of midnight. */
+export function instantNear(planned: Instant, time: TimeOfDay): Date {
+  const sameDay = instantAt(dayOf(planned), time);
+  return addMs(sameDay, Math.round((epochMs(planned) - sameDay.getTime()) / DAY_MS) * DAY_MS);
+}

@@ -64,3 +64,14 @@ export function readNumber(text: string): number | string {
   const isNumber = /^[-+]?(\d+|\d{1,3}(,\d{3})+)(\.\d+)?$/.test(plain);
   return isNumber ? Number(plain.replace(/,/g, '')) : plain;
 }
+
+/** A position pasted as two numbers, or inside the address of a Google or GSI map. */
+export function readPosition(text: string): { lat: number; lng: number } | undefined {
+  const plain = narrow(text).replace(/%2C/gi, ',');
+  // A Google address gives the place as !3d…!4d…, and before that the middle of the view.
+  const [, lat, lng] =
+    /!3d([\d.]+)!4d([\d.]+)/.exec(plain) ??
+    /(?:^|\D)(\d{2}\.\d+)[\s,、/]+(\d{3}\.\d+)/.exec(plain) ??
+    [];
+  return lat && lng ? { lat: Number(lat), lng: Number(lng) } : undefined;
+}

@@ -90,3 +90,7 @@ export function formatMonth(yearAndMonth: string, language: Language): string {
 
 /** `+¥350`, `−¥700` */
 export const formatYenChange = (yen: number): string => (yen < 0 ? '' : '+') + formatYen(yen);
+
+/** Joins the parts of a line, leaving out those that are empty. */
+export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');

@@ -9,3 +9,4 @@ export * from './prefectures.ts';
 export * from './refusals.ts';
 export * from './term-changes.ts';
 export * from './pay-labels.ts';
+export * from './training.ts';

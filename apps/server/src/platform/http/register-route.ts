@@ -46,8 +46,9 @@ export function registerRoute(
     },
     // Before the body is read, so that a stranger learns nothing from its validation.
     async onRequest(request, reply) {
-      reply.header('cache-control', 'no-store');
       const visitor = contextFor(services, { kind: 'visitor' });
+      // The app judges deadlines by this date, so it comes from the clock that the rules use.
+      reply.headers({ 'cache-control': 'no-store', date: visitor.now.toUTCString() });
       request.actor = await admit(visitor, request, access, findCaller);
     },
     handler(request, reply) {

@@ -17,6 +17,7 @@ async function serveBuild(pages: FastifyInstance, root: string): Promise<void> {
   await pages.register(staticFiles, {
     root,
     redirect: true,
+    preCompressed: true,
     cacheControl: false,
     setHeaders(reply, file) {
       const isHashed = HASHED_FILE.test(file);

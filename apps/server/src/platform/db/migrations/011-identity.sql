@@ -30,4 +30,6 @@ create table bank_accounts (
   needs_approval boolean not null,
   created_at timestamptz not null
 );
-create unique index on bank_accounts (worker_id) where is_current;
+create index on bank_accounts (worker_id);
+create unique index bank_accounts_one_current on bank_accounts (worker_id) where is_current;
+create index bank_accounts_unapproved on bank_accounts (id) where needs_approval;

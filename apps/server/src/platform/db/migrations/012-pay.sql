@@ -62,6 +62,7 @@ create unique index payouts_once_a_day on payouts (worker_id, requested_on)
   where kind = 'same_day' and status <> 'failed';
 create index on payouts (worker_id, id);
 create index payouts_waiting on payouts (requested_at, id) where settled_at is null or disputed;
+create index payouts_disputed on payouts (worker_id) where disputed;
 create index payouts_settled on payouts (settled_at, id) where settled_at is not null;
 
 -- Only tax that payroll still has to enter may change, and only before the money moves.
@@ -93,3 +94,4 @@ create table payout_taxes (
   primary key (payout_id, employer_id, work_date)
 );
 create index on payout_taxes (application_id);
+create index payout_taxes_missing on payout_taxes (payout_id) where tax_yen is null;
