@@ -54,7 +54,7 @@ const everywhere: IForbiddenRuleType[] = [
   {
     name: 'apps-stay-apart',
     comment: 'What two apps share goes in packages/.',
-    from: { path: '^apps/([^/]+)/' },
+    from: { path: '^apps/([^/]+)/', pathNot: TEST_CODE },
     to: { path: '^apps/', pathNot: '^apps/$1/' },
   },
   {

@@ -1,0 +1,74 @@
+import type { StaffApplication } from '@single-shift/api-client';
+import { dotted, END_CAUSE_LABELS, formatInstant, formatYen } from '@single-shift/words';
+import { useMay } from '../data/session.ts';
+import type { Paged } from '../data/use-paged.ts';
+import { COMMON } from '../i18n/common.ts';
+import { useLanguage } from '../i18n/language.ts';
+import { TwoLines } from '../ui/page.tsx';
+import { PagedTable } from '../ui/paged-table.tsx';
+import { ApplicationActions } from './application-actions.tsx';
+import { EXPERIENCE, ExperienceCell } from './experience-cell.tsx';
+import { PostingCell } from './posting-cell.tsx';
+import { ApplicationTag, DayNoticeTag } from './status-tags.tsx';
+import { WorkerCell } from './worker-cell.tsx';
+
+const expires = (time: string) => ({ ja: `期限 ${time}`, en: `Expires ${time}` });
+
+function StatusCell({ application }: { application: StaffApplication }) {
+  const { t, language } = useLanguage();
+  const { status, endCause, approvedYen, dayNotice } = application;
+  const under = dotted(
+    status === 'applied' && t(expires(formatInstant(application.expiresAt, language))),
+    endCause && t(END_CAUSE_LABELS[endCause]),
+    application.endReason,
+    approvedYen !== null && formatYen(approvedYen),
+  );
+  return (
+    <TwoLines under={under}>
+      <ApplicationTag status={status} />{' '}
+      {status === 'confirmed' && dayNotice && <DayNoticeTag notice={dayNotice} />}
+    </TwoLines>
+  );
+}
+
+interface Props {
+  list: Paged<StaffApplication>;
+  empty: string;
+  /** The page is about this, so its column would only repeat. */
+  about?: 'posting' | 'worker';
+}
+
+export function ApplicationTable({ list, empty, about }: Props) {
+  const { t } = useLanguage();
+  const may = useMay();
+  return (
+    <PagedTable
+      list={list}
+      empty={empty}
+      keyOf={(application) => application.id}
+      columns={[
+        about !== 'worker' && {
+          header: t(COMMON.worker),
+          cell: ({ worker, posting }) => <WorkerCell worker={worker} on={posting.date} />,
+        },
+        about !== 'worker' && {
+          header: t(EXPERIENCE),
+          cell: ({ worker }) => <ExperienceCell worker={worker} />,
+        },
+        about !== 'posting' && {
+          header: t(COMMON.shift),
+          cell: ({ posting }) => <PostingCell posting={posting} />,
+        },
+        {
+          header: t(COMMON.status),
+          cell: (application) => <StatusCell application={application} />,
+        },
+        may('coordinator') && {
+          header: t(COMMON.actions),
+          kind: 'actions',
+          cell: (application) => <ApplicationActions application={application} />,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { PREFECTURES } from '@single-shift/rules';
+import { prefectureName } from '@single-shift/words';
+import { useLanguage } from '../i18n/language.ts';
+import { SelectField } from '../ui/inputs.tsx';
+
+export function PrefectureField() {
+  const { language } = useLanguage();
+  return (
+    <SelectField
+      name="prefecture"
+      options={PREFECTURES}
+      labelOf={(code) => prefectureName(code, language)}
+    />
+  );
+}

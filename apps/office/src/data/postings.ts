@@ -1,0 +1,33 @@
+import { unwrap } from '@single-shift/api-client';
+import type { PostingInput } from '@single-shift/rules';
+import { useQuery } from '@tanstack/react-query';
+import { api, asJson, byId, once, type QueryOf } from './api.ts';
+import { FRESH, usePaged } from './use-paged.ts';
+
+export const usePostings = (filter: QueryOf<'/staff/postings'>) =>
+  usePaged(
+    ['postings', filter],
+    (cursor) => api.GET('/staff/postings', { params: { query: { ...filter, cursor } } }),
+    FRESH,
+  );
+
+export const usePosting = (id: string) =>
+  useQuery({
+    queryKey: ['posting', id],
+    queryFn: () => unwrap(api.GET('/staff/postings/{id}', byId(id))),
+    ...FRESH,
+  });
+
+export const createPosting = (posting: PostingInput & { draft: boolean }, key: string) =>
+  unwrap(api.POST('/staff/postings', { body: asJson(posting), ...once(key) }));
+
+export const editPosting = (id: string, posting: PostingInput & { version: number }) =>
+  unwrap(api.PUT('/staff/postings/{id}', { ...byId(id), body: asJson(posting) }));
+
+export const publishPosting = (id: string) =>
+  unwrap(api.POST('/staff/postings/{id}/publish', byId(id)));
+
+export const closePosting = (id: string) =>
+  unwrap(api.POST('/staff/postings/{id}/close', byId(id)));
+
+export const deleteDraft = (id: string) => unwrap(api.DELETE('/staff/postings/{id}', byId(id)));

@@ -1,0 +1,118 @@
+import { Button, Checkbox, Group } from '@mantine/core';
+import type { StaffPosting } from '@single-shift/api-client';
+import { fullName, sumOf } from '@single-shift/rules';
+import { dotted, formatDay, formatHours, formatYen } from '@single-shift/words';
+import { useParams } from '@tanstack/react-router';
+import { WorkerCell } from '../../components/worker-cell.tsx';
+import { useRoster } from '../../data/attendance.ts';
+import { useNow } from '../../data/clock.ts';
+import { usePosting } from '../../data/postings.ts';
+import { useMay } from '../../data/session.ts';
+import { COMMON, PAGES } from '../../i18n/common.ts';
+import { useLanguage } from '../../i18n/language.ts';
+import { Figures, Page, Section } from '../../ui/page.tsx';
+import { PagedTable } from '../../ui/paged-table.tsx';
+import { QueryView } from '../../ui/query-view.tsx';
+import { HoursCell } from './hours-cell.tsx';
+import { RowActions } from './row-actions.tsx';
+import { RowStatus } from './row-status.tsx';
+import { type SheetRow, useRosterSheet } from './use-roster-sheet.ts';
+
+const TEXT = {
+  booked: { ja: '確定', en: 'Booked' },
+  approved: { ja: '承認済み', en: 'Approved' },
+  open: { ja: '承認待ち', en: 'To approve' },
+  openPay: { ja: '承認待ちの給与', en: 'Pay to approve' },
+  selected: (count: number) => ({ ja: `${count}名を選択中`, en: `${count} selected` }),
+  approveAll: (yen: string) => ({ ja: `まとめて承認 ${yen}`, en: `Approve selected ${yen}` }),
+  hours: { ja: '出勤・退勤・休憩（分）', en: 'In, out, break (min)' },
+  nobody: { ja: '確定したワーカーはいません。', en: 'Nobody is booked.' },
+};
+
+const payOf = (rows: SheetRow[]) => formatYen(sumOf(rows, (row) => row.yen ?? 0));
+
+function shownPay({ isOpen, yen, line }: SheetRow): string {
+  const shown = isOpen ? yen : line.application.approvedYen;
+  return typeof shown === 'number' ? formatYen(shown) : '—';
+}
+
+function Roster({ posting }: { posting: StaffPosting }) {
+  const { t, language } = useLanguage();
+  const now = useNow();
+  const mayRecord = useMay()('coordinator') && new Date(posting.startsAt) <= now;
+  const roster = useRoster(posting.id);
+  const { rowOf, approve } = useRosterSheet(new Date(posting.endsAt) <= now);
+  const rows = roster.items.map(rowOf);
+  const [open, ticked] = [rows.filter((row) => row.isOpen), rows.filter((row) => row.isTicked)];
+
+  const bulk = mayRecord &&
+    open.length > 0 && {
+      title: t(TEXT.selected(ticked.length)),
+      actions: (
+        <Button
+          disabled={ticked.length === 0}
+          loading={approve.isPending}
+          onClick={() => approve.mutate(ticked)}
+        >
+          {t(TEXT.approveAll(payOf(ticked)))}
+        </Button>
+      ),
+    };
+  const nameCell = ({ line: { application }, isOpen, isTicked, tick }: SheetRow) => (
+    <Group gap="sm" wrap="nowrap">
+      {mayRecord && (
+        <Checkbox
+          aria-label={fullName(application.worker)}
+          disabled={!isOpen}
+          checked={isTicked}
+          onChange={({ target }) => tick(target.checked)}
+        />
+      )}
+      <WorkerCell worker={application.worker} on={posting.date} />
+    </Group>
+  );
+  return (
+    <Page
+      title={`${posting.title} ${formatHours(posting, language)}`}
+      above={dotted(t(PAGES.attendance), formatDay(posting.date, language), posting.venueName)}
+    >
+      <Figures
+        figures={[
+          [t(TEXT.booked), `${posting.filled - posting.waitingCount} / ${posting.slots}`],
+          [
+            t(TEXT.approved),
+            rows.filter(({ line }) => line.application.status === 'completed').length,
+          ],
+          [t(TEXT.open), open.length],
+          [t(TEXT.openPay), payOf(open)],
+        ]}
+      />
+      <Section {...bulk}>
+        <PagedTable
+          list={{ query: roster.query, items: rows }}
+          empty={t(TEXT.nobody)}
+          keyOf={(row) => row.id}
+          columns={[
+            { header: t(COMMON.worker), cell: nameCell },
+            {
+              header: t(TEXT.hours),
+              cell: (row) => <HoursCell row={row} isEditable={mayRecord} />,
+            },
+            { header: t(COMMON.pay), kind: 'figure', cell: (row) => <b>{shownPay(row)}</b> },
+            { header: t(COMMON.status), cell: (row) => <RowStatus row={row} /> },
+            mayRecord && {
+              header: t(COMMON.actions),
+              kind: 'actions',
+              cell: (row) => <RowActions row={row} onApprove={() => approve.mutate([row])} />,
+            },
+          ]}
+        />
+      </Section>
+    </Page>
+  );
+}
+
+export function RosterPage() {
+  const { id } = useParams({ from: '/attendance/$id' });
+  return <QueryView query={usePosting(id)}>{(posting) => <Roster posting={posting} />}</QueryView>;
+}

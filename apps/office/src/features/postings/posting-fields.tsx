@@ -1,0 +1,86 @@
+import { Group, SimpleGrid } from '@mantine/core';
+import type { StaffPosting } from '@single-shift/api-client';
+import { CATEGORIES } from '@single-shift/rules';
+import { CATEGORY_LABELS } from '@single-shift/words';
+import { COMMON } from '../../i18n/common.ts';
+import { useLanguage } from '../../i18n/language.ts';
+import {
+  CheckField,
+  LongTextField,
+  NumberField,
+  SelectField,
+  TextField,
+} from '../../ui/inputs.tsx';
+import { Section } from '../../ui/page.tsx';
+import { Estimate } from './estimate.tsx';
+import { VenueField } from './venue-field.tsx';
+
+export const FLAGS = [
+  'noExperienceOk',
+  'dailyPayOk',
+  'trainingRecommended',
+  'adultsOnly',
+  'featured',
+] as const;
+
+const TEXT = {
+  job: { ja: '仕事', en: 'The job' },
+  time: { ja: '日時と給与', en: 'Time and pay' },
+  day: { ja: '当日の案内', en: 'On the day' },
+  meetingTime: { ja: '集合時刻です。', en: 'This is the meeting time.' },
+  nextDay: { ja: '翌日は 25:00 とも書けます。', en: 'Past midnight, 25:00 works too.' },
+  daily: { ja: '入力すると時給より優先されます。', en: 'If given, it replaces the hourly pay.' },
+  deadline: { ja: '日本時間。空欄なら開始時刻です。', en: 'Japan time. Blank means the start.' },
+  onePerLine: { ja: '1行に1つ', en: 'One on each line' },
+  bookedOnly: {
+    ja: '確定したワーカーにだけ表示されます。',
+    en: 'Shown to confirmed workers only.',
+  },
+};
+
+export function PostingFields({ posting }: { posting?: StaffPosting }) {
+  const { t } = useLanguage();
+  return (
+    <>
+      <Section title={t(TEXT.job)}>
+        <TextField name="title" />
+        <SimpleGrid cols={{ base: 1, sm: 3 }}>
+          <VenueField initial={posting && { value: posting.venueId, label: posting.venueName }} />
+          <SelectField
+            name="category"
+            options={CATEGORIES}
+            labelOf={(category) => t(CATEGORY_LABELS[category])}
+          />
+          <NumberField name="slots" />
+        </SimpleGrid>
+        <Group>
+          {FLAGS.map((flag) => (
+            <CheckField key={flag} name={flag} />
+          ))}
+        </Group>
+      </Section>
+      <Section title={t(TEXT.time)}>
+        <SimpleGrid cols={{ base: 1, xs: 2, lg: 4 }}>
+          <TextField name="date" type="date" />
+          <NumberField name="startTime" placeholder="10:00" description={t(TEXT.meetingTime)} />
+          <NumberField name="endTime" placeholder="17:00" description={t(TEXT.nextDay)} />
+          <NumberField name="breakMinutes" rightSection={t(COMMON.minutes)} />
+          <NumberField name="hourlyYen" leftSection="¥" />
+          <NumberField name="dailyWageYen" leftSection="¥" description={t(TEXT.daily)} />
+          <NumberField name="transportYen" leftSection="¥" />
+          <TextField name="deadline" type="datetime-local" description={t(TEXT.deadline)} />
+        </SimpleGrid>
+        <Estimate />
+      </Section>
+      <Section title={t(TEXT.day)}>
+        <SimpleGrid cols={{ base: 1, sm: 2 }}>
+          <LongTextField name="duties" description={t(TEXT.onePerLine)} />
+          <LongTextField name="whatToBring" description={t(TEXT.onePerLine)} />
+          <TextField name="meetingPoint" />
+          <TextField name="dayContact" description={t(TEXT.bookedOnly)} />
+        </SimpleGrid>
+        <TextField name="dressCode" />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import type { StaffPosting } from '@single-shift/api-client';
+import {
+  CATEGORY_LABELS,
+  dotted,
+  fieldName,
+  formatDuration,
+  formatInstant,
+  formatShiftTime,
+  formatYen,
+} from '@single-shift/words';
+import { useParams } from '@tanstack/react-router';
+import { ApplicationTable } from '../../components/application-table.tsx';
+import { PostingTag } from '../../components/status-tags.tsx';
+import { useApplications } from '../../data/applications.ts';
+import { usePosting } from '../../data/postings.ts';
+import { useMay } from '../../data/session.ts';
+import { COMMON, PAGES } from '../../i18n/common.ts';
+import { useLanguage } from '../../i18n/language.ts';
+import { Facts, Figures, Page, Section } from '../../ui/page.tsx';
+import { QueryView } from '../../ui/query-view.tsx';
+import { PostingActions } from './posting-actions.tsx';
+import { FLAGS } from './posting-fields.tsx';
+
+const TEXT = {
+  confirmed: { ja: '確定', en: 'Confirmed' },
+  waiting: { ja: '回答待ち', en: 'Waiting' },
+  estimate: { ja: '見込み給与', en: 'Estimated pay' },
+  details: { ja: '内容', en: 'Details' },
+  conditions: { ja: '条件', en: 'Conditions' },
+  none: { ja: '応募はまだありません。', en: 'Nobody has applied yet.' },
+};
+
+function PostingDetails({ posting }: { posting: StaffPosting }) {
+  const { t, language } = useLanguage();
+  const values = {
+    category: t(CATEGORY_LABELS[posting.category]),
+    hourlyYen: formatYen(posting.hourlyYen),
+    dailyWageYen: posting.dailyWageYen && formatYen(posting.dailyWageYen),
+    transportYen: formatYen(posting.transportYen),
+    breakMinutes: formatDuration(posting.breakMinutes, language),
+    deadline: formatInstant(posting.deadline, language),
+    employerName: posting.employerName,
+    meetingPoint: posting.meetingPoint,
+    dayContact: posting.dayContact,
+    duties: posting.duties.join('\n'),
+    whatToBring: posting.whatToBring.join('\n'),
+    dressCode: posting.dressCode,
+  };
+  const flags = dotted(...FLAGS.map((flag) => posting[flag] && fieldName(flag, language)));
+  const facts = Object.entries(values).map(([field, value]): [string, typeof value] => [
+    fieldName(field, language),
+    value,
+  ]);
+  return <Facts facts={[...facts, [t(TEXT.conditions), flags]]} />;
+}
+
+export function PostingPage() {
+  const { t, language } = useLanguage();
+  const may = useMay();
+  const { id } = useParams({ from: '/postings/$id' });
+  const applications = useApplications({ postingId: id, limit: 50 });
+  return (
+    <QueryView query={usePosting(id)}>
+      {(posting) => (
+        <Page
+          title={posting.title}
+          above={dotted(formatShiftTime(posting, language), posting.venueName)}
+          actions={may('coordinator') && <PostingActions posting={posting} />}
+        >
+          <Figures
+            figures={[
+              [t(COMMON.status), <PostingTag key="status" status={posting.status} />],
+              [t(TEXT.confirmed), `${posting.filled - posting.waitingCount} / ${posting.slots}`],
+              [t(TEXT.waiting), posting.waitingCount],
+              [t(TEXT.estimate), formatYen(posting.estimatedYen)],
+            ]}
+          />
+          <Section title={t(PAGES.applicants)}>
+            <ApplicationTable list={applications} about="posting" empty={t(TEXT.none)} />
+          </Section>
+          <Section title={t(TEXT.details)}>
+            <PostingDetails posting={posting} />
+          </Section>
+        </Page>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,93 @@
+import { Group, Stack, Text } from '@mantine/core';
+import type { Attention, Staff } from '@single-shift/api-client';
+import type { StaffRole } from '@single-shift/rules';
+import { type Bilingual, dotted, STAFF_ROLE_LABELS } from '@single-shift/words';
+import { Link, type LinkProps } from '@tanstack/react-router';
+import {
+  BuildingIcon,
+  ClipboardListIcon,
+  ClockIcon,
+  GraduationCapIcon,
+  HistoryIcon,
+  IdCardIcon,
+  KeyRoundIcon,
+  LayoutDashboardIcon,
+  type LucideIcon,
+  MailIcon,
+  SettingsIcon,
+  UserCheckIcon,
+  UsersIcon,
+  WalletIcon,
+} from 'lucide-react';
+import { useAttention } from '../../data/agency.ts';
+import { signOut, useMay } from '../../data/session.ts';
+import { formatCount, PAGES } from '../../i18n/common.ts';
+import { useLanguage } from '../../i18n/language.ts';
+import { ActionButton } from '../../ui/action-button.tsx';
+import { Tag } from '../../ui/tag.tsx';
+import { LanguageButton } from './language-button.tsx';
+import classes from './sidebar.module.css';
+
+const SIGN_OUT = { ja: 'ログアウト', en: 'Sign out' };
+
+const ENTRIES: {
+  to: LinkProps['to'];
+  label: Bilingual;
+  icon: LucideIcon;
+  count?: keyof Attention;
+  role?: StaffRole;
+}[] = [
+  { to: '/', label: PAGES.today, icon: LayoutDashboardIcon, count: 'dayNotices' },
+  { to: '/postings', label: PAGES.postings, icon: ClipboardListIcon },
+  { to: '/applicants', label: PAGES.applicants, icon: UserCheckIcon, count: 'waiting' },
+  { to: '/attendance', label: PAGES.attendance, icon: ClockIcon, count: 'toApprove' },
+  { to: '/payouts', label: PAGES.payouts, icon: WalletIcon, count: 'payouts' },
+  {
+    to: '/identity',
+    label: PAGES.identity,
+    icon: IdCardIcon,
+    count: 'identityChecks',
+    role: 'coordinator',
+  },
+  { to: '/workers', label: PAGES.workers, icon: UsersIcon },
+  { to: '/venues', label: PAGES.venues, icon: BuildingIcon },
+  { to: '/training', label: PAGES.training, icon: GraduationCapIcon },
+  { to: '/mail', label: PAGES.mail, icon: MailIcon },
+  { to: '/staff', label: PAGES.staff, icon: KeyRoundIcon, role: 'admin' },
+  { to: '/audit', label: PAGES.audit, icon: HistoryIcon, role: 'admin' },
+  { to: '/settings', label: PAGES.settings, icon: SettingsIcon, role: 'admin' },
+];
+
+export function Sidebar({ staff, onNavigate }: { staff: Staff; onNavigate: () => void }) {
+  const { t } = useLanguage();
+  const may = useMay();
+  const attention = useAttention().data;
+  return (
+    <Stack gap={2} mih="100%">
+      <Text fz={20} fw={700} c="white" p="sm" visibleFrom="md">
+        Single Shift
+      </Text>
+      {ENTRIES.filter(({ role }) => !role || may(role)).map(({ to, label, icon: Icon, count }) => {
+        const waiting = (count && attention?.[count]) ?? 0;
+        return (
+          <Link key={to} to={to} className={classes.link} onClick={onNavigate}>
+            <Icon size={18} aria-hidden />
+            {t(label)}
+            <span className={classes.count}>
+              {waiting > 0 && <Tag tone="notice">{formatCount(waiting)}</Tag>}
+            </span>
+          </Link>
+        );
+      })}
+      <Text size="xs" c="indigo.1" mt="auto" pt="md" px="sm">
+        {dotted(staff.name, t(STAFF_ROLE_LABELS[staff.role]))}
+      </Text>
+      <Group gap={0} justify="space-between">
+        <LanguageButton c="white" />
+        <ActionButton variant="subtle" size="compact-sm" c="white" run={signOut}>
+          {t(SIGN_OUT)}
+        </ActionButton>
+      </Group>
+    </Stack>
+  );
+}

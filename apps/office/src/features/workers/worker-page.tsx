@@ -1,0 +1,72 @@
+import { Text } from '@mantine/core';
+import { fullName } from '@single-shift/rules';
+import { formatInstant } from '@single-shift/words';
+import { useParams } from '@tanstack/react-router';
+import { useState } from 'react';
+import { ApplicationTable } from '../../components/application-table.tsx';
+import { IdTag } from '../../components/status-tags.tsx';
+import { WorkerFacts } from '../../components/worker-facts.tsx';
+import { useApplications } from '../../data/applications.ts';
+import { useMay } from '../../data/session.ts';
+import { issueResetCode, useWorker } from '../../data/workers.ts';
+import { PAGES } from '../../i18n/common.ts';
+import { useLanguage } from '../../i18n/language.ts';
+import { ConfirmDialog } from '../../ui/form-dialog.tsx';
+import { Page, Section } from '../../ui/page.tsx';
+import { QueryView } from '../../ui/query-view.tsx';
+import { Callout } from '../../ui/tag.tsx';
+import { PaySection } from './pay-section.tsx';
+import { PointsSection } from './points-section.tsx';
+
+const TEXT = {
+  profile: { ja: 'プロフィール', en: 'Profile' },
+  noApplications: { ja: '応募はまだありません。', en: 'No applications yet.' },
+  reset: { ja: '再設定コードを発行', en: 'Issue a reset code' },
+  resetNote: {
+    ja: 'このコードがあればアカウントに入れます。登録の電話番号にかけ直すなど、本人であることを確かめてから伝えてください。',
+    en: 'Whoever has the code gets the account. Make sure of who is asking, for instance by calling the number on file.',
+  },
+  code: (code: string, until: string) => ({
+    ja: `再設定コード ${code}（${until}まで有効）`,
+    en: `Reset code ${code}, valid until ${until}`,
+  }),
+};
+
+export function WorkerPage() {
+  const { t, language } = useLanguage();
+  const may = useMay();
+  const { id } = useParams({ from: '/workers/$id' });
+  const applications = useApplications({ workerId: id, limit: 10 });
+  const [issued, setIssued] = useState<Awaited<ReturnType<typeof issueResetCode>>>();
+
+  const reset = may('admin') && (
+    <ConfirmDialog
+      label={t(TEXT.reset)}
+      button={{ variant: 'default' }}
+      run={() => issueResetCode(id).then(setIssued)}
+    >
+      <Text>{t(TEXT.resetNote)}</Text>
+    </ConfirmDialog>
+  );
+  return (
+    <QueryView query={useWorker(id)}>
+      {(worker) => (
+        <Page title={fullName(worker)} above={t(PAGES.workers)} actions={reset}>
+          {issued && (
+            <Callout tone="notice">
+              {t(TEXT.code(issued.code, formatInstant(issued.expiresAt, language)))}
+            </Callout>
+          )}
+          <Section title={t(TEXT.profile)} actions={<IdTag status={worker.idStatus} />}>
+            <WorkerFacts worker={worker} />
+          </Section>
+          <Section title={t(PAGES.applicants)}>
+            <ApplicationTable list={applications} about="worker" empty={t(TEXT.noApplications)} />
+          </Section>
+          <PaySection workerId={id} />
+          <PointsSection workerId={id} />
+        </Page>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,145 @@
+import { APPLICATION_STATUSES, fields } from '@single-shift/rules';
+import {
+  createRootRoute,
+  createRoute,
+  createRouter,
+  lazyRouteComponent as lazy,
+} from '@tanstack/react-router';
+import { z } from 'zod';
+import { NotFound } from '../features/shell/not-found.tsx';
+import { Shell } from '../features/shell/shell.tsx';
+
+// Filters live in the address, so that a view can be bookmarked. One that is mistyped is ignored.
+const optional = <Schema extends z.ZodType>(schema: Schema) => schema.optional().catch(undefined);
+const textSearch = z.object({ q: optional(z.coerce.string()) });
+
+const root = createRootRoute({ component: Shell, notFoundComponent: NotFound });
+const getParentRoute = () => root;
+
+const pages = [
+  createRoute({
+    getParentRoute,
+    path: '/',
+    component: lazy(() => import('../features/today/today-page.tsx'), 'TodayPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/postings',
+    validateSearch: z.object({
+      show: optional(z.enum(['upcoming', 'draft', 'closed', 'past'])),
+      date: optional(fields.day),
+    }),
+    component: lazy(() => import('../features/postings/postings-page.tsx'), 'PostingsPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/postings/new',
+    component: lazy(() => import('../features/postings/new-posting-page.tsx'), 'NewPostingPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/postings/$id',
+    component: lazy(() => import('../features/postings/posting-page.tsx'), 'PostingPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/postings/$id/edit',
+    component: lazy(() => import('../features/postings/edit-posting-page.tsx'), 'EditPostingPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/applicants',
+    validateSearch: z.object({ status: optional(z.enum(APPLICATION_STATUSES)) }),
+    component: lazy(() => import('../features/applicants/applicants-page.tsx'), 'ApplicantsPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/attendance',
+    validateSearch: z.object({ date: optional(fields.day) }),
+    component: lazy(() => import('../features/attendance/attendance-page.tsx'), 'AttendancePage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/attendance/$id',
+    component: lazy(() => import('../features/attendance/roster-page.tsx'), 'RosterPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/payouts',
+    validateSearch: z.object({ show: optional(z.enum(['waiting', 'settled'])) }),
+    component: lazy(() => import('../features/payouts/payouts-page.tsx'), 'PayoutsPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/identity',
+    component: lazy(() => import('../features/identity/queue-page.tsx'), 'QueuePage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/identity/$id',
+    component: lazy(() => import('../features/identity/review-page.tsx'), 'ReviewPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/workers',
+    validateSearch: textSearch,
+    component: lazy(() => import('../features/workers/workers-page.tsx'), 'WorkersPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/workers/$id',
+    component: lazy(() => import('../features/workers/worker-page.tsx'), 'WorkerPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/venues',
+    validateSearch: textSearch,
+    component: lazy(() => import('../features/venues/venues-page.tsx'), 'VenuesPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/training',
+    validateSearch: z.object({ show: optional(z.enum(['upcoming', 'past'])) }),
+    component: lazy(() => import('../features/training/sessions-page.tsx'), 'SessionsPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/training/$id',
+    component: lazy(() => import('../features/training/session-page.tsx'), 'SessionPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/mail',
+    component: lazy(() => import('../features/mail/outbox-page.tsx'), 'OutboxPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/staff',
+    component: lazy(() => import('../features/settings/staff-page.tsx'), 'StaffPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/audit',
+    component: lazy(() => import('../features/settings/audit-page.tsx'), 'AuditPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/settings',
+    component: lazy(() => import('../features/settings/agency-page.tsx'), 'AgencyPage'),
+  }),
+] as const;
+
+export const router = createRouter({
+  routeTree: root.addChildren(pages),
+  basepath: import.meta.env.BASE_URL,
+  defaultPreload: 'intent',
+  scrollRestoration: true,
+  // What was typed on one record's page must not carry over to the next.
+  defaultRemountDeps: ({ params }) => params,
+});
+
+declare module '@tanstack/react-router' {
+  interface Register {
+    router: typeof router;
+  }
+}
