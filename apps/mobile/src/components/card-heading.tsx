@@ -3,10 +3,6 @@ import { Column, Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { CategoryIcon } from './category-icon';
 
-/** Joins the parts of a line, leaving out those that are empty. */
-export const dotted = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
-
 export const CardHeading = ({
   category,
   title,

@@ -7,10 +7,12 @@ import {
   type Path,
   useController,
   useForm,
+  useFormState,
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { problemOf } from '../data/errors';
 import { useLanguage } from '../i18n/language';
+import { Callout } from '../ui/callout';
 import { type ChoicesProps, OneOf } from '../ui/choices';
 import { TextField, type TextFieldProps } from '../ui/text-field';
 
@@ -79,4 +81,11 @@ export function FormChoice<Input extends FieldValues, Value>({
       error={fieldState.error?.message}
     />
   );
+}
+
+/** For the footer of a form so long that its errors may all be out of sight. */
+export function FirstError<Input extends FieldValues>({ control }: Pick<Bound<Input>, 'control'>) {
+  const { errors } = useFormState({ control });
+  const message = Object.values(errors)[0]?.message;
+  return typeof message === 'string' ? <Callout tone="bad" text={message} /> : null;
 }

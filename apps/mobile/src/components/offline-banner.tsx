@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@single-shift/rules';
 import { formatDuration } from '@single-shift/words';
 import { View } from 'react-native';
-import { toDeviceTime, useNow } from '../data/clock';
+import { useDeviceTime } from '../data/clock';
 import { useIsOnline } from '../data/connection';
 import { useLanguage } from '../i18n/language';
 import { Callout } from '../ui/callout';
@@ -25,12 +25,11 @@ export interface Freshness {
 export function OfflineBanner({ source }: { source?: Freshness }) {
   const { t, language } = useLanguage();
   const isOnline = useIsOnline();
-  const now = useNow();
+  const now = useDeviceTime();
   if (isOnline && !source?.isRefetchError) return null;
 
   const minutes =
-    source?.dataUpdatedAt &&
-    Math.max(1, Math.round((toDeviceTime(now) - source.dataUpdatedAt) / MINUTE_MS));
+    source?.dataUpdatedAt && Math.max(1, Math.round((now - source.dataUpdatedAt) / MINUTE_MS));
   const age = minutes ? t(TEXT.age(formatDuration(minutes, language))) : '';
   return (
     <View role="status" style={[COLUMN, { paddingHorizontal: space.lg, paddingBottom: space.sm }]}>

@@ -1,5 +1,5 @@
 import type { Posting } from '@single-shift/api-client';
-import { fieldName } from '@single-shift/words';
+import { dotted, fieldName } from '@single-shift/words';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useAgency } from '../data/agency';
@@ -11,7 +11,6 @@ import { Card } from '../ui/card';
 import { NavigationIcon } from '../ui/icons';
 import { Detail } from '../ui/rows';
 import { space } from '../ui/theme';
-import { dotted } from './card-heading';
 
 const DIRECTIONS = { ja: '経路を調べる', en: 'Directions' };
 

@@ -1,5 +1,5 @@
 import type { Posting } from '@single-shift/api-client';
-import { formatDay, formatDistance, formatHours, formatYen } from '@single-shift/words';
+import { dotted, formatDay, formatDistance, formatHours, formatYen } from '@single-shift/words';
 import { router } from 'expo-router';
 import { useLanguage } from '../i18n/language';
 import { Card } from '../ui/card';
@@ -7,7 +7,7 @@ import { ClockIcon } from '../ui/icons';
 import { Row } from '../ui/layout';
 import { IconLine } from '../ui/rows';
 import { Text } from '../ui/text';
-import { CardHeading, dotted } from './card-heading';
+import { CardHeading } from './card-heading';
 import { PostingTags } from './posting-tags';
 
 const hourly = (yen: string) => ({ ja: `時給 ${yen}`, en: `${yen}/h` });

@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
+import { router, useFocusEffect, useIsFocused } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,11 +33,14 @@ export function Screen({ title, children, root, actions, footer, list, source }:
   const { colors } = useTheme();
   const { t } = useLanguage();
   const insets = useSafeAreaInsets();
-  // Screens stay mounted behind one another, so coming back must ask again.
+  // Screens stay mounted behind one another. Screen readers and a browser's Tab key must not
+  // reach those behind, and coming back to one must ask the server again.
+  const whileBehind = useIsFocused() ? {} : { 'aria-hidden': true, inert: true };
   useFocusEffect(useCallback(() => void refreshStale(), []));
 
   return (
     <KeyboardAvoidingView
+      {...whileBehind}
       behavior="padding"
       style={{ flex: 1, backgroundColor: colors.ground, paddingTop: insets.top }}
     >

@@ -5,8 +5,13 @@ import { queryClient } from './query-client';
 
 export { itemsOf };
 
-/** Every item of the cached lists of one kind, the freshest first, with when it was fetched. */
-export function cachedItems<Item>(kind: string): { item: Item; fetchedAt: number }[] {
+interface Cached<Item> {
+  item: Item;
+  fetchedAt: number;
+}
+
+/** Every item of the cached lists of one kind, the freshest first. */
+export function cachedItems<Item>(kind: string): Cached<Item>[] {
   return queryClient
     .getQueryCache()
     .findAll({ queryKey: [kind] })
@@ -22,7 +27,7 @@ export function cachedItems<Item>(kind: string): { item: Item; fetchedAt: number
 /** Options that start one record from a list that already holds it: at once, and offline too. */
 export const startingFrom = <Item extends { id: string }>(
   id: string,
-  cached: () => { item: Item; fetchedAt: number }[],
+  cached: () => Cached<Item>[],
 ) => {
   const find = () => cached().find(({ item }) => item.id === id);
   return {

@@ -19,7 +19,7 @@ const TEXT = {
     ja: '見つかりません。読みがなやコードでもさがせます。',
     en: 'Nothing found. Try its reading or its code.',
   },
-  useCode: (code: string) => ({ ja: `コード ${code} を使う`, en: `Use code ${code}` }),
+  takeCode: (code: string) => ({ ja: `コード ${code} を使う`, en: `Use code ${code}` }),
   unknown: {
     ja: 'このコードは一覧にありません。通帳でご確認ください。',
     en: 'This code is not in our list. Check it against your passbook.',
@@ -63,7 +63,7 @@ function Finder({ bankCode, onPick }: Pick<Props, 'bankCode' | 'onPick'>) {
               !listings.isPlaceholderData &&
               !items.some((listing) => listing.code === code) && (
                 <LinkRow
-                  label={t(TEXT.useCode(code))}
+                  label={t(TEXT.takeCode(code))}
                   onPress={() => onPick({ code, name: null })}
                 />
               )}

@@ -1,7 +1,12 @@
 import type { Earning } from '@single-shift/api-client';
-import { formatDay, formatDuration, formatYen, PAY_STATUS_LABELS } from '@single-shift/words';
+import {
+  dotted,
+  formatDay,
+  formatDuration,
+  formatYen,
+  PAY_STATUS_LABELS,
+} from '@single-shift/words';
 import { router } from 'expo-router';
-import { dotted } from '../../components/card-heading';
 import { useLanguage } from '../../i18n/language';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';

@@ -1,11 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
 import { PagedList } from '../../components/paged-list';
 import { NoDataYet } from '../../components/query-view';
 import { Screen } from '../../components/screen';
 import { itemsOf } from '../../data/paging';
 import { useEarnings, useEarningsSummary, usePayouts } from '../../data/pay';
-import { refreshAll } from '../../data/query-client';
+import { useRefreshOnChange } from '../../data/use-refresh-on-change';
 import { COMMON } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { BanknoteIcon, WalletIcon } from '../../ui/icons';
@@ -36,10 +35,7 @@ export function EarningsScreen() {
   const [summary, earnings, payouts] = [useEarningsSummary(), useEarnings(), usePayouts()];
 
   // A payout's progress changes its shifts and what is available.
-  const latestStatus = itemsOf(payouts.data)[0]?.status;
-  useEffect(() => {
-    if (latestStatus) void refreshAll();
-  }, [latestStatus]);
+  useRefreshOnChange(itemsOf(payouts.data)[0]?.status);
 
   const header = summary.data && (
     <>

@@ -1,8 +1,7 @@
 import type { EarningsSummary } from '@single-shift/api-client';
-import { formatDay, formatYen } from '@single-shift/words';
+import { dotted, formatDay, formatYen } from '@single-shift/words';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { dotted } from '../../components/card-heading';
 import { WriteButton } from '../../components/write-button';
 import { COMMON } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';

@@ -1,12 +1,12 @@
 import type { Payout } from '@single-shift/api-client';
 import {
   describeAccount,
+  dotted,
   formatInstant,
   PAYOUT_HOLD_LABELS,
   PAYOUT_KIND_LABELS,
   PAYOUT_STATUS_LABELS,
 } from '@single-shift/words';
-import { dotted } from '../../components/card-heading';
 import { useLanguage } from '../../i18n/language';
 import { Callout } from '../../ui/callout';
 import { Card } from '../../ui/card';

@@ -1,6 +1,7 @@
 import type { Earning } from '@single-shift/api-client';
 import { timeOf } from '@single-shift/rules';
 import {
+  dotted,
   ENTRY_KIND_LABELS,
   fieldName,
   formatDay,
@@ -13,7 +14,7 @@ import {
   PAYSLIP_LABELS,
 } from '@single-shift/words';
 import { useLocalSearchParams } from 'expo-router';
-import { CardHeading, dotted } from '../../components/card-heading';
+import { CardHeading } from '../../components/card-heading';
 import { QueryView } from '../../components/query-view';
 import { Screen } from '../../components/screen';
 import { useEarning } from '../../data/pay';

@@ -5,11 +5,12 @@ import { changeFilters, useLocalState } from '../../data/local-state';
 import { useSavePreferences, useViewer } from '../../data/me';
 import { askForLocation } from '../../device/location';
 import { useLanguage } from '../../i18n/language';
+import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { MapPinIcon } from '../../ui/icons';
+import { Column, Row } from '../../ui/layout';
 import { IconLine } from '../../ui/rows';
 import { Text } from '../../ui/text';
-import { Button } from '../../ui/button';
 
 const TEXT = {
   title: { ja: '近くのシフトから見る', en: 'See the nearest shifts first' },
@@ -54,13 +55,17 @@ export function LocationCard() {
       <Text size="small" quiet>
         {t(isDenied ? TEXT.whereWhy : TEXT.why)}
       </Text>
-      <WriteButton
-        kind="secondary"
-        label={t(isDenied ? TEXT.choose : TEXT.allow)}
-        write={preferences}
-        onPress={isDenied ? () => setIsPicking(true) : allow}
-      />
-      {!isDenied && <Button kind="link" label={t(TEXT.decline)} onPress={deny} />}
+      <Row gap="lg">
+        <Column fill>
+          <WriteButton
+            kind="secondary"
+            label={t(isDenied ? TEXT.choose : TEXT.allow)}
+            write={preferences}
+            onPress={isDenied ? () => setIsPicking(true) : allow}
+          />
+        </Column>
+        {!isDenied && <Button kind="link" label={t(TEXT.decline)} onPress={deny} />}
+      </Row>
       {isPicking && (
         <PrefectureSheet
           value={viewer.prefecture}

@@ -1,9 +1,8 @@
 import type { Application } from '@single-shift/api-client';
 import { addDays, dayOf } from '@single-shift/rules';
-import { formatShiftTime } from '@single-shift/words';
+import { dotted, formatShiftTime } from '@single-shift/words';
 import { router } from 'expo-router';
 import { ApplicationTags } from '../../components/application-tags';
-import { dotted } from '../../components/card-heading';
 import { useApplications } from '../../data/applications';
 import { useNow } from '../../data/clock';
 import { itemsOf } from '../../data/paging';

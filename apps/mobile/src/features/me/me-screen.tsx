@@ -1,9 +1,8 @@
 import { fullName } from '@single-shift/rules';
-import { ID_STATUS_LABELS } from '@single-shift/words';
+import { dotted, ID_STATUS_LABELS } from '@single-shift/words';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { AgencyContact } from '../../components/agency-contact';
-import { dotted } from '../../components/card-heading';
 import { LanguageChips } from '../../components/language-chips';
 import { LegalLinks } from '../../components/legal-links';
 import { Screen } from '../../components/screen';

@@ -1,8 +1,7 @@
 import type { Application } from '@single-shift/api-client';
-import { END_CAUSE_LABELS, formatInstant } from '@single-shift/words';
+import { dotted, END_CAUSE_LABELS, formatInstant } from '@single-shift/words';
 import { router } from 'expo-router';
 import { ApplicationTags } from '../../components/application-tags';
-import { dotted } from '../../components/card-heading';
 import { LeaveShift } from '../../components/leave-shift';
 import { SentNotice } from '../../components/sent-notice';
 import { ShiftSummary } from '../../components/shift-summary';

@@ -1,5 +1,4 @@
-import { formatInstant, formatNumber, POINT_SOURCE_LABELS } from '@single-shift/words';
-import { dotted } from '../../components/card-heading';
+import { dotted, formatInstant, formatNumber, POINT_SOURCE_LABELS } from '@single-shift/words';
 import { PagedList } from '../../components/paged-list';
 import { Screen } from '../../components/screen';
 import { usePoints } from '../../data/points';

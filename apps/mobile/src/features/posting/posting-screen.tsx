@@ -1,9 +1,8 @@
 import type { Application, Posting } from '@single-shift/api-client';
-import { CATEGORY_LABELS, fieldName, formatInstant } from '@single-shift/words';
+import { CATEGORY_LABELS, dotted, fieldName, formatInstant } from '@single-shift/words';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { ApplicationTags } from '../../components/application-tags';
-import { dotted } from '../../components/card-heading';
 import { Changes } from '../../components/changes';
 import { PlaceCard } from '../../components/place-card';
 import { PostingTags } from '../../components/posting-tags';

@@ -1,5 +1,5 @@
 import { profileFormAt } from '@single-shift/rules';
-import { useSchemaForm } from '../../components/form';
+import { FirstError, useSchemaForm } from '../../components/form';
 import { Screen } from '../../components/screen';
 import { WriteButton } from '../../components/write-button';
 import { useSignOut } from '../../data/auth';
@@ -14,7 +14,7 @@ import { ProfileFields } from './profile-fields';
 const TEXT = {
   title: { ja: 'プロフィール', en: 'Your profile' },
   intro: {
-    ja: '応募に必要なのはこれだけです。履歴書はいりません。',
+    ja: '応募に必要なのは、これだけです。',
     en: 'This is all you need to apply. There is no résumé.',
   },
 };
@@ -26,14 +26,18 @@ export function ProfileSetupScreen() {
     gender: null,
     experienceTags: [],
   });
+  const footer = (
+    <>
+      {!save.error && <FirstError control={control} />}
+      <WriteButton label={t(COMMON.save)} write={save} onPress={submitWith(save.mutateAsync)} />
+    </>
+  );
   return (
     <Screen
       root
       title={t(TEXT.title)}
       actions={<Button kind="link" label={t(COMMON.signOut)} onPress={signOut.mutate} />}
-      footer={
-        <WriteButton label={t(COMMON.save)} write={save} onPress={submitWith(save.mutateAsync)} />
-      }
+      footer={footer}
     >
       <Text quiet>{t(TEXT.intro)}</Text>
       <ProfileFields control={control} />

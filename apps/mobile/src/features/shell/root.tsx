@@ -32,7 +32,12 @@ const STAGES = {
   ],
 };
 
-const ENTRANCES = { signedOut: '/welcome', askingForPush: '/push-prompt', needingProfile: '/profile-setup', signedIn: '/' } as const;
+const ENTRANCES = {
+  signedOut: '/welcome',
+  askingForPush: '/push-prompt',
+  needingProfile: '/profile-setup',
+  signedIn: '/',
+} as const;
 
 function useStage(): keyof typeof STAGES | undefined {
   const isReady = useIsReady();

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useLocalState } from '../../data/local-state';
 import { registerDevice } from '../../data/me';
 import { markShown, useInbox } from '../../data/notifications';
-import { refreshAll } from '../../data/query-client';
+import { useRefreshOnChange } from '../../data/use-refresh-on-change';
 import { onNotificationTap, pushToken, showNotification } from '../../device/notifications';
 
 /** What fails here is tried again at the next start or fetch, and the inbox has it regardless. */
@@ -23,10 +23,7 @@ export function usePushes(): void {
       .catch(leaveForNextTime);
   }, [toShow]);
 
-  const newest = inbox?.items[0]?.sequence;
-  useEffect(() => {
-    if (newest) void refreshAll();
-  }, [newest]);
+  useRefreshOnChange(inbox && (inbox.items[0]?.sequence ?? 0));
 
   useEffect(() => {
     if (!isGranted) return;

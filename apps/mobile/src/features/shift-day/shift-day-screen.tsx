@@ -1,10 +1,9 @@
 import type { Application } from '@single-shift/api-client';
 import { takesDayNotices } from '@single-shift/rules';
-import { formatShiftTime } from '@single-shift/words';
+import { dotted, formatShiftTime } from '@single-shift/words';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { ApplicationTags } from '../../components/application-tags';
-import { dotted } from '../../components/card-heading';
 import { Changes } from '../../components/changes';
 import { LeaveShift } from '../../components/leave-shift';
 import { PlaceCard } from '../../components/place-card';

@@ -1,14 +1,14 @@
 import type { OwnTrainingSession } from '@single-shift/api-client';
-import { dayOf, overlapRefusal, timeOf } from '@single-shift/rules';
+import { overlapRefusal } from '@single-shift/rules';
 import {
-  CATEGORY_LABELS,
   describeRefusal,
-  formatShiftTime,
+  dotted,
+  describeSession,
   prefectureName,
   TRAINING_STATUS_LABELS,
 } from '@single-shift/words';
 import { useState } from 'react';
-import { CardHeading, dotted } from '../../components/card-heading';
+import { CardHeading } from '../../components/card-heading';
 import { ConfirmSheet } from '../../components/confirm-sheet';
 import { WriteButton } from '../../components/write-button';
 import { useSchedule } from '../../data/applications';
@@ -22,7 +22,6 @@ import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 
 const TEXT = {
-  title: (category: string) => ({ ja: `${category}研修`, en: `${category} training` }),
   seats: (free: number, capacity: number) => ({
     ja: `残り${free}席 / 定員${capacity}名`,
     en: `${free} of ${capacity} seats left`,
@@ -73,16 +72,13 @@ function SeatAction({ session, when }: Props & { when: string }) {
 export function SessionCard({ session }: Props) {
   const { t, language } = useLanguage();
   const now = useNow();
-  const { category, startsAt, endsAt, status, capacity } = session;
-  const when = formatShiftTime(
-    { date: dayOf(startsAt), startTime: timeOf(startsAt), endTime: timeOf(endsAt) },
-    language,
-  );
+  const { category, startsAt, status, capacity } = session;
+  const { title, when } = describeSession(session, language);
   return (
     <Card>
       <CardHeading
         category={category}
-        title={t(TEXT.title(t(CATEGORY_LABELS[category])))}
+        title={title}
         subtitle={dotted(prefectureName(session.prefecture, language), session.place)}
       />
       <Text size="large" bold>

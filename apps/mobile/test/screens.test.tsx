@@ -1,0 +1,128 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
+import * as SecureStore from 'expo-secure-store';
+import { Linking, Platform } from 'react-native';
+import { launchCamera } from 'react-native-image-picker';
+import { launch, tap, type } from './phone';
+
+const expectText = async (words: string | RegExp) =>
+  expect((await screen.findAllByText(words))[0]).toBeOnTheScreen();
+
+const setConnected = (isConnected: boolean) =>
+  act(() => jest.mocked(NetInfo.addEventListener).mock.lastCall![0]({ isConnected }));
+
+test('a first run goes from Welcome to an application', async () => {
+  await launch();
+  await tap('Get started');
+  await type('Email', `${Platform.OS}@example.com`);
+  await type('Password', 'long enough');
+  await tap('Agree and sign up');
+  await tap('Allow notifications');
+
+  await type('Family name', '佐藤');
+  await type('Given name', '花子');
+  await type('Name in kana', 'さとう はなこ');
+  await type('Birth date', '19950520');
+  await type('Phone number', '090-0000-1234');
+  await tap('Not a student', 'radio');
+  await tap('Citizen or permanent resident', 'radio');
+  await tap('Save');
+  await expectText('No upcoming shift');
+  expect(SecureStore.getItem('session')).toMatch(/"token":"[\w-]{43}"/);
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+
+  await tap('Use my location');
+  await tap('Choose a prefecture');
+  await tap('Tokyo', 'radio');
+  await tap(/午後の披露宴のサービス/, 'link');
+  await tap('Apply for this shift');
+  await tap('Apply');
+  await tap('Go to My shifts');
+  await expectText(/An answer comes by/);
+});
+
+test('Search filters, and offers the map only where one can be drawn', async () => {
+  await launch('haruto', '/search');
+  await screen.findAllByRole('link');
+  expect(screen.queryAllByRole('button', { name: 'Map' })).toHaveLength(
+    Platform.OS === 'ios' ? 1 : 0,
+  );
+
+  await tap('Filters');
+  await tap('¥2,000+', 'radio');
+  await tap('Show shifts');
+
+  await expectText('No shifts match');
+});
+
+test('Apply is disabled with its reason: an overlap, and no connection', async () => {
+  await launch('hanako');
+  await tap(/午後の披露宴のサービス/, 'link');
+  await expectText(/This overlaps a shift on/);
+  expect(screen.getByRole('button', { name: 'Apply for this shift' })).toBeDisabled();
+
+  await setConnected(false);
+  await expectText('Connect to continue');
+  await setConnected(true);
+});
+
+test("the day card opens the platform's own directions and phone", async () => {
+  await launch('hanako');
+  await tap(/Next shift/, 'link');
+
+  await tap('Directions');
+  await tap(/Call the agency/);
+
+  expect(jest.mocked(Linking.openURL).mock.calls.flat()).toEqual([
+    expect.stringContaining(Platform.OS === 'ios' ? 'maps.apple.com' : 'google.com/maps'),
+    'tel:0300000000',
+  ]);
+  expect(screen.queryByRole('button', { name: 'Cancel shift' })).toBeNull();
+});
+
+test('what the server queued is shown as a local notification, and is in the inbox', async () => {
+  await launch(Platform.OS === 'ios' ? 'ken' : 'kazuko');
+
+  await waitFor(() =>
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith(
+      expect.objectContaining({
+        content: {
+          title: 'Your shift is confirmed',
+          body: expect.stringContaining('創立記念パーティー'),
+        },
+      }),
+    ),
+  );
+  await tap(/Notifications/);
+  await expectText('Your shift is confirmed');
+});
+
+test('Earnings shows the amounts before a payout is confirmed', async () => {
+  await launch('yui', '/earnings');
+  await tap('Get paid today');
+  await expectText('Take-home');
+  await expectText('Request ¥8,400');
+});
+
+test('unverified, “Get paid today” leads to the camera, whose denial links to the settings', async () => {
+  jest.mocked(launchCamera).mockResolvedValue({ errorCode: 'permission' });
+  await launch('hanako', '/earnings');
+  await tap('Get paid today');
+  await tap('Passport', 'radio');
+
+  await tap('Take photo');
+  await tap('Open settings');
+
+  expect(launchCamera).toHaveBeenCalledWith(
+    expect.objectContaining({ cameraType: 'front', saveToPhotos: false }),
+  );
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('Me switches the language, and opens Training', async () => {
+  await launch('mai', '/me');
+  await tap('日本語', 'radio');
+  await tap('研修');
+  await expectText('ブライダル研修');
+});
