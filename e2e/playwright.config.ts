@@ -11,6 +11,7 @@ export default defineConfig({
     locale: 'en-US',
     // Far from Japan, so that a day or time taken from the device's zone shows up as a failure.
     timezoneId: 'America/Los_Angeles',
+    actionTimeout: 15_000,
     trace: 'retain-on-failure',
     launchOptions: { executablePath: process.env.CHROMIUM_PATH },
   },

@@ -1,7 +1,10 @@
-import { createApiClient, type paths, unwrap } from '@single-shift/api-client';
-import { addDays, dayOf, type StaffRole } from '@single-shift/rules';
+import fs from 'node:fs';
+import { type Application, createApiClient, type paths, unwrap } from '@single-shift/api-client';
+import { addDays, addMs, dayOf, HOUR_MS, type StaffRole, timeOf } from '@single-shift/rules';
 import {
+  BANK_ACCOUNT,
   PASSWORD,
+  PHOTO_FILE,
   POSTING,
   PROFILE,
   uniqueEmail,
@@ -18,6 +21,19 @@ export type Agency = ReturnType<typeof agencyAt>;
 
 /** A day in Japan, counted from today. */
 export const inDays = (days: number) => addDays(dayOf(new Date()), days);
+
+/** The date and times of a three-hour shift that starts so many hours from now. */
+export function startingIn(hours: number) {
+  const start = addMs(new Date(), hours * HOUR_MS);
+  return {
+    date: dayOf(start),
+    startTime: timeOf(start),
+    endTime: timeOf(addMs(start, 3 * HOUR_MS)),
+  };
+}
+
+/** Two days ago, paying ¥8,400. */
+export const PAST_WEDDING = { date: inDays(-2), endTime: '17:00', breakMinutes: 60 };
 
 /** Arranges a test's start state through the public API. */
 export function agencyAt(origin: string, adminToken: string) {
@@ -48,7 +64,25 @@ export function agencyAt(origin: string, adminToken: string) {
       const path = { id: (await apply(postingId)).id };
       return unwrap(api.POST('/staff/applications/{id}/confirm', { params: { path } }));
     }
-    return { id, ...credentials, token, api: own, apply, book };
+    /** Submits an ID, and saves a bank account. */
+    async function submitId() {
+      const body = { docType: 'passport' } as const;
+      const { urls } = await unwrap(own.POST('/identity/uploads', { body }));
+      for (const url of Object.values(urls)) {
+        await fetch(url, {
+          method: 'PUT',
+          headers: { authorization: `Bearer ${token}` },
+          body: fs.readFileSync(PHOTO_FILE),
+        });
+      }
+      await unwrap(own.POST('/identity', { body }));
+      await unwrap(own.PUT('/me/bank-account', { body: BANK_ACCOUNT }));
+    }
+    async function verify() {
+      await submitId();
+      await unwrap(api.POST('/staff/identity/{id}/verify', { params: { path: { id } } }));
+    }
+    return { id, ...credentials, token, api: own, apply, book, submitId, verify };
   }
 
   async function addStaff(role: StaffRole) {
@@ -59,5 +93,14 @@ export function agencyAt(origin: string, adminToken: string) {
     return { ...staff, ...credentials };
   }
 
-  return { api, addVenue, addPosting, addWorker, addStaff };
+  function approveAsPlanned({ id, posting }: Application) {
+    const body = {
+      checkIn: posting.startsAt,
+      checkOut: posting.endsAt,
+      breakMinutes: posting.breakMinutes,
+    };
+    return unwrap(api.POST('/staff/applications/{id}/approve', { params: { path: { id } }, body }));
+  }
+
+  return { api, approveAsPlanned, addVenue, addPosting, addWorker, addStaff };
 }

@@ -25,7 +25,7 @@ interface Fixtures {
 /** Map tiles and anything else beyond the server under test. Call it on each extra context. */
 export const blockOutsideRequests = (context: BrowserContext) =>
   context.route(
-    (url) => url.hostname !== '127.0.0.1',
+    (url) => url.protocol !== 'blob:' && url.hostname !== '127.0.0.1',
     (route) => route.abort(),
   );
 

@@ -1,0 +1,76 @@
+import type { Locator, Page } from '@playwright/test';
+import { expect } from '../support/test.ts';
+
+type Scope = Page | Locator;
+
+export const press = (scope: Scope, name: string | RegExp) =>
+  scope.getByRole('button', { name, exact: true }).click();
+
+export const row = (scope: Scope, words: string) =>
+  scope.getByRole('row').filter({ hasText: words });
+
+export const open = (page: Page, entry: string) =>
+  page.getByRole('navigation').getByRole('link', { name: entry }).click();
+
+export async function fill(scope: Scope, values: Record<string, string>) {
+  for (const [label, value] of Object.entries(values))
+    await scope.getByLabel(label, { exact: true }).fill(value);
+}
+
+export const REASON = 'Reason (shown to the worker)';
+
+/** Opens a dialog from `scope`, fills it in and sends it. */
+export async function viaDialog(
+  page: Page,
+  scope: Scope,
+  opener: string,
+  values: Record<string, string> = {},
+) {
+  await press(scope, opener);
+  const dialog = page.getByRole('dialog');
+  await fill(dialog, values);
+  await dialog.locator('[type=submit]').click();
+  await expect(dialog).toBeHidden();
+}
+
+export async function signIn(
+  page: Page,
+  { email, password }: { email: string; password: string },
+  path = '/',
+) {
+  await page.goto(`/office${path}`);
+  await fill(page, { Email: email, Password: password });
+  await press(page, 'Sign in');
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeAttached();
+}
+
+export async function addVenue(page: Page, name: string, prefecture: string) {
+  await open(page, 'Venues');
+  await press(page, 'Add venue');
+  await fill(page, {
+    Name: name,
+    Employer: '株式会社白波ホテルズ',
+    Area: '駅前',
+    Address: '本町1-1',
+    'Paste a position': 'https://www.google.com/maps/@35.6664,139.7112,17z',
+  });
+  await page.getByLabel('Prefecture').selectOption({ label: prefecture });
+  await press(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+export async function writePosting(page: Page, venue: string, values: Record<string, string>) {
+  await open(page, 'Postings');
+  await page.getByRole('link', { name: 'New posting' }).click();
+  await page.getByRole('combobox', { name: 'Venue' }).fill(venue);
+  await page.getByRole('option', { name: venue }).click();
+  await page.getByLabel('Category').selectOption({ label: 'Wedding' });
+  await fill(page, {
+    'Number of slots': '２',
+    'Start time': '10:00',
+    'End time': '1700',
+    Break: '60',
+    'Hourly pay': '¥1,400',
+    ...values,
+  });
+}
