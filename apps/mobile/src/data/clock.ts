@@ -17,7 +17,7 @@ function everyTick(notify: () => void): () => void {
   return () => clearInterval(timer);
 }
 
-const lastTick = (): number => Date.now() - (Date.now() % TICK_MS);
+const lastTick = (): number => Math.floor(Date.now() / TICK_MS) * TICK_MS;
 
 /** The device's own time, drawn again as it passes. */
 export const useDeviceTime = (): number => useSyncExternalStore(everyTick, lastTick);

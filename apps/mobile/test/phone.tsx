@@ -1,9 +1,11 @@
-import { configure, fireEvent, screen } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+import { ExpoRoot } from 'expo-router';
 import { useLocalState } from '../src/data/local-state';
 import { queryClient } from '../src/data/query-client';
 import { setSessionToken } from '../src/data/session';
 
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 configure({ asyncUtilTimeout: 20_000 });
 
 afterAll(() => queryClient.clear());
@@ -25,10 +27,9 @@ export async function launch(handle?: string, initialUrl = '/') {
     (await post('/auth/signin', { email: `${handle}@example.com`, password: 'demo-password' }));
   setSessionToken(session?.token ?? null);
   useLocalState.setState({ pushAnswer: handle ? 'declined' : null, locationDenied: false });
-  await renderRouter('./src/app', { initialUrl });
-  // The router's helper fakes the timers, and the server answers in real time.
-  jest.useRealTimers();
-  // Its answers come when they come, outside any `act`.
+  // Not `renderRouter`: it fakes the timers, which would swallow an early answer from the server.
+  await render(<ExpoRoot context={getMockContext('./src/app')} location={initialUrl} />);
+  // The answers come when they come, outside any `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 }
 
