@@ -27,10 +27,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   locales: { ja: { ios: PERMISSION_TEXTS.ja }, en: { ios: PERMISSION_TEXTS.en } },
-  ios: {
-    bundleIdentifier: APP_ID,
-    infoPlist: { NSCameraUsageDescription: PERMISSION_TEXTS.ja.NSCameraUsageDescription },
-  },
+  ios: { bundleIdentifier: APP_ID },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: INDIGO },
@@ -60,6 +57,14 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: PERMISSION_TEXTS.ja.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey }],

@@ -40,6 +40,8 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: () => ({ remove() {} }),
 }));
 
+jest.mock('expo-camera', () => ({ Camera: { requestCameraPermissionsAsync: jest.fn() } }));
+
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn() }));
 
 jest.mock('react-native-maps', () => {

@@ -1,3 +1,4 @@
+import { Camera } from 'expo-camera';
 import NetInfo from '@react-native-community/netinfo';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
@@ -106,18 +107,24 @@ test('Earnings shows the amounts before a payout is confirmed', async () => {
 });
 
 test('unverified, “Get paid today” leads to the camera, whose denial links to the settings', async () => {
-  jest.mocked(launchCamera).mockResolvedValue({ errorCode: 'permission' });
+  const askForCamera = jest.mocked(Camera.requestCameraPermissionsAsync);
+  askForCamera.mockResolvedValueOnce({ granted: false }).mockResolvedValue({ granted: true });
+  jest.mocked(launchCamera).mockResolvedValue({ didCancel: true });
   await launch('hanako', '/earnings');
   await tap('Get paid today');
   await tap('Passport', 'radio');
 
   await tap('Take photo');
   await tap('Open settings');
-
-  expect(launchCamera).toHaveBeenCalledWith(
-    expect.objectContaining({ cameraType: 'front', saveToPhotos: false }),
-  );
   expect(Linking.openSettings).toHaveBeenCalled();
+  expect(launchCamera).not.toHaveBeenCalled();
+
+  await tap('Take photo');
+  await waitFor(() =>
+    expect(launchCamera).toHaveBeenCalledWith(
+      expect.objectContaining({ cameraType: 'front', saveToPhotos: false }),
+    ),
+  );
 });
 
 test('Me switches the language, and opens Training', async () => {
