@@ -7,7 +7,7 @@ import { PhoneIcon } from '../ui/icons';
 import { Text } from '../ui/text';
 
 const TEXT = {
-  call: (phone: string) => ({ ja: `事務局に電話 ${phone}`, en: `Call the agency ${phone}` }),
+  call: (phone: string) => ({ ja: `事務局に電話\n${phone}`, en: `Call the agency ${phone}` }),
   contact: (name: string) => ({ ja: `${name}に連絡してください。`, en: `Please contact ${name}.` }),
 };
 

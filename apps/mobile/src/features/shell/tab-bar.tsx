@@ -30,7 +30,14 @@ export function TabBar() {
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.quiet,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 16, fontWeight: '700', marginHorizontal: -5 },
+        tabBarLabelStyle: {
+          fontSize: 11,
+          lineHeight: 16,
+          fontWeight: '700',
+          // Five Japanese characters need the tab's padding too on the narrowest phones.
+          marginHorizontal: -5,
+          maxWidth: '120%',
+        },
         tabBarStyle: {
           height: 60 + insets.bottom,
           backgroundColor: colors.card,

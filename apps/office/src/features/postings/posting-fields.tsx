@@ -62,8 +62,8 @@ export function PostingFields({ posting }: { posting?: StaffPosting }) {
       <Section title={t(TEXT.time)}>
         <SimpleGrid cols={{ base: 1, xs: 2, lg: 4 }}>
           <TextField name="date" type="date" />
-          <NumberField name="startTime" placeholder="10:00" description={t(TEXT.meetingTime)} />
-          <NumberField name="endTime" placeholder="17:00" description={t(TEXT.nextDay)} />
+          <NumberField name="startTime" placeholder="--:--" description={t(TEXT.meetingTime)} />
+          <NumberField name="endTime" placeholder="--:--" description={t(TEXT.nextDay)} />
           <NumberField name="breakMinutes" rightSection={t(COMMON.minutes)} />
           <NumberField name="hourlyYen" leftSection="¥" />
           <NumberField name="dailyWageYen" leftSection="¥" description={t(TEXT.daily)} />

@@ -20,6 +20,7 @@ import { PointsSection } from './points-section.tsx';
 
 const TEXT = {
   profile: { ja: 'プロフィール', en: 'Profile' },
+  applications: { ja: '応募', en: 'Applications' },
   noApplications: { ja: '応募はまだありません。', en: 'No applications yet.' },
   reset: { ja: '再設定コードを発行', en: 'Issue a reset code' },
   resetNote: {
@@ -60,7 +61,7 @@ export function WorkerPage() {
           <Section title={t(TEXT.profile)} actions={<IdTag status={worker.idStatus} />}>
             <WorkerFacts worker={worker} />
           </Section>
-          <Section title={t(PAGES.applicants)}>
+          <Section title={t(TEXT.applications)}>
             <ApplicationTable list={applications} about="worker" empty={t(TEXT.noApplications)} />
           </Section>
           <PaySection workerId={id} />
