@@ -73,7 +73,10 @@ const byDistance = (chordTable: string): Order<{ chord: number; startsAt: Date; 
 async function searchByDistance({ db, now }: Context, search: Search, lat: number, lng: number) {
   const nearest = matchingVenues(db, search)
     .select(sql<number>`position <-> globe_point(${lat}, ${lng})`.as('chord'))
-    .orderBy('chord');
+    .orderBy('chord')
+    // Null is no limit. Hidden in a subquery, it makes the planner expect an early stop, and so
+    // walk the index instead of sorting every venue.
+    .limit(sql<number>`(select null::integer)`);
   // `offset 0` keeps the planner from trading this probe for a join over every posting.
   const atVenue = matchingPostings(db, search, now)
     .where('venueId', '=', sql.ref<string>('nearest.id'))

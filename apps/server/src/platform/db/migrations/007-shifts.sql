@@ -74,6 +74,8 @@ create index postings_search_by_prefecture on postings (prefecture, starts_at, i
   where publication = 'open';
 create index postings_search_featured on postings (starts_at, id)
   where publication = 'open' and featured;
+-- For a wage that few postings reach, which the indexes above would be read to the end to find.
+create index postings_search_by_wage on postings (hourly_yen, starts_at) where publication = 'open';
 create index postings_by_venue on postings (venue_id, starts_at, id)
   include (publication, deadline, category, hourly_yen, no_experience_ok, daily_pay_ok, featured);
 create index postings_by_start on postings (starts_at, id);
