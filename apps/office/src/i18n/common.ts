@@ -2,6 +2,7 @@ export const COMMON = {
   save: { ja: '保存する', en: 'Save' },
   saved: { ja: '保存しました', en: 'Saved' },
   close: { ja: '閉じる', en: 'Close' },
+  retry: { ja: 'もう一度試す', en: 'Try again' },
   edit: { ja: '編集', en: 'Edit' },
   upcoming: { ja: 'これから', en: 'Upcoming' },
   past: { ja: '過去', en: 'Past' },

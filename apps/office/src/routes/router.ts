@@ -1,13 +1,9 @@
-import { APPLICATION_STATUSES, fields } from '@single-shift/rules';
-import {
-  createRootRoute,
-  createRoute,
-  createRouter,
-  lazyRouteComponent as lazy,
-} from '@tanstack/react-router';
+import { APPLICATION_STATUSES, fields, type StaffRole } from '@single-shift/rules';
+import { createRootRoute, createRoute, createRouter } from '@tanstack/react-router';
 import { z } from 'zod';
-import { NotFound } from '../features/shell/not-found.tsx';
+import { NotFound, PageFailure } from '../features/shell/dead-ends.tsx';
 import { Shell } from '../features/shell/shell.tsx';
+import { lazy } from './lazy.ts';
 
 // Filters live in the address, so that a view can be bookmarked. One that is mistyped is ignored.
 const optional = <Schema extends z.ZodType>(schema: Schema) => schema.optional().catch(undefined);
@@ -34,6 +30,7 @@ const pages = [
   createRoute({
     getParentRoute,
     path: '/postings/new',
+    staticData: { role: 'coordinator' },
     component: lazy(() => import('../features/postings/new-posting-page.tsx'), 'NewPostingPage'),
   }),
   createRoute({
@@ -44,6 +41,7 @@ const pages = [
   createRoute({
     getParentRoute,
     path: '/postings/$id/edit',
+    staticData: { role: 'coordinator' },
     component: lazy(() => import('../features/postings/edit-posting-page.tsx'), 'EditPostingPage'),
   }),
   createRoute({
@@ -72,11 +70,13 @@ const pages = [
   createRoute({
     getParentRoute,
     path: '/identity',
+    staticData: { role: 'coordinator' },
     component: lazy(() => import('../features/identity/queue-page.tsx'), 'QueuePage'),
   }),
   createRoute({
     getParentRoute,
     path: '/identity/$id',
+    staticData: { role: 'coordinator' },
     component: lazy(() => import('../features/identity/review-page.tsx'), 'ReviewPage'),
   }),
   createRoute({
@@ -115,16 +115,19 @@ const pages = [
   createRoute({
     getParentRoute,
     path: '/staff',
+    staticData: { role: 'admin' },
     component: lazy(() => import('../features/settings/staff-page.tsx'), 'StaffPage'),
   }),
   createRoute({
     getParentRoute,
     path: '/audit',
+    staticData: { role: 'admin' },
     component: lazy(() => import('../features/settings/audit-page.tsx'), 'AuditPage'),
   }),
   createRoute({
     getParentRoute,
     path: '/settings',
+    staticData: { role: 'admin' },
     component: lazy(() => import('../features/settings/agency-page.tsx'), 'AgencyPage'),
   }),
 ] as const;
@@ -132,6 +135,7 @@ const pages = [
 export const router = createRouter({
   routeTree: root.addChildren(pages),
   basepath: import.meta.env.BASE_URL,
+  defaultErrorComponent: PageFailure,
   defaultPreload: 'intent',
   scrollRestoration: true,
   // What was typed on one record's page must not carry over to the next.
@@ -141,5 +145,9 @@ export const router = createRouter({
 declare module '@tanstack/react-router' {
   interface Register {
     router: typeof router;
+  }
+  interface StaticDataRouteOption {
+    /** Who may open the page, when not all staff may. */
+    role?: StaffRole;
   }
 }

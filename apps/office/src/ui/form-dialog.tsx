@@ -1,4 +1,5 @@
 import { Button, type ButtonProps, Group, Modal, Stack } from '@mantine/core';
+import { useFocusReturn } from '@mantine/hooks';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, FormProvider } from 'react-hook-form';
 import { z } from 'zod';
@@ -73,6 +74,8 @@ export function FormDialog<Input extends FieldValues, Output>({
   ...dialog
 }: Props<Input, Output>) {
   const [isOpen, setIsOpen] = useState(false);
+  // The modal is gone by the time it would hand the focus back itself.
+  useFocusReturn({ opened: isOpen });
   return (
     <>
       <Button {...button} onClick={() => setIsOpen(true)}>

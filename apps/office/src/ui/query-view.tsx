@@ -5,10 +5,7 @@ import { COMMON } from '../i18n/common.ts';
 import { useLanguage } from '../i18n/language.ts';
 import { Callout } from './tag.tsx';
 
-const TEXT = {
-  retry: { ja: 'もう一度試す', en: 'Try again' },
-  loading: { ja: '読み込み中', en: 'Loading' },
-};
+const LOADING = { ja: '読み込み中', en: 'Loading' };
 
 export function useErrorText(): (error: unknown) => string {
   const { t } = useLanguage();
@@ -34,14 +31,14 @@ export function QueryView<Data>({ query: { data, error, refetch }, children }: P
         <Stack gap="xs" align="flex-start">
           <ErrorNote error={error} />
           <Button variant="default" onClick={() => refetch()}>
-            {t(TEXT.retry)}
+            {t(COMMON.retry)}
           </Button>
         </Stack>
       )}
       {data !== undefined && children(data)}
       {data === undefined && !error && (
         <Center p="xl">
-          <Loader role="status" aria-label={t(TEXT.loading)} />
+          <Loader role="status" aria-label={t(LOADING)} />
         </Center>
       )}
     </>

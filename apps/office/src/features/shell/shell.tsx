@@ -1,15 +1,22 @@
 import { AppShell, Burger, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { Staff } from '@single-shift/api-client';
-import { Outlet } from '@tanstack/react-router';
+import { Outlet, useMatches } from '@tanstack/react-router';
 import { useEffect, useState } from 'react';
-import { StaffContext, useSession } from '../../data/session.ts';
+import { StaffContext, useMay, useSession } from '../../data/session.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { QueryView } from '../../ui/query-view.tsx';
+import { Forbidden } from './dead-ends.tsx';
 import { Sidebar } from './sidebar.tsx';
 import { SignIn } from './sign-in.tsx';
 
 const MENU = { ja: 'メニュー', en: 'Menu' };
+
+function PermittedPage() {
+  const may = useMay();
+  const role = useMatches().at(-1)?.staticData.role;
+  return !role || may(role) ? <Outlet /> : <Forbidden />;
+}
 
 function Office({ staff, isLocked }: { staff: Staff; isLocked: boolean }) {
   const { t } = useLanguage();
@@ -35,7 +42,7 @@ function Office({ staff, isLocked }: { staff: Staff; isLocked: boolean }) {
           <Sidebar staff={staff} onNavigate={menu.close} />
         </AppShell.Navbar>
         <AppShell.Main bg="var(--ground)">
-          <Outlet />
+          <PermittedPage />
         </AppShell.Main>
       </AppShell>
     </StaffContext>

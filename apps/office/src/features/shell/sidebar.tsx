@@ -1,8 +1,7 @@
 import { Group, Stack, Text } from '@mantine/core';
 import type { Attention, Staff } from '@single-shift/api-client';
-import type { StaffRole } from '@single-shift/rules';
 import { type Bilingual, dotted, STAFF_ROLE_LABELS } from '@single-shift/words';
-import { Link, type LinkProps } from '@tanstack/react-router';
+import { Link, type RegisteredRouter, useRouter } from '@tanstack/react-router';
 import {
   BuildingIcon,
   ClipboardListIcon,
@@ -31,43 +30,41 @@ import classes from './sidebar.module.css';
 const SIGN_OUT = { ja: 'ログアウト', en: 'Sign out' };
 
 const ENTRIES: {
-  to: LinkProps['to'];
+  to: keyof RegisteredRouter['routesByPath'];
   label: Bilingual;
   icon: LucideIcon;
   count?: keyof Attention;
-  role?: StaffRole;
 }[] = [
   { to: '/', label: PAGES.today, icon: LayoutDashboardIcon, count: 'dayNotices' },
   { to: '/postings', label: PAGES.postings, icon: ClipboardListIcon },
   { to: '/applicants', label: PAGES.applicants, icon: UserCheckIcon, count: 'waiting' },
   { to: '/attendance', label: PAGES.attendance, icon: ClockIcon, count: 'toApprove' },
   { to: '/payouts', label: PAGES.payouts, icon: WalletIcon, count: 'payouts' },
-  {
-    to: '/identity',
-    label: PAGES.identity,
-    icon: IdCardIcon,
-    count: 'identityChecks',
-    role: 'coordinator',
-  },
+  { to: '/identity', label: PAGES.identity, icon: IdCardIcon, count: 'identityChecks' },
   { to: '/workers', label: PAGES.workers, icon: UsersIcon },
   { to: '/venues', label: PAGES.venues, icon: BuildingIcon },
   { to: '/training', label: PAGES.training, icon: GraduationCapIcon },
   { to: '/mail', label: PAGES.mail, icon: MailIcon },
-  { to: '/staff', label: PAGES.staff, icon: KeyRoundIcon, role: 'admin' },
-  { to: '/audit', label: PAGES.audit, icon: HistoryIcon, role: 'admin' },
-  { to: '/settings', label: PAGES.settings, icon: SettingsIcon, role: 'admin' },
+  { to: '/staff', label: PAGES.staff, icon: KeyRoundIcon },
+  { to: '/audit', label: PAGES.audit, icon: HistoryIcon },
+  { to: '/settings', label: PAGES.settings, icon: SettingsIcon },
 ];
 
 export function Sidebar({ staff, onNavigate }: { staff: Staff; onNavigate: () => void }) {
   const { t } = useLanguage();
   const may = useMay();
   const attention = useAttention().data;
+  const { routesByPath } = useRouter();
+  const entries = ENTRIES.filter(({ to }) => {
+    const role = routesByPath[to].options.staticData?.role;
+    return !role || may(role);
+  });
   return (
     <Stack gap={2} mih="100%">
       <Text fz={20} fw={700} c="white" p="sm" visibleFrom="md">
         Single Shift
       </Text>
-      {ENTRIES.filter(({ role }) => !role || may(role)).map(({ to, label, icon: Icon, count }) => {
+      {entries.map(({ to, label, icon: Icon, count }) => {
         const waiting = (count && attention?.[count]) ?? 0;
         return (
           <Link key={to} to={to} className={classes.link} onClick={onNavigate}>
