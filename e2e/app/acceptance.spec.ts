@@ -7,6 +7,7 @@ import {
   choose,
   field,
   fillProfile,
+  openSettings,
   openTab,
   searchIn,
   signIn,
@@ -174,4 +175,56 @@ test('check 11, offline: the cached list has a banner, and applying is disabled'
   await card(page, 'Seen offline').click();
   await expect(text(page, 'Connect to continue')).toBeVisible();
   await expect(button(page, 'Apply for this shift')).toBeDisabled();
+});
+
+test('check 9, early video exit: stopping halfway credits nothing', async ({ page, agency }) => {
+  const worker = await agency.addWorker();
+  await agency.addVideo('Half watched');
+  await signIn(page, worker);
+  await openTab(page, 'Points');
+  await button(page, /Half watched/).click();
+
+  await button(page, 'Play').click();
+  await page.waitForFunction(() => document.querySelector('video').currentTime > 2, null, {
+    polling: 50,
+  });
+  await button(page, 'Back').click();
+  // Long enough for a player that was left running to reach its end.
+  await page.waitForTimeout(3000);
+
+  await expect(text(page, 'No points yet')).toBeVisible();
+  expect((await worker.api.GET('/points')).data?.balance).toBe(0);
+});
+
+test('check 10, points exchange: 520 becomes 20, and the exchange is pending', async ({
+  page,
+  agency,
+}) => {
+  const worker = await agency.addWorker();
+  await worker.givePoints(520);
+  await signIn(page, worker);
+  await openTab(page, 'Points');
+
+  await button(page, 'Exchange').click();
+  await button(page, 'Exchange 500 pt').click();
+
+  await expect(text(page, 'Pending')).toBeVisible();
+  await expect(text(page, /^20 pt$/)).toBeVisible();
+  await expect(button(page, 'Exchange')).toBeDisabled();
+  expect((await worker.api.GET('/exchanges')).data?.items).toMatchObject([{ status: 'pending' }]);
+});
+
+test('check 12, deletion block: a confirmed shift blocks it, with the reason', async ({
+  page,
+  agency,
+}) => {
+  const worker = await agency.addWorker();
+  await worker.book((await agency.addPosting()).id);
+  await signIn(page, worker);
+  await openSettings(page);
+
+  await button(page, 'Delete account').click();
+
+  await expect(text(page, 'You have 1 confirmed shift to work or cancel first.')).toBeVisible();
+  await expect(button(page, 'Delete my account for good')).toBeDisabled();
 });

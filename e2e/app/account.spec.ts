@@ -1,5 +1,14 @@
 import { expect, test } from '../support/test.ts';
-import { button, enterCredentials, field, openTab, returnToApp, signIn, text } from './steps.ts';
+import {
+  button,
+  enterCredentials,
+  field,
+  openSettings,
+  openTab,
+  returnToApp,
+  signIn,
+  text,
+} from './steps.ts';
 
 test('an unreachable server says so, and keeps what was typed', async ({ page, agency }) => {
   const worker = await agency.addWorker();
@@ -47,6 +56,7 @@ test('the saved cache has no personal details, and sign-out clears it', async ({
   expect(await saved()).not.toMatch(/1995-05-20|09000001234|example\.com|ハナコ|lastDigits/);
 
   await button(page, 'Done').click();
+  await button(page, /^Settings/).click();
   await button(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
@@ -68,8 +78,9 @@ test('the language switches at once, and an edit is not dropped without a questi
 }) => {
   const worker = await agency.addWorker();
   await signIn(page, worker);
-  await openTab(page, 'Me');
+  await openSettings(page);
   await page.getByRole('radio', { name: '日本語' }).click();
+  await button(page, '戻る').click();
   await page.getByRole('button', { name: /^プロフィール/ }).click();
   await field(page, '名').fill('華子');
 

@@ -88,3 +88,21 @@ export async function pickListing(
   await page.getByLabel('Name or code').fill(search);
   await page.getByRole('dialog').getByRole('button', { name }).first().click();
 }
+
+export async function openSettings(page: Page) {
+  await openTab(page, 'Me');
+  await button(page, /^Settings/).click();
+}
+
+/** The text of the page that `action` sends to the printer. */
+export async function printed(page: Page, action: () => Promise<void>): Promise<string> {
+  await page.evaluate(() => {
+    new MutationObserver(([change]) => {
+      const source = change.addedNodes[0]?.srcdoc;
+      if (source)
+        window.printedText = new DOMParser().parseFromString(source, 'text/html').body.textContent;
+    }).observe(document.body, { childList: true });
+  });
+  await action();
+  return (await page.waitForFunction(() => window.printedText)).jsonValue();
+}

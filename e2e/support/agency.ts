@@ -9,6 +9,7 @@ import {
   PROFILE,
   uniqueEmail,
   VENUE,
+  VIDEO_FILE,
 } from '../../apps/server/test/support/samples.ts';
 
 type BodyOf<Operation> = Operation extends {
@@ -82,7 +83,14 @@ export function agencyAt(origin: string, adminToken: string) {
       await submitId();
       await unwrap(api.POST('/staff/identity/{id}/verify', { params: { path: { id } } }));
     }
-    return { id, ...credentials, token, api: own, apply, book, submitId, verify };
+    const givePoints = (delta: number) =>
+      unwrap(
+        api.POST('/staff/workers/{id}/points', {
+          params: { path: { id } },
+          body: { delta, reason: 'お礼' },
+        }),
+      );
+    return { id, ...credentials, token, api: own, apply, book, submitId, verify, givePoints };
   }
 
   async function addStaff(role: StaffRole) {
@@ -102,5 +110,14 @@ export function agencyAt(origin: string, adminToken: string) {
     return unwrap(api.POST('/staff/applications/{id}/approve', { params: { path: { id } }, body }));
   }
 
-  return { api, approveAsPlanned, addVenue, addPosting, addWorker, addStaff };
+  const addVideo = (title: string) =>
+    unwrap(
+      api.POST('/staff/videos', {
+        params: { query: { title, points: 10 } },
+        body: VIDEO_FILE,
+        bodySerializer: (file) => fs.readFileSync(file),
+      }),
+    );
+
+  return { api, addVideo, approveAsPlanned, addVenue, addPosting, addWorker, addStaff };
 }

@@ -37,12 +37,23 @@ jest.mock('expo-notifications', () => ({
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getPermissionsAsync: async () => ({ granted: true }),
   scheduleNotificationAsync: jest.fn(),
-  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse() {},
 }));
 
 jest.mock('expo-camera', () => ({ Camera: { requestCameraPermissionsAsync: jest.fn() } }));
 
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn() }));
+
+jest.mock('react-native-video', () => {
+  const { View } = require('react-native');
+  return { __esModule: true, default: (props) => <View testID="video" {...props} /> };
+});
+
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
+
+jest.mock('expo-file-system', () => ({ Directory: { pickDirectoryAsync: jest.fn() } }));
 
 jest.mock('react-native-maps', () => {
   const { View } = require('react-native');

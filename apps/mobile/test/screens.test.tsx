@@ -1,10 +1,12 @@
-import { Camera } from 'expo-camera';
 import NetInfo from '@react-native-community/netinfo';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Camera } from 'expo-camera';
+import { Directory } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { Linking, Platform } from 'react-native';
 import { launchCamera } from 'react-native-image-picker';
+import { chooseLanguage } from '../src/i18n/language';
 import { launch, tap, type } from './phone';
 
 const expectText = async (words: string | RegExp) =>
@@ -91,6 +93,7 @@ test('what the server queued is shown as a local notification, and is in the inb
         content: {
           title: 'Your shift is confirmed',
           body: expect.stringContaining('創立記念パーティー'),
+          data: expect.objectContaining({ type: 'application_status' }),
         },
       }),
     ),
@@ -127,9 +130,52 @@ test('unverified, “Get paid today” leads to the camera, whose denial links t
   );
 });
 
-test('Me switches the language, and opens Training', async () => {
+test('Settings switches the language, and Me opens Training', async () => {
   await launch('mai', '/me');
+  await tap(/^Settings/);
   await tap('日本語', 'radio');
+  await tap('戻る');
   await tap('研修');
   await expectText('ブライダル研修');
+  await act(() => chooseLanguage('en'));
+});
+
+test('a video whose end is reported twice is credited once', async () => {
+  await launch(Platform.OS === 'ios' ? 'osamu' : 'naomi', '/points');
+  await tap(/トレイの持ち方/);
+  await tap('Play');
+  await screen.findByRole('button', { name: 'Pause' });
+  // The server goes by its own clock, so the video's 12 seconds must really pass.
+  await new Promise((resolve) => setTimeout(resolve, 12_000));
+
+  await fireEvent(screen.getByTestId('video'), 'end');
+  await fireEvent(screen.getByTestId('video'), 'end');
+
+  await expectText('You earned 10 points.');
+  await tap('Done');
+  await expectText('10 / 50 pt');
+});
+
+test('the notification whose tap started the app opens what it is about', async () => {
+  const data = { type: 'exchange_status', status: 'fulfilled' };
+  jest
+    .mocked(Notifications.getLastNotificationResponse)
+    .mockReturnValueOnce({ notification: { request: { content: { data } } } });
+  await launch('haruto');
+  await expectText('No gift cards yet');
+});
+
+test("Settings leads to the system's permission, and saves the data where the worker says", async () => {
+  const write = jest.fn();
+  jest.mocked(Directory.pickDirectoryAsync).mockResolvedValue({ createFile: () => ({ write }) });
+  jest.mocked(Linking.openSettings).mockClear();
+  await launch('haruto', '/settings');
+
+  await tap("The phone's notification settings");
+  await tap('Download my data');
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  await waitFor(() =>
+    expect(write).toHaveBeenCalledWith(expect.stringContaining('haruto@example.com')),
+  );
 });

@@ -6,6 +6,7 @@ import { identity } from './features/identity/index.ts';
 import { notifications } from './features/notifications/index.ts';
 import { pay } from './features/pay/index.ts';
 import { points } from './features/points/index.ts';
+import { promotions } from './features/promotions/index.ts';
 import { schedule } from './features/schedule/index.ts';
 import { shifts } from './features/shifts/index.ts';
 import { training } from './features/training/index.ts';
@@ -32,6 +33,7 @@ export const FEATURES = [
   identity,
   pay,
   points,
+  promotions,
   account,
   attention,
 ];
@@ -41,15 +43,16 @@ export type System = Awaited<ReturnType<typeof assembleSystem>>;
 /** Puts the features on a database, migrating it first. Nothing runs until it is asked to. */
 export async function assembleSystem(
   connection: Connection,
-  given: Omit<Services, 'db' | 'jobs' | 'vault'>,
+  given: Omit<Services, 'db' | 'jobs' | 'vault' | 'scrub'>,
 ) {
-  const { db } = connection;
+  const { db, scrub } = connection;
   await migrate(db);
   const vault = await openVault(db, given.config);
   const services: Services = {
     ...given,
     db,
     vault,
+    scrub,
     jobs: await openJobQueue(connection.jobOptions, given.log),
   };
   let stopSweeps: (() => Promise<void>) | undefined;

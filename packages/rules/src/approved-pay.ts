@@ -92,3 +92,12 @@ export const plannedPay = (posting: Wage & { date: Day }): WorkedPay =>
     { ...spanOf(posting), breakMinutes: posting.breakMinutes },
     earlierWorkOn(posting.date, []),
   );
+
+/** The lines of a payslip, which add up to its approved pay. */
+export const PAY_LINES = [
+  'baseYen',
+  'nightYen',
+  'overtimeYen',
+  'extraYen',
+  'transportYen',
+] as const;

@@ -1,4 +1,5 @@
 import type { ApplicationStatus } from './application-status.ts';
+import type { Ties } from './deletion.ts';
 import type { PhotoSide } from './identity.ts';
 import type { Day, TimeOfDay } from './japan-time.ts';
 import type { HeldTimeKind, PayoutHold, PayoutStatus } from './vocabulary.ts';
@@ -48,10 +49,21 @@ export type PayRefusal =
   | { code: 'nothing_to_resolve' }
   | { code: 'earnings_in_other_payout' };
 
+export type PointRefusal =
+  | { code: 'not_enough_points'; balance: number }
+  | { code: 'points_off' }
+  | { code: 'video_not_watched' }
+  | { code: 'not_todays_quiz' }
+  | { code: 'quiz_answered' }
+  | { code: 'quiz_in_use' }
+  | { code: 'exchange_settled' }
+  | { code: 'code_already_given' };
+
 /** Every way in which a rule can say no to a well-formed request. */
 export type Refusal =
   | ApplyRefusal
   | PayRefusal
+  | PointRefusal
   | { code: 'profile_required' }
   | { code: 'already_declined' }
   | { code: 'wrong_status'; currentStatus: ApplicationStatus }
@@ -76,13 +88,14 @@ export type Refusal =
   | { code: 'not_booked' }
   | { code: 'email_taken' }
   | { code: 'last_admin' }
-  | { code: 'not_enough_points'; balance: number };
+  | ({ code: 'deletion_blocked' } & Ties);
 
 /** Every way in which a request can fail before a rule sees it. */
 export type Fault =
   | { code: 'invalid_input' }
   | { code: 'malformed_request' }
   | { code: 'body_too_large'; limitKilobytes: number }
+  | { code: 'range_not_satisfiable' }
   | { code: 'unauthenticated' }
   | { code: 'invalid_credentials' }
   | { code: 'forbidden' }

@@ -18,6 +18,8 @@ function wording(fault: Fault): Bilingual {
         en: `What was sent is over the limit of ${limit}.`,
       };
     }
+    case 'range_not_satisfiable':
+      return { ja: '指定された範囲はファイルの外です。', en: 'That range lies outside the file.' };
     case 'unauthenticated':
       return { ja: 'もう一度ログインしてください。', en: 'Please sign in again.' };
     case 'invalid_credentials':

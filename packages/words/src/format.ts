@@ -91,6 +91,10 @@ export function formatMonth(yearAndMonth: string, language: Language): string {
 /** `+¥350`, `−¥700` */
 export const formatYenChange = (yen: number): string => (yen < 0 ? '' : '+') + formatYen(yen);
 
+/** `520 pt`, and as a change `+10 pt` */
+export const formatPoints = (points: number, { signed = false } = {}): string =>
+  `${points < 0 ? '−' : signed ? '+' : ''}${formatNumber(Math.abs(points))} pt`;
+
 /** Joins the parts of a line, leaving out those that are empty. */
 export const dotted = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');

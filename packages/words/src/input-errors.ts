@@ -29,6 +29,16 @@ function wording(problem: InputProblem, name: string): Bilingual {
         ja: `${name}は${problem.maximum}件以内にしてください。`,
         en: `${name} can have at most ${problem.maximum} items.`,
       };
+    case 'too_few':
+      return {
+        ja: `${name}は${problem.minimum}件以上必要です。`,
+        en: `${name} needs at least ${problem.minimum} items.`,
+      };
+    case 'not_multiple':
+      return {
+        ja: `${name}は${problem.unit}単位にしてください。`,
+        en: `${name} must be a multiple of ${problem.unit}.`,
+      };
     case 'too_small':
       return {
         ja: `${name}は${formatNumber(problem.minimum)}以上にしてください。`,
@@ -171,6 +181,23 @@ function wording(problem: InputProblem, name: string): Bilingual {
         ja: `${name}が大きすぎます（上限は${problem.maximum}メガピクセル）。`,
         en: `${name} is over the limit of ${problem.maximum} megapixels.`,
       };
+    case 'file_too_large':
+      return {
+        ja: `${name}が上限の${problem.megabytes} MBを超えています。`,
+        en: `${name} is over the limit of ${problem.megabytes} MB.`,
+      };
+    case 'not_a_video':
+      return {
+        ja: `${name}を読み取れません。途中で切れていない、1秒以上のMP4を選んでください。`,
+        en: `${name} could not be read. Choose a complete MP4 of a second or more.`,
+      };
+    case 'not_h264':
+      return {
+        ja: `${name}は再生できない端末があります。H.264で書き出してください（iPhoneでは「互換性優先」）。`,
+        en: `${name} would not play on every phone. Export it as H.264 (on an iPhone, “Most Compatible”).`,
+      };
+    case 'has_quiz':
+      return { ja: 'この日のクイズはすでにあります。', en: 'That day already has a quiz.' };
     case 'overlaps_other_work':
       return {
         ja: `${name}が、この方の承認済みの別の勤務と重なっています。`,

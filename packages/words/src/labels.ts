@@ -2,6 +2,7 @@ import type {
   ApplicationStatus,
   Category,
   EndCause,
+  ExchangeStatus,
   Gender,
   PointSource,
   PostingStatus,
@@ -82,4 +83,10 @@ export const TRAINING_STATUS_LABELS: Record<TrainingStatus, Bilingual> = {
   booked: { ja: '予約済み', en: 'Booked' },
   cancelled: { ja: 'キャンセル', en: 'Cancelled' },
   attended: { ja: '受講済み', en: 'Attended' },
+};
+
+export const EXCHANGE_STATUS_LABELS: Record<ExchangeStatus, Bilingual> = {
+  pending: { ja: 'コード待ち', en: 'Pending' },
+  fulfilled: { ja: '交換済み', en: 'Fulfilled' },
+  failed: { ja: 'ポイント返却済み', en: 'Refunded' },
 };

@@ -1,9 +1,10 @@
-import type { PayRefusal } from '@single-shift/rules';
+import type { PayRefusal, PointRefusal } from '@single-shift/rules';
 import type { Bilingual } from './bilingual.ts';
 import { formatYen } from './format.ts';
 import { PAYOUT_HOLD_LABELS, PAYOUT_STATUS_LABELS, PHOTO_SIDE_LABELS } from './pay-labels.ts';
+import { wordPointRefusal } from './point-refusals.ts';
 
-export function wordPayRefusal(refusal: PayRefusal): Bilingual {
+export function wordPayRefusal(refusal: PayRefusal | PointRefusal): Bilingual {
   switch (refusal.code) {
     case 'identity_under_review':
       return {
@@ -88,5 +89,7 @@ export function wordPayRefusal(refusal: PayRefusal): Bilingual {
         ja: '同じ給与が別の支払いに入っています。先にそちらを失敗にしてください。',
         en: 'The same earnings are in another payout. Mark that one as failed first.',
       };
+    default:
+      return wordPointRefusal(refusal);
   }
 }

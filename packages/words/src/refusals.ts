@@ -1,5 +1,6 @@
-import type { HoursFigures, Language, Refusal } from '@single-shift/rules';
+import { type HoursFigures, type Language, type Refusal, tiesLeft } from '@single-shift/rules';
 import type { Bilingual } from './bilingual.ts';
+import { describeTie } from './deletion.ts';
 import { formatDay, formatDuration, formatFullDay, formatShiftTime } from './format.ts';
 import { APPLICATION_STATUS_LABELS } from './labels.ts';
 import { wordPayRefusal } from './pay-refusals.ts';
@@ -156,11 +157,13 @@ function wording(refusal: Refusal): Bilingual {
       };
     case 'last_admin':
       return { ja: '管理者は少なくとも1人必要です。', en: 'At least one admin must remain.' };
-    case 'not_enough_points':
+    case 'deletion_blocked': {
+      const reasons = tiesLeft(refusal).map((tie) => describeTie(tie, refusal));
       return {
-        ja: `ポイントが足りません（残高${refusal.balance}）。`,
-        en: `Not enough points: the balance is ${refusal.balance}.`,
+        ja: reasons.map(({ ja }) => ja).join(''),
+        en: reasons.map(({ en }) => en).join(' '),
       };
+    }
     default:
       return wordPayRefusal(refusal);
   }

@@ -18,6 +18,7 @@ const SAVED_FOR_OFFLINE: unknown[] = [
   'applications',
   'application',
   'points',
+  'points-today',
 ];
 
 /** Older searches are dropped, so that the saved cache stays small however much one browses. */

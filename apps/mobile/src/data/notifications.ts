@@ -1,6 +1,7 @@
 import { cursorPaging, unwrap } from '@single-shift/api-client';
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
-import { useLanguage } from '../i18n/language';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { askForNotifications, notificationPermission } from '../device/notifications';
+import { currentLanguage, useLanguage } from '../i18n/language';
 import { api } from './api';
 
 const POLL_MS = 20_000;
@@ -25,3 +26,19 @@ export const useMarkRead = () =>
 
 export const markShown = (ids: string[]) =>
   unwrap(api.POST('/notifications/shown', { body: { ids } }));
+
+/** Asked again on each return to the app, since it is changed in the phone's settings. */
+export const useNotificationPermission = () =>
+  useQuery({
+    queryKey: ['notification-permission'],
+    queryFn: notificationPermission,
+    networkMode: 'always',
+    refetchOnWindowFocus: 'always',
+  });
+
+const CHANNEL_NAME = { ja: 'シフトと給与', en: 'Shifts and pay' };
+
+export const useAskForNotifications = () =>
+  useMutation({
+    mutationFn: () => askForNotifications(CHANNEL_NAME[currentLanguage()]).catch(() => false),
+  });

@@ -8,7 +8,7 @@ import { queryClient } from './query-client';
 export const knownPosition = () =>
   queryClient.getQueryData<Position | null>(['position']) ?? undefined;
 
-/** Keeps the position fresh while the worker allows it, and reorders searches when it moves. */
+/** Keeps the position fresh while the worker allows it, and reorders searches when it changes. */
 export function useTrackPosition(isAllowed: boolean): void {
   const { data } = useQuery({
     queryKey: ['position'],
@@ -18,6 +18,8 @@ export function useTrackPosition(isAllowed: boolean): void {
     networkMode: 'always',
   });
   useEffect(() => {
-    if (data) void queryClient.invalidateQueries({ queryKey: ['postings'] });
-  }, [data]);
+    if (!data) return;
+    if (!isAllowed) queryClient.setQueryData(['position'], null, { updatedAt: 0 });
+    void queryClient.invalidateQueries({ queryKey: ['postings'] });
+  }, [data, isAllowed]);
 }

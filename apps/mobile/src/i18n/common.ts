@@ -13,6 +13,7 @@ export const COMMON = {
   saved: { ja: '保存しました。', en: 'Saved.' },
   profile: { ja: 'プロフィール', en: 'Profile' },
   availableToday: { ja: '日払いできる金額', en: 'Available today' },
+  settings: { ja: '設定', en: 'Settings' },
   earnings: { ja: '給与', en: 'Earnings' },
   training: { ja: '研修', en: 'Training' },
   identity: { ja: '本人確認', en: 'Identity verification' },

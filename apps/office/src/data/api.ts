@@ -27,3 +27,6 @@ export const asJson = <Values extends object>(values: Values) =>
   JSON.parse(JSON.stringify(values)) as {
     [Key in keyof Values]: Values[Key] extends Date ? string : Values[Key];
   };
+
+/** The options of a call whose body is a file, which the API's types can only call a string. */
+export const sending = (file: File) => ({ body: file.name, bodySerializer: () => file });

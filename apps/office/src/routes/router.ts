@@ -109,6 +109,16 @@ const pages = [
   }),
   createRoute({
     getParentRoute,
+    path: '/points',
+    component: lazy(() => import('../features/points/points-page.tsx'), 'PointsPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/promotions',
+    component: lazy(() => import('../features/promotions/promotions-page.tsx'), 'PromotionsPage'),
+  }),
+  createRoute({
+    getParentRoute,
     path: '/mail',
     component: lazy(() => import('../features/mail/outbox-page.tsx'), 'OutboxPage'),
   }),

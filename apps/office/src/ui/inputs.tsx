@@ -72,8 +72,14 @@ export function LongTextField(props: Props) {
 export function SelectField<Value extends string>({
   options,
   labelOf,
+  blank,
   ...props
-}: Props & { options: readonly Value[]; labelOf: (option: Value) => string }) {
+}: Props & {
+  options: readonly Value[];
+  labelOf: (option: Value) => string;
+  /** Offers no choice as a choice, under these words. */
+  blank?: string;
+}) {
   const { value, shared } = useField(props);
   const data = options.map((option) => ({ value: option, label: labelOf(option) }));
   return (
@@ -81,7 +87,7 @@ export function SelectField<Value extends string>({
       inputWrapperOrder={ORDER}
       {...shared}
       value={String(value ?? '')}
-      data={value ? data : [{ value: '', label: '' }, ...data]}
+      data={value && !blank ? data : [{ value: '', label: blank ?? '' }, ...data]}
     />
   );
 }
@@ -89,4 +95,18 @@ export function SelectField<Value extends string>({
 export function CheckField(props: Props) {
   const { value, shared } = useField(props);
   return <Checkbox {...shared} checked={value === true} />;
+}
+
+export function FileField({ accept, ...props }: Props & { accept: string }) {
+  const { shared } = useField(props);
+  return (
+    <TextInput
+      type="file"
+      accept={accept}
+      inputWrapperOrder={ORDER}
+      styles={{ input: { paddingBlock: 4, lineHeight: 1.5 } }}
+      {...shared}
+      onChange={({ target }) => shared.onChange(target.files?.[0])}
+    />
+  );
 }

@@ -9,5 +9,6 @@ export const diskFiles = (folder: string): FileStore => ({
     await fs.writeFile(path.join(folder, id), bytes, { mode: 0o600, flush: true });
   },
   get: (id) => fs.readFile(path.join(folder, id)),
+  read: async (id, range) => (await fs.open(path.join(folder, id))).createReadStream(range),
   delete: (id) => fs.rm(path.join(folder, id), { force: true }),
 });

@@ -1,5 +1,6 @@
 import type { Language, StaffRole } from '@single-shift/rules';
 import type { Config } from './config.ts';
+import type { Connection } from './db/connection.ts';
 import type { Db } from './db/tables.ts';
 import type { IdempotentRequest } from './idempotency.ts';
 import type { JobQueue } from './job-queue.ts';
@@ -17,6 +18,7 @@ export interface Services {
   log: Log;
   providers: Providers;
   vault: Vault;
+  scrub: Connection['scrub'];
 }
 
 export interface WorkerActor {

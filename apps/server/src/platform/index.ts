@@ -1,4 +1,5 @@
 import type { Feature } from './feature.ts';
+import { deleteFileJob } from './files.ts';
 import { healthRoute } from './http/health.ts';
 import { forgetOldKeys } from './idempotency.ts';
 
@@ -6,5 +7,6 @@ import { forgetOldKeys } from './idempotency.ts';
 export const platform: Feature = {
   name: 'platform',
   routes: [healthRoute],
+  jobs: [deleteFileJob],
   sweeps: [{ name: 'forget idempotency keys', everySeconds: 3600, run: forgetOldKeys }],
 };

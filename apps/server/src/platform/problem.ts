@@ -10,6 +10,7 @@ const FAULT_STATUSES: Record<Fault['code'], number> = {
   not_found: 404,
   request_in_progress: 409,
   body_too_large: 413,
+  range_not_satisfiable: 416,
   invalid_input: 422,
   idempotency_key_reused: 422,
   too_many_attempts: 429,

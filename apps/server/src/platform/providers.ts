@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { AccountType } from '@single-shift/rules';
 
 /** The outside world. None of it is ever called inside a write. */
@@ -25,13 +26,20 @@ export interface Push {
 }
 
 export interface Notifier {
-  send(push: Push): Promise<void>;
+  send(pushes: Push[]): Promise<void>;
+}
+
+/** Both ends belong to it. */
+export interface ByteRange {
+  start: number;
+  end: number;
 }
 
 export interface FileStore {
   /** The file is whole and durable when this resolves. */
   put(id: string, bytes: Uint8Array): Promise<void>;
   get(id: string): Promise<Uint8Array>;
+  read(id: string, range: ByteRange): Promise<Readable>;
   /** Deleting what is already gone succeeds. */
   delete(id: string): Promise<void>;
 }

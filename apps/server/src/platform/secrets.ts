@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 export const newToken = (): string => randomBytes(32).toString('base64url');
 
 /** For values too random to guess. Anything a person could type needs `hashPassword`. */
-export const digest = (value: string): string => hash('sha256', value, 'base64url');
+export const digest = (value: string | Buffer): string => hash('sha256', value, 'base64url');
 
 // OWASP's minimum for Argon2id. Each hash records its cost, so this can be raised later.
 const COST = { memory: 19_456, passes: 2, parallelism: 1 };

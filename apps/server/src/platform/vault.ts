@@ -1,4 +1,4 @@
-import { createCipheriv, createDecipheriv, hkdfSync, randomBytes } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { type Config, OperatorError } from './config.ts';
@@ -13,6 +13,8 @@ const TAG_BYTES = 16;
 export interface Vault {
   seal(plain: Uint8Array, ownerId: string): Buffer;
   open(sealed: Uint8Array, ownerId: string): Buffer;
+  /** The same for the same secret, and of no use for guessing it without the key. */
+  fingerprintOf(secret: string): string;
   /** Call it in each write that stores something sealed. The first ties the database to this key. */
   bind(transaction: Db): Promise<void>;
 }
@@ -46,6 +48,7 @@ function createVault(secret: string): Vault & { fingerprint: string } {
         decipher.final(),
       ]);
     },
+    fingerprintOf: (value) => createHmac('sha256', derive('lookup')).update(value).digest('hex'),
     async bind(transaction) {
       await transaction
         .insertInto('dataKey')

@@ -1,4 +1,5 @@
 import type { Actor, Context } from './context.ts';
+import { isDeadlock } from './db/errors.ts';
 import type { Db } from './db/tables.ts';
 import type { Job } from './feature.ts';
 import { earlierResult, rememberResult } from './idempotency.ts';
@@ -33,7 +34,7 @@ export async function write(
     try {
       return await attemptWrite(context, action, effect);
     } catch (error) {
-      if (!(error instanceof StaleRead)) throw error;
+      if (!(error instanceof StaleRead) && !isDeadlock(error)) throw error;
     }
   }
   throw refused({ code: 'edited_elsewhere' });

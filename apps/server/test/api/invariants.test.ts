@@ -5,6 +5,7 @@ import { FEATURES } from '../../src/system.ts';
 import { type App, test } from '../support/app.ts';
 import { ok } from '../support/caller.ts';
 import { addPayableWorker, requestPayout, work } from '../support/pay.ts';
+import { exchange, givePoints } from '../support/points.ts';
 import { TRAINING } from '../support/samples.ts';
 
 const INVARIANTS = FEATURES.flatMap((feature) => feature.invariants ?? []);
@@ -25,6 +26,9 @@ const DAMAGE = [
   'delete from payout_items',
   'update payout_taxes set tax_yen = 1',
   'update point_balances set balance = balance + 1',
+  "update point_entries set source = 'video', delta = 51 where source = 'adjust'",
+  "update exchanges set status = 'failed'",
+  'update accounts set deleted_at = created_at',
 ];
 
 async function populate(app: App) {
@@ -36,7 +40,8 @@ async function populate(app: App) {
     app.staff.post('/staff/training', { ...TRAINING, startsAt: '2027-01-20T10:00' }),
   );
   await ok(worker.post(`/training/${session.id}/book`));
-  await ok(app.staff.post(`/staff/workers/${worker.id}/points`, { delta: 5, reason: 'お礼' }));
+  await givePoints(app.staff, worker, 505);
+  await ok(exchange(worker));
 }
 
 test('every invariant can fail', async ({ app }) => {

@@ -10,6 +10,7 @@ import { PHOTO_FILE } from './samples.ts';
 const PUBLIC_API = new Set([
   'GET /health',
   'GET /agency',
+  'GET /videos/:id/file.mp4',
   'POST /auth/signup',
   'POST /auth/signin',
   'POST /auth/reset-request',
@@ -19,7 +20,7 @@ const PUBLIC_API = new Set([
 const PUBLIC_PAGES = /^GET \/($|openapi\.json$|(docs|app|office)(\/|$))/;
 
 /** Worker routes whose `:id` names something that every worker may see. */
-const SHARED_SUBJECTS = /^\/(postings|training|banks)\//;
+const SHARED_SUBJECTS = /^\/(postings|training|banks|videos|quizzes)\//;
 
 /** Input that passes every route's validation, so that only its guard can refuse it. */
 function inputFor(method: string, url: string): [body?: unknown, headers?: Record<string, string>] {

@@ -65,3 +65,14 @@ export const TRAINING = {
   place: '東京研修室',
   capacity: 2,
 };
+
+export const VIDEO_FILE = path.join(import.meta.dirname, 'videos/four-seconds.mp4');
+
+/** All but the date. */
+export const QUIZ = {
+  question: '新郎新婦の席の呼び名は？',
+  choices: ['末席', '高砂', '受付'],
+  answerIndex: 1,
+  points: 10,
+  explanation: '能にちなんだ呼び名です。',
+};

@@ -27,3 +27,6 @@ export const staffPasswordForm = z.object({ password: newPassword });
 export const apiTokenForm = staffRoleForm.extend({ name: requiredText(100) });
 
 export const staffAccountForm = apiTokenForm.extend(signUpForm.shape);
+
+export const passwordForm = signInForm.pick({ password: true });
+export const passwordChangeForm = passwordForm.extend({ newPassword });

@@ -7,10 +7,12 @@ export type InputProblem =
   | { code: 'too_short'; minimum: number }
   | { code: 'too_long'; maximum: number }
   | { code: 'too_many'; maximum: number }
+  | { code: 'too_few'; minimum: number }
   | { code: 'too_small'; minimum: number }
   | { code: 'too_large'; maximum: number }
   | { code: 'not_a_number' }
   | { code: 'not_whole' }
+  | { code: 'not_multiple'; unit: number }
   | { code: 'unprintable' }
   | { code: 'not_email' }
   | { code: 'not_phone' }
@@ -37,6 +39,10 @@ export type InputProblem =
   | { code: 'not_japan_post_number' }
   | { code: 'not_an_image' }
   | { code: 'too_many_pixels'; maximum: number }
+  | { code: 'file_too_large'; megabytes: number }
+  | { code: 'not_a_video' }
+  | { code: 'not_h264' }
+  | { code: 'has_quiz' }
   | { code: 'overlaps_other_work' }
   | { code: 'wrong_password' }
   | { code: 'unknown' }

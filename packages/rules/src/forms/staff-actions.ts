@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { CANCELLATION_CAUSES } from '../application-status.ts';
 import { blankable, freeText, phone, requiredText, timeOfDay, wholeNumber } from './fields.ts';
-import { failing } from './input-error.ts';
 
 export const declineForm = z.object({
   reason: blankable(freeText(500)).describe('Shown to the worker.'),
@@ -15,14 +14,6 @@ export const agencyCancellationForm = z.object({
 /** For a step that someone must later be able to understand. */
 export const reasonForm = z.object({ reason: requiredText(500) });
 
-export const pointAdjustmentForm = z.object({
-  delta: wholeNumber(-100_000, 100_000).refine(
-    (delta) => delta !== 0,
-    failing({ code: 'required' }),
-  ),
-  reason: requiredText(200).describe('Shown to the worker.'),
-});
-
 export const agencyForm = z.object({
   name: requiredText(100),
   phone: blankable(phone),
@@ -33,5 +24,6 @@ export const agencyForm = z.object({
   // From the 10th, so that a payday moved back past holidays never falls before the close.
   paydayOfMonth: wholeNumber(10, 28),
   payoutCutoff: timeOfDay.describe('A payout asked for from this time on is sent the next day.'),
+  pointsEnabled: z.boolean().optional().describe('Unchanged if left out.'),
 });
 export type AgencySettings = z.output<typeof agencyForm>;

@@ -13,6 +13,7 @@ import { Text } from '../../ui/text';
 import { PASSWORD_HINT } from './text';
 
 const TEXT = {
+  code: { ja: '再設定コード', en: 'Reset code' },
   title: { ja: 'パスワードの再設定', en: 'Reset your password' },
   byPhone: (agency: string) => ({
     ja: `再設定コードは、${agency}がお電話でお伝えします。`,
@@ -66,7 +67,13 @@ export function ResetPasswordScreen() {
         }
       </QueryView>
       {request.isSuccess && <Callout tone="good" text={t(TEXT.sent)} />}
-      <FormText control={control} name="code" inputMode="numeric" autoComplete="one-time-code" />
+      <FormText
+        control={control}
+        name="code"
+        label={t(TEXT.code)}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+      />
       <FormText
         control={control}
         name="password"

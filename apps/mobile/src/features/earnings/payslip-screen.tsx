@@ -1,5 +1,5 @@
 import type { Earning } from '@single-shift/api-client';
-import { timeOf } from '@single-shift/rules';
+import { PAY_LINES, timeOf } from '@single-shift/rules';
 import {
   dotted,
   ENTRY_KIND_LABELS,
@@ -92,18 +92,16 @@ function Lines({ earning }: Props) {
   };
   return (
     <Card>
-      {(['baseYen', 'nightYen', 'overtimeYen', 'extraYen', 'transportYen'] as const)
-        .filter((line) => line !== 'extraYen' || earning.extraYen > 0)
-        .map((line) => (
-          <FigureRow
-            key={line}
-            label={dotted(
-              t(PAYSLIP_LABELS[line]),
-              Boolean(minutesOf[line]) && formatDuration(minutesOf[line] ?? 0, language),
-            )}
-            value={formatYen(earning[line])}
-          />
-        ))}
+      {PAY_LINES.filter((line) => line !== 'extraYen' || earning.extraYen > 0).map((line) => (
+        <FigureRow
+          key={line}
+          label={dotted(
+            t(PAYSLIP_LABELS[line]),
+            Boolean(minutesOf[line]) && formatDuration(minutesOf[line] ?? 0, language),
+          )}
+          value={formatYen(earning[line])}
+        />
+      ))}
       <Divider />
       <FigureRow label={t(PAYSLIP_LABELS.amountYen)} value={formatYen(approvedYen)} />
       <FigureRow

@@ -2,7 +2,7 @@ import { formatNumber } from '@single-shift/words';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useInbox } from '../../data/notifications';
-import { usePoints } from '../../data/points';
+import { usePoints, useShowsPoints } from '../../data/points';
 import { useLanguage } from '../../i18n/language';
 import { IconButton } from '../../ui/button';
 import { Chip } from '../../ui/chip';
@@ -21,10 +21,11 @@ export function HeaderActions() {
   const { t } = useLanguage();
   const { colors } = useTheme();
   const balance = usePoints().data?.pages[0]?.balance;
+  const showsPoints = useShowsPoints();
   const unread = useInbox().data?.pages[0]?.unreadCount ?? 0;
   return (
     <>
-      {balance !== undefined && (
+      {showsPoints && balance !== undefined && (
         <Chip
           icon={CoinsIcon}
           label={formatNumber(balance)}

@@ -1,12 +1,12 @@
 import type { Notification } from '@single-shift/api-client';
 import { formatInstant } from '@single-shift/words';
-import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { openNotice } from '../../components/open-notice';
 import { PagedList } from '../../components/paged-list';
 import { Screen } from '../../components/screen';
 import { useIsOnline } from '../../data/connection';
-import { itemsOf } from '../../data/paging';
 import { useInbox, useMarkRead } from '../../data/notifications';
+import { itemsOf } from '../../data/paging';
 import { useLanguage } from '../../i18n/language';
 import { Card } from '../../ui/card';
 import { BellIcon } from '../../ui/icons';
@@ -14,7 +14,6 @@ import { Row } from '../../ui/layout';
 import { Placeholder } from '../../ui/placeholder';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
-import { destinationOf } from './destination';
 
 const TEXT = {
   title: { ja: 'お知らせ', en: 'Notifications' },
@@ -29,7 +28,7 @@ const TEXT = {
 function NotificationCard({ notification, isNew }: { notification: Notification; isNew: boolean }) {
   const { t, language } = useLanguage();
   return (
-    <Card onPress={() => router.navigate(destinationOf(notification))}>
+    <Card onPress={() => openNotice(notification)}>
       <Row>
         <Text bold fill>
           {notification.title}

@@ -1,50 +1,39 @@
 import { fullName } from '@single-shift/rules';
 import { dotted, ID_STATUS_LABELS } from '@single-shift/words';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { AgencyContact } from '../../components/agency-contact';
-import { LanguageChips } from '../../components/language-chips';
 import { LegalLinks } from '../../components/legal-links';
 import { Screen } from '../../components/screen';
 import { useAgency } from '../../data/agency';
-import { useSignOut } from '../../data/auth';
 import { useMe } from '../../data/me';
 import { COMMON } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import {
   CircleUserRoundIcon,
   GraduationCapIcon,
   IdCardIcon,
   LandmarkIcon,
-  LanguagesIcon,
-  LogOutIcon,
+  SettingsIcon,
   WalletIcon,
 } from '../../ui/icons';
 import { Divider } from '../../ui/layout';
-import { IconLine, LinkRow } from '../../ui/rows';
-import { Sheet } from '../../ui/sheet';
+import { LinkRow } from '../../ui/rows';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 
 const ID_TONES = { none: 'plain', pending: 'notice', verified: 'good', rejected: 'bad' } as const;
 
-const TEXT = {
-  language: { ja: '言語', en: 'Language' },
-  signOut: { ja: 'ログアウトしますか？', en: 'Sign out?' },
-  signOutNote: {
-    ja: 'この端末に保存したシフトは消えます。予約はそのままです。',
-    en: 'Shifts saved on this phone are cleared. Your bookings stay as they are.',
-  },
+/** Names the language in both, for someone who cannot read this one. */
+const IN_SETTINGS = {
+  ja: '通知、位置情報、言語（Language）',
+  en: 'Notifications, location, language (言語)',
 };
 
 export function MeScreen() {
   const { t } = useLanguage();
   const me = useMe().data;
   const agency = useAgency().data;
-  const signOut = useSignOut();
-  const [isLeaving, setIsLeaving] = useState(false);
   return (
     <Screen root title={t(COMMON.me)}>
       <Card>
@@ -83,33 +72,18 @@ export function MeScreen() {
         />
       </Card>
       <Card>
-        <IconLine icon={LanguagesIcon}>
-          <Text bold>{t(TEXT.language)}</Text>
-        </IconLine>
-        <LanguageChips />
+        <LinkRow
+          icon={SettingsIcon}
+          label={t(COMMON.settings)}
+          detail={t(IN_SETTINGS)}
+          onPress={() => router.push('/settings')}
+        />
       </Card>
       <Card>
         <Text bold>{agency?.name}</Text>
         <AgencyContact />
         <LegalLinks />
       </Card>
-      <Button
-        kind="link"
-        icon={LogOutIcon}
-        label={t(COMMON.signOut)}
-        onPress={() => setIsLeaving(true)}
-      />
-      {isLeaving && (
-        <Sheet title={t(TEXT.signOut)} onClose={() => setIsLeaving(false)}>
-          <Text quiet>{t(TEXT.signOutNote)}</Text>
-          <Button
-            kind="danger"
-            label={t(COMMON.signOut)}
-            busy={signOut.isPending}
-            onPress={signOut.mutate}
-          />
-        </Sheet>
-      )}
     </Screen>
   );
 }

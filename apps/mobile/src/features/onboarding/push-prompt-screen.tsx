@@ -3,7 +3,7 @@ import { Screen } from '../../components/screen';
 import { WriteButton } from '../../components/write-button';
 import { useLocalState } from '../../data/local-state';
 import { useSavePreferences } from '../../data/me';
-import { askForNotifications } from '../../device/notifications';
+import { useAskForNotifications } from '../../data/notifications';
 import { useLanguage } from '../../i18n/language';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -16,8 +16,8 @@ import { Text } from '../../ui/text';
 const TEXT = {
   title: { ja: '大事なお知らせを受け取りましょう', en: 'Hear about what matters' },
   body: {
-    ja: '端末の設定で、あとから変更できます。',
-    en: "You can change this later in your phone's settings.",
+    ja: '「設定」で、あとから変更できます。',
+    en: 'You can change this later in Settings.',
   },
   promotions: {
     ja: 'おすすめの求人やキャンペーンも受け取る',
@@ -25,7 +25,6 @@ const TEXT = {
   },
   allow: { ja: '通知を許可する', en: 'Allow notifications' },
   skip: { ja: '今はしない', en: 'Not now' },
-  channel: { ja: 'シフトと給与', en: 'Shifts and pay' },
 };
 
 const REASONS = [
@@ -40,10 +39,11 @@ const answer = (isGranted: boolean) =>
 export function PushPromptScreen() {
   const { t } = useLanguage();
   const preferences = useSavePreferences();
+  const ask = useAskForNotifications();
   const [wantsPromotions, setWantsPromotions] = useState(false);
 
   async function allow(): Promise<void> {
-    const isGranted = await askForNotifications(t(TEXT.channel)).catch(() => false);
+    const isGranted = await ask.mutateAsync();
     if (wantsPromotions)
       preferences.mutate({ pushPromo: true }, { onSuccess: () => answer(isGranted) });
     else answer(isGranted);

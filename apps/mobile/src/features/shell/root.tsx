@@ -29,6 +29,12 @@ const STAGES = {
     'identity',
     'bank-account',
     'profile',
+    'settings',
+    'password',
+    'delete-account',
+    'quiz',
+    'videos/[id]',
+    'gift-codes',
   ],
 };
 

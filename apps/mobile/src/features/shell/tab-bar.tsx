@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShowsPoints } from '../../data/points';
 import { COMMON } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import {
@@ -23,6 +24,7 @@ export function TabBar() {
   const { t } = useLanguage();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const showsPoints = useShowsPoints();
   return (
     <Tabs
       screenOptions={{
@@ -51,6 +53,7 @@ export function TabBar() {
           name={name}
           options={{
             title: t(title),
+            ...(name === 'points' && !showsPoints && { href: null }),
             tabBarIcon: ({ color }) => <Glyph color={color} size={24} />,
           }}
         />

@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { useLocalState } from '../../data/local-state';
+import { openNotice } from '../../components/open-notice';
 import { registerDevice } from '../../data/me';
-import { markShown, useInbox } from '../../data/notifications';
+import { markShown, useInbox, useNotificationPermission } from '../../data/notifications';
 import { useRefreshOnChange } from '../../data/use-refresh-on-change';
 import { onNotificationTap, pushToken, showNotification } from '../../device/notifications';
 
@@ -12,7 +11,7 @@ const leaveForNextTime = () => undefined;
 /** Shows what the server has queued as local notifications, and keeps the screens in step. */
 export function usePushes(): void {
   const inbox = useInbox().data?.pages[0];
-  const isGranted = useLocalState((state) => state.pushAnswer === 'granted');
+  const isGranted = useNotificationPermission().data === 'granted';
 
   const toShow = inbox?.toShow;
   useEffect(() => {
@@ -32,5 +31,5 @@ export function usePushes(): void {
       .catch(leaveForNextTime);
   }, [isGranted]);
 
-  useEffect(() => onNotificationTap(() => router.navigate('/notifications')), []);
+  useEffect(() => onNotificationTap(openNotice), []);
 }

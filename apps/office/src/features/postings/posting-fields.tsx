@@ -1,16 +1,9 @@
 import { Group, SimpleGrid } from '@mantine/core';
 import type { StaffPosting } from '@single-shift/api-client';
-import { CATEGORIES } from '@single-shift/rules';
-import { CATEGORY_LABELS } from '@single-shift/words';
+import { CategoryField } from '../../components/category-field.tsx';
 import { COMMON } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
-import {
-  CheckField,
-  LongTextField,
-  NumberField,
-  SelectField,
-  TextField,
-} from '../../ui/inputs.tsx';
+import { CheckField, LongTextField, NumberField, TextField } from '../../ui/inputs.tsx';
 import { Section } from '../../ui/page.tsx';
 import { Estimate } from './estimate.tsx';
 import { VenueField } from './venue-field.tsx';
@@ -31,7 +24,7 @@ const TEXT = {
   nextDay: { ja: '翌日は 25:00 とも書けます。', en: 'Past midnight, 25:00 works too.' },
   daily: { ja: '入力すると時給より優先されます。', en: 'If given, it replaces the hourly pay.' },
   deadline: { ja: '日本時間。空欄なら開始時刻です。', en: 'Japan time. Blank means the start.' },
-  onePerLine: { ja: '1行に1つ', en: 'One on each line' },
+
   bookedOnly: {
     ja: '確定したワーカーにだけ表示されます。',
     en: 'Shown to confirmed workers only.',
@@ -46,11 +39,7 @@ export function PostingFields({ posting }: { posting?: StaffPosting }) {
         <TextField name="title" />
         <SimpleGrid cols={{ base: 1, sm: 3 }}>
           <VenueField initial={posting && { value: posting.venueId, label: posting.venueName }} />
-          <SelectField
-            name="category"
-            options={CATEGORIES}
-            labelOf={(category) => t(CATEGORY_LABELS[category])}
-          />
+          <CategoryField />
           <NumberField name="slots" />
         </SimpleGrid>
         <Group>
@@ -74,8 +63,8 @@ export function PostingFields({ posting }: { posting?: StaffPosting }) {
       </Section>
       <Section title={t(TEXT.day)}>
         <SimpleGrid cols={{ base: 1, sm: 2 }}>
-          <LongTextField name="duties" description={t(TEXT.onePerLine)} />
-          <LongTextField name="whatToBring" description={t(TEXT.onePerLine)} />
+          <LongTextField name="duties" description={t(COMMON.onePerLine)} />
+          <LongTextField name="whatToBring" description={t(COMMON.onePerLine)} />
           <TextField name="meetingPoint" />
           <TextField name="dayContact" description={t(TEXT.bookedOnly)} />
         </SimpleGrid>

@@ -6,7 +6,7 @@ import { saveAgency, useAgency } from '../../data/agency.ts';
 import { COMMON, PAGES } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { announce } from '../../ui/action-button.tsx';
-import { LongTextField, NumberField, TextField } from '../../ui/inputs.tsx';
+import { CheckField, LongTextField, NumberField, TextField } from '../../ui/inputs.tsx';
 import { Page, Section } from '../../ui/page.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 import { useSchemaForm } from '../../ui/use-schema-form.ts';
@@ -29,6 +29,10 @@ const TEXT = {
   cutoff: {
     ja: 'この時刻以降の申請は、翌日の入金と案内されます。',
     en: 'From this time, a request is told to expect the next day.',
+  },
+  points: {
+    ja: 'オフの間は獲得も交換もできません。残高とギフトコードは残ります。',
+    en: 'While off, nobody earns or exchanges. Balances and gift codes are kept.',
   },
   legal: { ja: '登録時に同意を得る文書', en: 'Agreed to at sign-up' },
 };
@@ -65,6 +69,9 @@ function AgencyEditor({ agency }: { agency: Agency }) {
           <NumberField name="paydayOfMonth" description={t(TEXT.payday)} />
           <NumberField name="payoutCutoff" description={t(TEXT.cutoff)} />
         </SimpleGrid>
+      </Section>
+      <Section title={t(PAGES.points)}>
+        <CheckField name="pointsEnabled" description={t(TEXT.points)} />
       </Section>
       <Section title={t(TEXT.legal)}>
         <LongTextField name="terms" />

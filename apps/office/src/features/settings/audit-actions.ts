@@ -49,6 +49,14 @@ export const ACTION_LABELS: Partial<Record<string, Bilingual>> = {
   'payout.resolve_dispute': { ja: '振込の結果を確定', en: 'Resolved a disputed payout' },
   'payout.prepare_cash': { ja: '現金払いを作成', en: 'Prepared a cash payment' },
   'points.adjust': { ja: 'ポイントを調整', en: 'Adjusted points' },
+  'video.upload': { ja: '動画を追加', en: 'Uploaded a video' },
+  'video.retire': { ja: '動画の公開を終了', en: 'Retired a video' },
+  'quiz.schedule': { ja: 'クイズを追加', en: 'Scheduled a quiz' },
+  'quiz.replace': { ja: 'クイズを編集', en: 'Edited a quiz' },
+  'quiz.delete': { ja: 'クイズを削除', en: 'Deleted a quiz' },
+  'exchange.fulfil': { ja: 'ギフトコードを渡した', en: 'Gave a gift code' },
+  'exchange.fail': { ja: '交換のポイントを返却', en: 'Refunded an exchange' },
+  'promotion.send': { ja: 'お知らせを配信', en: 'Sent a promotion' },
 };
 
 /** The page of what an action changed, by the first word of the action's name. */

@@ -1,13 +1,13 @@
 import { SimpleGrid } from '@mantine/core';
-import { CATEGORIES, trainingSessionForm } from '@single-shift/rules';
+import { trainingSessionForm } from '@single-shift/rules';
 import {
-  CATEGORY_LABELS,
   describeSession,
   fieldName,
   prefectureName,
   TRAINING_STATUS_LABELS,
 } from '@single-shift/words';
 import { useNavigate, useSearch } from '@tanstack/react-router';
+import { CategoryField } from '../../components/category-field.tsx';
 import { PrefectureField } from '../../components/prefecture-field.tsx';
 import { useMay } from '../../data/session.ts';
 import { createSession, useSessions } from '../../data/training.ts';
@@ -15,7 +15,7 @@ import { COMMON, PAGES } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { FilterChips } from '../../ui/filters.tsx';
 import { FormDialog } from '../../ui/form-dialog.tsx';
-import { LongTextField, NumberField, SelectField, TextField } from '../../ui/inputs.tsx';
+import { LongTextField, NumberField, TextField } from '../../ui/inputs.tsx';
 import { TextLink } from '../../ui/links.tsx';
 import { Page, Section, TwoLines } from '../../ui/page.tsx';
 import { PagedTable } from '../../ui/paged-table.tsx';
@@ -40,11 +40,7 @@ function AddSession() {
       send={createSession}
     >
       <SimpleGrid cols={{ base: 1, sm: 2 }} verticalSpacing="sm">
-        <SelectField
-          name="category"
-          options={CATEGORIES}
-          labelOf={(category) => t(CATEGORY_LABELS[category])}
-        />
+        <CategoryField />
         <NumberField name="capacity" />
         <TextField name="startsAt" type="datetime-local" />
         <NumberField name="durationMinutes" rightSection={t(COMMON.minutes)} />

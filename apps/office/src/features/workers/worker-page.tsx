@@ -20,6 +20,10 @@ import { PointsSection } from './points-section.tsx';
 
 const TEXT = {
   profile: { ja: 'プロフィール', en: 'Profile' },
+  deleted: {
+    ja: '退会済みです。賃金の記録だけが残っています。',
+    en: 'This account was deleted. Only its wage records remain.',
+  },
   applications: { ja: '応募', en: 'Applications' },
   noApplications: { ja: '応募はまだありません。', en: 'No applications yet.' },
   reset: { ja: '再設定コードを発行', en: 'Issue a reset code' },
@@ -52,20 +56,20 @@ export function WorkerPage() {
   return (
     <QueryView query={useWorker(id)}>
       {(worker) => (
-        <Page title={fullName(worker)} above={t(PAGES.workers)} actions={reset}>
+        <Page title={fullName(worker)} above={t(PAGES.workers)} actions={!worker.deleted && reset}>
           {issued && (
             <Callout tone="notice">
               {t(TEXT.code(issued.code, formatInstant(issued.expiresAt, language)))}
             </Callout>
           )}
           <Section title={t(TEXT.profile)} actions={<IdTag status={worker.idStatus} />}>
-            <WorkerFacts worker={worker} />
+            {worker.deleted ? <Text>{t(TEXT.deleted)}</Text> : <WorkerFacts worker={worker} />}
           </Section>
           <Section title={t(TEXT.applications)}>
             <ApplicationTable list={applications} about="worker" empty={t(TEXT.noApplications)} />
           </Section>
           <PaySection workerId={id} />
-          <PointsSection workerId={id} />
+          {!worker.deleted && <PointsSection workerId={id} />}
         </Page>
       )}
     </QueryView>

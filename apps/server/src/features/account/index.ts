@@ -1,6 +1,8 @@
 import type { Feature } from '../../platform/feature.ts';
+import { scrubJob } from './delete-account.ts';
+import { invariants } from './invariants.ts';
 import { routes } from './routes.ts';
 
 export { saveProfile } from './save-profile.ts';
 
-export const account: Feature = { name: 'account', routes };
+export const account: Feature = { name: 'account', routes, jobs: [scrubJob], invariants };

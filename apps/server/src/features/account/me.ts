@@ -20,7 +20,10 @@ const accountSchema = z.object({
 export const meSchema = z
   .discriminatedUnion('hasProfile', [
     accountSchema.extend({ hasProfile: z.literal(false), idStatus: z.literal('none') }),
-    accountSchema.extend({ hasProfile: z.literal(true), ...profileSchema.shape }),
+    accountSchema.extend({
+      hasProfile: z.literal(true),
+      ...profileSchema.omit({ deleted: true }).shape,
+    }),
   ])
   .meta({ id: 'Me' });
 

@@ -1,8 +1,11 @@
-import { preferencesForm, profileForm } from '@single-shift/rules';
+import { passwordForm, preferencesForm, profileForm } from '@single-shift/rules';
 import { z } from 'zod';
-import { route } from '../../platform/http/route.ts';
+import { done, emptyReply, route } from '../../platform/http/route.ts';
 import { savePreferences } from '../notifications/index.ts';
+import { deleteAccount } from './delete-account.ts';
+import { deletionPreviewSchema, previewDeletion } from './deletion-preview.ts';
 import { meSchema, readMe } from './me.ts';
+import { ownDataSchema, readOwnData } from './own-data.ts';
 import { saveProfile } from './save-profile.ts';
 
 export const routes = [
@@ -13,6 +16,32 @@ export const routes = [
     access: 'worker',
     reply: meSchema,
     handle: readMe,
+  }),
+  route({
+    method: 'GET',
+    url: '/me/data',
+    summary: "A copy of the worker's own data",
+    access: 'worker',
+    reply: ownDataSchema,
+    handle: readOwnData,
+  }),
+  route({
+    method: 'GET',
+    url: '/me/deletion',
+    summary: 'What blocks deleting the account, and what would be lost',
+    access: 'worker',
+    reply: deletionPreviewSchema,
+    handle: ({ db, actor }) => previewDeletion(db, actor.id),
+  }),
+  route({
+    method: 'DELETE',
+    url: '/me',
+    summary: 'Delete the account, keeping only its wage records',
+    access: 'worker',
+    body: passwordForm,
+    reply: emptyReply,
+    handle: (context, { body, http }) =>
+      deleteAccount(context, body.password, http.request.ip).then(done),
   }),
   route({
     method: 'PUT',

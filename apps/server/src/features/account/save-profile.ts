@@ -8,6 +8,7 @@ import {
 import type { Context, WorkerActor } from '../../platform/context.ts';
 import { invalidField, refused } from '../../platform/problem.ts';
 import { type Tx, write } from '../../platform/write.ts';
+import { lockAccount } from '../auth/index.ts';
 import { heldTimesFrom } from '../schedule/index.ts';
 import { upcomingShiftsOf } from '../shifts/index.ts';
 import { lockWorkers, setIdStatus, storeProfile } from '../workers/index.ts';
@@ -40,6 +41,7 @@ export function saveProfile(
 
   const workerId = context.actor.id;
   return write(context, 'profile.save', async (tx) => {
+    await lockAccount(tx, workerId);
     await keepCheckHonest(tx, workerId, profile, checkAgain);
     await storeProfile(tx, workerId, profile);
     await checkBookings(tx, workerId, profile);

@@ -20,6 +20,7 @@ test('staff see what waits for them, the most pressing first', async ({ app }) =
     dayNotices: 0,
     identityChecks: 0,
     payouts: 0,
+    exchanges: 0,
   });
   expect(await listed('status=applied')).toMatchObject([{ id: sooner.id }, { id: later.id }]);
   expect(await listed('status=confirmed&ended=true')).toMatchObject([{ id: worked.id }]);

@@ -14,6 +14,7 @@ export const attentionSchema = z
     dayNotices: z.int().describe('Late and absence notices that nobody has seen.'),
     identityChecks: z.int().describe('ID documents to review.'),
     payouts: z.int().describe('Payouts that are unsettled or disputed.'),
+    exchanges: z.int().describe('Exchanges that wait for a gift code.'),
   })
   .meta({ id: 'Attention', description: `Each count stops at ${COUNT_CAP}.` });
 
@@ -37,6 +38,9 @@ export function countAttention({ db, now }: Context) {
         db.selectFrom('idDocuments').select('workerId').where('submittedAt', 'is not', null),
       ).as('identityChecks'),
       cappedCount(db.selectFrom('payouts').select('id').where(waitingPayouts)).as('payouts'),
+      cappedCount(db.selectFrom('exchanges').select('id').where('status', '=', 'pending')).as(
+        'exchanges',
+      ),
     ])
     .executeTakeFirstOrThrow();
 }

@@ -6,7 +6,7 @@ import { staffSessionRoutes } from './staff-session-routes.ts';
 import { forgetOldAttempts } from './throttle.ts';
 import { workerRoutes } from './worker-routes.ts';
 
-export { findAccount, readAccount } from './accounts.ts';
+export { eraseAccount, findAccount, lockAccount, readAccount } from './accounts.ts';
 export { findCaller } from './sessions.ts';
 export { askForPassword } from './sign-in.ts';
 export { signUp } from './sign-up.ts';

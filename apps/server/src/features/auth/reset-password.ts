@@ -6,7 +6,7 @@ import { invalidField } from '../../platform/problem.ts';
 import { hashPassword, verifyPassword } from '../../platform/secrets.ts';
 import { write } from '../../platform/write.ts';
 import { sendMail } from '../notifications/index.ts';
-import { findAccount, readAccount } from './accounts.ts';
+import { findAccount, lockAccount } from './accounts.ts';
 import { CODE_LIFETIME_MINUTES, wordResetMail } from './reset-mail.ts';
 import { endSessions, startWorkerSession } from './sessions.ts';
 import type { Credentials } from './sign-in.ts';
@@ -22,9 +22,9 @@ export async function issueResetCode(context: Context, workerId: string) {
   const expiresAt = addMs(context.now, CODE_LIFETIME_MINUTES * MINUTE_MS);
   const stored = { codeHash: await hashPassword(code), expiresAt };
 
-  await write(context, 'reset_code.issue', async ({ db }) => {
-    await readAccount(db, workerId);
-    await db
+  await write(context, 'reset_code.issue', async (tx) => {
+    await lockAccount(tx, workerId);
+    await tx.db
       .insertInto('resetCodes')
       .values({ workerId, ...stored })
       .onConflict((conflict) => conflict.column('workerId').doUpdateSet(stored))
@@ -76,6 +76,7 @@ export async function resetPassword(
   const passwordHash = await hashPassword(password);
   let token = '';
   await write(context, 'password.reset', async (tx) => {
+    await lockAccount(tx, issued.workerId);
     const { workerId } = await tx.db
       .deleteFrom('resetCodes')
       .where((row) => row.and(issued))

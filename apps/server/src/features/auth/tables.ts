@@ -9,6 +9,7 @@ declare module '../../platform/db/tables.ts' {
       passwordHash: string;
       passwordResetAt: Date | null;
       agreedAt: Date;
+      deletedAt: Date | null;
       createdAt: Date;
     };
     staff: {

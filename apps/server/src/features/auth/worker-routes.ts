@@ -1,6 +1,13 @@
-import { resetForm, resetRequestForm, signInForm, signUpForm } from '@single-shift/rules';
+import {
+  passwordChangeForm,
+  resetForm,
+  resetRequestForm,
+  signInForm,
+  signUpForm,
+} from '@single-shift/rules';
 import { z } from 'zod';
 import { done, emptyReply, route } from '../../platform/http/route.ts';
+import { changePassword } from './change-password.ts';
 import { requestReset, resetPassword } from './reset-password.ts';
 import { signOut, signOutEverywhere } from './sessions.ts';
 import { signInWorker } from './sign-in.ts';
@@ -45,6 +52,15 @@ export const workerRoutes = [
     access: 'worker',
     reply: emptyReply,
     handle: (context) => signOutEverywhere(context).then(done),
+  }),
+  route({
+    method: 'POST',
+    url: '/auth/password',
+    summary: 'Change the password, ending every other session',
+    access: 'worker',
+    body: passwordChangeForm,
+    reply: emptyReply,
+    handle: (context, { body, http }) => changePassword(context, body, http.request.ip).then(done),
   }),
   route({
     method: 'POST',

@@ -1,6 +1,5 @@
 import type { Feature } from '../../platform/feature.ts';
 import { bankRoutes } from './bank/routes.ts';
-import { deleteFileJob } from './documents/photos.ts';
 import { staffDocumentRoutes } from './documents/staff-routes.ts';
 import { workerDocumentRoutes } from './documents/worker-routes.ts';
 import { invariants } from './invariants.ts';
@@ -16,10 +15,12 @@ export {
 export { verifyIdentity } from './documents/review.ts';
 export { submitIdentity } from './documents/submit.ts';
 export { startUpload, uploadPhoto } from './documents/upload.ts';
+export { identitySchema, readIdentity } from './documents/view.ts';
+export { eraseIdentity } from './erase.ts';
 
 export const identity: Feature = {
   name: 'identity',
   routes: [...workerDocumentRoutes, ...staffDocumentRoutes, ...bankRoutes],
-  jobs: [deleteFileJob],
+
   invariants,
 };

@@ -1,8 +1,9 @@
-import type { Day, RecordedTimes } from '@single-shift/rules';
+import { type Day, fullName, type RecordedTimes } from '@single-shift/rules';
 import { type Expression, sql } from 'kysely';
 import { z } from 'zod';
 import { newId } from '../../platform/ids.ts';
 import type { Tx } from '../../platform/write.ts';
+import type { Worker } from '../workers/index.ts';
 
 export const payLinesSchema = z.object({
   baseYen: z.int(),
@@ -22,12 +23,11 @@ export const NO_PAY = linesFrom(() => 0);
 
 export const ENTRY_KINDS = ['approval', 'correction', 'reversal'] as const;
 
-/** Whose work an entry pays for, and why it was made. */
+/** What work an entry pays for, and why it was made. */
 export interface EntryHeading extends Partial<RecordedTimes> {
   kind: (typeof ENTRY_KINDS)[number];
   applicationId: string;
-  workerId: string;
-  workerName: string;
+
   employerId: string;
   workDate: Day;
   dailyPayOk: boolean;
@@ -55,6 +55,7 @@ export const isSamePay = (a: PayLines, b: PayLines): boolean =>
  */
 export async function postDifference(
   tx: Tx,
+  worker: Worker,
   heading: EntryHeading,
   due: PayLines,
 ): Promise<number> {
@@ -64,6 +65,8 @@ export async function postDifference(
     .values({
       id: newId(),
       ...heading,
+      workerId: worker.id,
+      workerName: await nameOnRecord(tx, worker),
       ...linesFrom((line) => due[line] - posted[line]),
       createdAt: tx.now,
     })
@@ -77,3 +80,15 @@ export const approvedYenOf = (applicationId: Expression<string>) =>
   sql<
     number | null
   >`(select sum(amount_yen) from earning_entries where application_id = ${applicationId})`;
+
+/** The name for a new wage record. After a deletion, only the earlier records still know it. */
+export async function nameOnRecord({ db }: Tx, worker: Worker): Promise<string> {
+  if (!worker.deleted) return fullName(worker);
+  const latest = await db
+    .selectFrom('earningEntries')
+    .select('workerName')
+    .where('workerId', '=', worker.id)
+    .orderBy('id', 'desc')
+    .executeTakeFirst();
+  return latest?.workerName ?? fullName(worker);
+}

@@ -3,6 +3,7 @@ export {
   ENTRY_KINDS,
   isSamePay,
   LINE_TOTALS,
+  nameOnRecord,
   NO_PAY,
   payLinesSchema,
   postDifference,

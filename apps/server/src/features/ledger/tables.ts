@@ -7,6 +7,8 @@ declare module '../../platform/db/tables.ts' {
     earningEntries: Omit<EntryHeading, keyof RecordedTimes> &
       PayLines & {
         id: string;
+        workerId: string;
+        workerName: string;
         checkIn: Date | null;
         checkOut: Date | null;
         breakMinutes: number | null;

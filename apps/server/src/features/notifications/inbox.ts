@@ -11,12 +11,13 @@ import {
   readPage,
 } from '../../platform/db/page.ts';
 import { write } from '../../platform/write.ts';
+import { mayBePushed, wholeNotice } from './expressions.ts';
 import { type Notice, payloadWith } from './notice.ts';
 import { wordNotice } from './wording.ts';
 
 const MAX_PUSHES_AT_ONCE = 20;
 
-const notificationSchema = payloadWith({
+export const notificationSchema = payloadWith({
   id: z.string(),
   sequence: z.int().describe("Counts up from 1 in each worker's inbox, with no gaps."),
   postingId: z.string().optional(),
@@ -55,12 +56,12 @@ const toNotification = (readSequence: number, language: Language) => (row: Row) 
 });
 
 export async function readInbox(
-  { db, actor, language }: Context<WorkerActor>,
+  { db, actor, language, now }: Context<WorkerActor>,
   request: PageRequest,
 ) {
   const own = db
     .selectFrom('notifications')
-    .select(['id', 'sequence', 'notice', 'createdAt'])
+    .select(['id', 'sequence', wholeNotice.as('notice'), 'createdAt'])
     .where('notifications.workerId', '=', actor.id);
   const queued = db
     .selectFrom('queuedPushes')
@@ -69,7 +70,13 @@ export async function readInbox(
 
   const [page, toShow, { lastSequence, readSequence }] = await Promise.all([
     readPage(own, LATEST_FIRST, request),
-    own.where('id', 'in', queued).orderBy('sequence').limit(MAX_PUSHES_AT_ONCE).execute(),
+    own
+      .innerJoin('recipients', 'recipients.workerId', 'notifications.workerId')
+      .where('id', 'in', queued)
+      .where(mayBePushed(now))
+      .orderBy('sequence')
+      .limit(MAX_PUSHES_AT_ONCE)
+      .execute(),
     db
       .selectFrom('recipients')
       .select(['lastSequence', 'readSequence'])

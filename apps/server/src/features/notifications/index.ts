@@ -4,9 +4,11 @@ import { invariants } from './invariants.ts';
 import { routes } from './routes.ts';
 
 export { deviceTokenOf } from './device-tokens.ts';
-export { notify } from './notify.ts';
+export { eraseRecipient } from './erase.ts';
+export { notificationSchema, readInbox } from './inbox.ts';
+export { notify, notifyAll } from './notify.ts';
 export { putInOutbox } from './outbox.ts';
-export { queuePush } from './push-queue.ts';
+export { queuePushes } from './push-queue.ts';
 export { addRecipient, readPreferences, savePreferences } from './recipients.ts';
 export { sendMail } from './send-mail.ts';
 

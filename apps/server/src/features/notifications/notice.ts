@@ -1,4 +1,4 @@
-import { APPLICATION_STATUSES, type EndCause, type Terms } from '@single-shift/rules';
+import { APPLICATION_STATUSES, CATEGORIES, type EndCause, type Terms } from '@single-shift/rules';
 import { z } from 'zod';
 
 export const payloadWith = <Shape extends z.ZodRawShape>(more: Shape) =>
@@ -20,7 +20,22 @@ export const payloadWith = <Shape extends z.ZodRawShape>(more: Shape) =>
     z
       .object({ type: z.literal('identity_status'), status: z.enum(['verified', 'rejected']) })
       .extend(more),
-    z.object({ type: z.literal('bank_account_changed') }).extend(more),
+    z.object({ type: z.enum(['bank_account_changed', 'password_changed']) }).extend(more),
+    z
+      .object({
+        type: z.literal('exchange_status'),
+        exchangeId: z.string(),
+        status: z.enum(['fulfilled', 'failed']),
+      })
+      .extend(more),
+    z
+      .object({
+        type: z.literal('promotion'),
+        promotionId: z.string(),
+        prefecture: z.string().nullable(),
+        category: z.enum(CATEGORIES).nullable(),
+      })
+      .extend(more),
     z
       .object({
         type: z.literal('payout_status'),
@@ -40,6 +55,8 @@ export type Notice = z.output<typeof payloadSchema> & {
   session?: { startsAt: string; place: string };
   receipt?: { amountYen: number; taxYen: number; feeYen: number; netYen: number };
   differenceYen?: number;
+  /** Staff's own words, which stand in every language. */
+  text?: { title: string; body: string };
   cause?: EndCause;
   reason?: string | null;
 };

@@ -40,7 +40,7 @@ test('a failed delivery blocks nothing, and is tried again', async ({ app }) => 
   await ok(worker.put('/me/device-token', { token: 'phone-1' }));
   const push = vi.fn().mockRejectedValueOnce(new Error('down')).mockResolvedValue(undefined);
   const mail = vi.fn().mockRejectedValueOnce(new Error('down')).mockResolvedValue(undefined);
-  app.providers.notifier = { send: async (sent) => sent.workerId === worker.id && push(sent) };
+  app.providers.notifier = { send: async ([sent]) => sent.workerId === worker.id && push(sent) };
   app.providers.mailer = {
     reachesAddressee: true,
     send: async (to) => to === worker.email && mail(),

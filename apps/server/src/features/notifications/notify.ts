@@ -1,29 +1,46 @@
+import { isAnyOf } from '../../platform/db/expressions.ts';
 import { newId } from '../../platform/ids.ts';
 import type { Tx } from '../../platform/write.ts';
 import { mailJob, pushJob } from './delivery.ts';
 import type { Notice } from './notice.ts';
 
-/** Puts a notice in a worker's inbox along with the write that it is about, then delivers it. */
-export async function notify(
+/** Puts a notice in each inbox along with the write that it is about, then delivers them. */
+export async function notifyAll(
   tx: Tx,
-  workerId: string,
+  workerIds: string[],
   notice: Notice,
   { alsoByMail = false } = {},
 ): Promise<void> {
-  // The row stays locked until commit, so numbers become visible in order and with no gap.
+  const inOrderOfId = tx.db
+    .selectFrom('recipients')
+    .select('workerId')
+    .where(isAnyOf('workerId', workerIds))
+    .orderBy('workerId')
+    .forNoKeyUpdate();
+  // The rows stay locked until commit, so numbers become visible in order and with no gap.
   // A reader that has seen number 7 can never be surprised by a 6.
-  const { lastSequence } = await tx.db
+  const inboxes = await tx.db
     .updateTable('recipients')
     .set((row) => ({ lastSequence: row('lastSequence', '+', 1) }))
-    .where('workerId', '=', workerId)
-    .returning('lastSequence')
-    .executeTakeFirstOrThrow();
+    .where('workerId', 'in', inOrderOfId)
+    .returning(['workerId', 'lastSequence as sequence'])
+    .execute();
+  // A deleted account has no inbox.
+  if (inboxes.length === 0) return;
 
-  const id = newId();
+  const batchId = newId();
+  const notifications = inboxes.map((inbox) => ({ id: newId(), ...inbox }));
   await tx.db
     .insertInto('notifications')
-    .values({ id, workerId, sequence: lastSequence, notice, createdAt: tx.now })
+    .values(notifications.map((each) => ({ ...each, batchId, notice, createdAt: tx.now })))
     .execute();
-  await tx.enqueue(pushJob, id);
-  if (alsoByMail) await tx.enqueue(mailJob, id);
+  await tx.enqueue(pushJob, batchId);
+  if (alsoByMail) for (const { id } of notifications) await tx.enqueue(mailJob, id);
 }
+
+export const notify = (
+  tx: Tx,
+  workerId: string,
+  notice: Notice,
+  options?: { alsoByMail: boolean },
+) => notifyAll(tx, [workerId], notice, options);

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { newestFirst, type PageRequest, readPage } from '../../platform/db/page.ts';
 import type { Db } from '../../platform/db/tables.ts';
@@ -13,14 +14,14 @@ export const mailSchema = z
   })
   .meta({ id: 'Mail' });
 
+/** Mail that was on its way while its addressee deleted their account is not kept. */
 export async function putInOutbox(
   db: Db,
-  { to, ...mail }: Omit<z.output<typeof mailSchema>, 'id'>,
+  { to, subject, body, createdAt }: Omit<z.output<typeof mailSchema>, 'id'>,
 ) {
-  await db
-    .insertInto('outbox')
-    .values({ id: newId(), recipient: to, ...mail })
-    .execute();
+  await sql`insert into outbox (id, recipient, subject, body, created_at)
+    select ${newId()}, email, ${subject}, ${body}, ${createdAt}
+    from accounts where email = ${to} for share`.execute(db);
 }
 
 export const readOutbox = (db: Db, request: PageRequest) =>

@@ -3,11 +3,11 @@ import type { Db } from '../../platform/db/tables.ts';
 import type { Push } from '../../platform/providers.ts';
 import { write } from '../../platform/write.ts';
 
-/** Keeps a push for the app to collect when it next opens. */
-export async function queuePush(db: Db, { workerId, notificationId }: Push): Promise<void> {
+/** Keeps pushes for the app to collect when it next opens. */
+export async function queuePushes(db: Db, pushes: Push[]): Promise<void> {
   await db
     .insertInto('queuedPushes')
-    .values({ workerId, notificationId })
+    .values(pushes.map(({ workerId, notificationId }) => ({ workerId, notificationId })))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

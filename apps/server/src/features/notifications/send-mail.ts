@@ -9,12 +9,14 @@ export async function sendMail(
   workerId: string,
   compose: (language: Language) => { title: string; body: string },
 ): Promise<void> {
-  const { email, language } = await db
+  const addressee = await db
     .selectFrom('recipients')
     .innerJoin('accounts', 'accounts.id', 'recipients.workerId')
     .select(['email', 'language'])
     .where('workerId', '=', workerId)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
+  if (!addressee) return;
+  const { email, language } = addressee;
   const { name, phone } = await readAgency(db);
   const { title, body } = compose(language);
   const signature = phone ? `${name}\n${formatPhone(phone)}` : name;

@@ -17,6 +17,7 @@ declare module '../../platform/db/tables.ts' {
     notifications: {
       id: string;
       workerId: string;
+      batchId: string;
       sequence: number;
       notice: Notice;
       createdAt: Date;

@@ -38,6 +38,17 @@ function titleOf(notice: Notice): Bilingual {
         : { ja: '本人確認書類を再提出してください', en: 'Please send your ID again' };
     case 'bank_account_changed':
       return { ja: '振込先の口座が変更されました', en: 'Your bank account was changed' };
+    case 'password_changed':
+      return { ja: 'パスワードが変更されました', en: 'Your password was changed' };
+    case 'exchange_status':
+      return notice.status === 'fulfilled'
+        ? { ja: 'ギフトコードが届きました', en: 'Your gift code has arrived' }
+        : {
+            ja: '交換できなかったため、ポイントをお返ししました',
+            en: 'Your exchange failed, and the points are back',
+          };
+    case 'promotion':
+      return { ja: 'お知らせ', en: 'News' };
     case 'payout_status':
       return notice.status === 'paid'
         ? { ja: '給与をお支払いしました', en: 'You have been paid' }
@@ -46,7 +57,7 @@ function titleOf(notice: Notice): Bilingual {
 }
 
 function adviceFor(notice: Notice): Bilingual | undefined {
-  if (notice.type === 'bank_account_changed') {
+  if (notice.type === 'bank_account_changed' || notice.type === 'password_changed') {
     return {
       ja: '心当たりがなければ、すぐに事務局へ連絡してください。',
       en: 'If this was not you, contact the agency at once.',
@@ -70,6 +81,7 @@ function adviceFor(notice: Notice): Bilingual | undefined {
 const DIFFERENCE: Bilingual = { ja: '差額', en: 'Difference' };
 
 export function wordNotice(notice: Notice, language: Language): { title: string; body: string } {
+  if (notice.text) return notice.text;
   const { shift, session, receipt, differenceYen, reason } = notice;
   const figure = (label: Bilingual, yen: number) => `${label[language]} ${formatYen(yen)}`;
   const lines = [

@@ -7,9 +7,13 @@ import { exchangeWithProvider, sendTransferJob } from './payouts/transfer.ts';
 import { workerPayoutRoutes } from './payouts/worker-routes.ts';
 
 export { approve } from './attendance/approve.ts';
+export { earningSchema, listEarnings } from './earnings/list.ts';
+export { forgetPayoutAccounts } from './payouts/erase.ts';
 export { waitingPayouts } from './payouts/holds.ts';
+export { unpaidEntries } from './payouts/quote.ts';
 export { requestPayout } from './payouts/request.ts';
 export { settleByHand } from './payouts/settle.ts';
+export { listOwnPayouts, payoutSchema } from './payouts/view.ts';
 
 export const pay: Feature = {
   name: 'pay',

@@ -2,8 +2,7 @@ import type { pointAdjustmentForm } from '@single-shift/rules';
 import type { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import { write } from '../../platform/write.ts';
-import { readAccount } from '../auth/index.ts';
-import { postPoints } from './ledger.ts';
+import { lockPoints, postPoints } from './ledger.ts';
 
 export const adjustPoints = (
   context: Context,
@@ -11,7 +10,7 @@ export const adjustPoints = (
   adjustment: z.output<typeof pointAdjustmentForm>,
 ) =>
   write(context, 'points.adjust', async (tx) => {
-    await readAccount(tx.db, workerId);
+    await lockPoints(tx, workerId);
     await postPoints(tx, { workerId, source: 'adjust', refId: null, ...adjustment });
     return workerId;
   });

@@ -1,7 +1,20 @@
 import type { Feature } from '../../platform/feature.ts';
+import { exchangeRoutes } from './exchanges/routes.ts';
 import { invariants } from './invariants.ts';
-import { routes } from './routes.ts';
+import { quizRoutes } from './quizzes/routes.ts';
+import { balanceRoutes } from './routes.ts';
+import { videoRoutes } from './videos/routes.ts';
 
 export { adjustPoints } from './adjust.ts';
+export { erasePoints } from './erase.ts';
+export { exchangeSchema, listOwnExchanges } from './exchanges/view.ts';
+export { balanceOf, readPoints } from './ledger.ts';
+export { scheduleQuiz } from './quizzes/schedule.ts';
+export { pointEntrySchema } from './routes.ts';
+export { uploadVideo } from './videos/manage.ts';
 
-export const points: Feature = { name: 'points', routes, invariants };
+export const points: Feature = {
+  name: 'points',
+  routes: [...balanceRoutes, ...videoRoutes, ...quizRoutes, ...exchangeRoutes],
+  invariants,
+};

@@ -4,6 +4,8 @@ import type { Db } from '../../platform/db/tables.ts';
 import { newId } from '../../platform/ids.ts';
 import { refused } from '../../platform/problem.ts';
 import type { Tx } from '../../platform/write.ts';
+import { readAgency } from '../agency/index.ts';
+import { lockAccount } from '../auth/index.ts';
 
 export interface PointEntry {
   workerId: string;
@@ -13,42 +15,52 @@ export interface PointEntry {
   reason: string | null;
 }
 
-/** Opens the balance if need be. Either way its row is locked until commit. */
-async function lockBalance({ db }: Tx, workerId: string): Promise<number> {
-  const { balance } = await db
+/** Whatever touches a worker's points takes this first, so that such writes run one at a time. */
+export async function lockPoints(tx: Tx, workerId: string): Promise<void> {
+  await lockAccount(tx, workerId);
+  await tx.db
     .insertInto('pointBalances')
     .values({ workerId, balance: 0 })
-    .onConflict((conflict) => conflict.column('workerId').doUpdateSet({ workerId }))
-    .returning('balance')
-    .executeTakeFirstOrThrow();
-  return balance;
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
-export async function postPoints(tx: Tx, entry: PointEntry): Promise<void> {
-  const { workerId, delta } = entry;
-  const balance = await lockBalance(tx, workerId);
-  if (balance + delta < 0) throw refused({ code: 'not_enough_points', balance });
+/** For what a worker does by themselves, which the agency can switch off. */
+export async function lockOwnPoints(tx: Tx, workerId: string): Promise<void> {
+  if (!(await readAgency(tx.db)).pointsEnabled) throw refused({ code: 'points_off' });
+  await lockPoints(tx, workerId);
+}
 
-  await tx.db
+export async function balanceOf(db: Db, workerId: string): Promise<number> {
+  const account = await db
+    .selectFrom('pointBalances')
+    .select('balance')
+    .where('workerId', '=', workerId)
+    .executeTakeFirst();
+  return account?.balance ?? 0;
+}
+
+/** The points must be locked. */
+export async function postPoints({ db, now }: Tx, entry: PointEntry): Promise<void> {
+  const { workerId, delta } = entry;
+  const balance = await balanceOf(db, workerId);
+  if (balance + delta < 0) throw refused({ code: 'not_enough_points', balance });
+  await db
     .updateTable('pointBalances')
     .set({ balance: balance + delta })
     .where('workerId', '=', workerId)
     .execute();
-  await tx.db
+  await db
     .insertInto('pointEntries')
-    .values({ id: newId(), ...entry, createdAt: tx.now })
+    .values({ id: newId(), ...entry, createdAt: now })
     .execute();
 }
 
 export async function readPoints(db: Db, workerId: string, request: PageRequest) {
   const entries = db.selectFrom('pointEntries').selectAll().where('workerId', '=', workerId);
-  const [history, account] = await Promise.all([
+  const [history, balance] = await Promise.all([
     readPage(entries, newestFirst('id'), request),
-    db
-      .selectFrom('pointBalances')
-      .select('balance')
-      .where('workerId', '=', workerId)
-      .executeTakeFirst(),
+    balanceOf(db, workerId),
   ]);
-  return { balance: account?.balance ?? 0, ...history };
+  return { balance, ...history };
 }

@@ -4,8 +4,9 @@ import { FIRST_PAGE, pageQuery, pageSchema } from '../../platform/db/page.ts';
 import { idParams, route } from '../../platform/http/route.ts';
 import { adjustPoints } from './adjust.ts';
 import { readPoints } from './ledger.ts';
+import { readToday, todaySchema } from './today.ts';
 
-const pointEntrySchema = z
+export const pointEntrySchema = z
   .object({
     id: z.string(),
     delta: z.int(),
@@ -20,7 +21,15 @@ const pointsSchema = pageSchema(pointEntrySchema)
   .extend({ balance: z.int() })
   .meta({ id: 'Points' });
 
-export const routes = [
+export const balanceRoutes = [
+  route({
+    method: 'GET',
+    url: '/points/today',
+    summary: "Today's videos and quiz, and what they have earned",
+    access: 'worker',
+    reply: todaySchema,
+    handle: readToday,
+  }),
   route({
     method: 'GET',
     url: '/points',

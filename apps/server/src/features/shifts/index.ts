@@ -12,6 +12,7 @@ export { apply } from './applications/apply.ts';
 export { concludeShift, reopenBooking } from './applications/conclude.ts';
 export { confirm } from './applications/confirm.ts';
 export { decline } from './applications/decline.ts';
+export { eraseApplications } from './applications/erase.ts';
 export { lockApplication, type LockedApplication } from './applications/lock.ts';
 export { shiftSummary } from './applications/notice.ts';
 export {
@@ -20,7 +21,8 @@ export {
   staffApplicationSchema,
 } from './applications/staff-view.ts';
 export { currentTermsOf } from './applications/terms.ts';
-export { upcomingShiftsOf } from './applications/worker-view.ts';
+export { applicationSchema } from './applications/view.ts';
+export { listOwnApplications, upcomingShiftsOf } from './applications/worker-view.ts';
 export { sendDayNotice } from './day-notices/send.ts';
 export { createPosting } from './postings/create.ts';
 export { editPosting } from './postings/edit.ts';

@@ -39,3 +39,16 @@ export async function giveUpSeat(tx: Tx, sessionId: string, workerId: string): P
     .where('id', '=', sessionId)
     .execute();
 }
+
+/** The worker must be locked. */
+export async function giveUpComingSeats(tx: Tx, workerId: string): Promise<void> {
+  const seats = await tx.db
+    .selectFrom('trainingBookings')
+    .innerJoin('trainingSessions', 'trainingSessions.id', 'sessionId')
+    .select('sessionId')
+    .where((booking) => booking.and({ workerId, status: 'booked' }))
+    .where('startsAt', '>', tx.now)
+    .orderBy('sessionId')
+    .execute();
+  for (const { sessionId } of seats) await giveUpSeat(tx, sessionId, workerId);
+}

@@ -44,7 +44,12 @@ const startsWith = (key: Expression<string>, prefix: string) =>
   sql<boolean>`${key} >= ${prefix} and ${key} < ${`${prefix}\u{10ffff}`}`;
 
 export function listWorkers(db: Db, { q, ...request }: z.output<typeof directoryQuery>) {
-  if (!q) return readPage(selectWorkers(db), newestFirst('workers.id'), request);
+  if (!q)
+    return readPage(
+      selectWorkers(db).where('deleted', '=', false),
+      newestFirst('workers.id'),
+      request,
+    );
 
   const digits = normalisePhone(q);
   const prefix = /^\d+$/.test(digits) ? digits : foldName(q);

@@ -1,6 +1,7 @@
 import type { Feature } from '../../platform/feature.ts';
 import { routes } from './routes.ts';
 
+export { eraseProfile } from './erase.ts';
 export { lockWorker, lockWorkers } from './lock.ts';
 export {
   findProfile,

@@ -1,5 +1,5 @@
 import { isAnyOf } from '../../platform/db/expressions.ts';
-import { refused } from '../../platform/problem.ts';
+import { failed, refused } from '../../platform/problem.ts';
 import type { Tx } from '../../platform/write.ts';
 import type { Worker } from './profile.ts';
 
@@ -19,5 +19,7 @@ export const lockWorkers = ({ db }: Tx, workerIds: string[]): Promise<Worker[]> 
 export async function lockWorker(tx: Tx, workerId: string): Promise<Worker> {
   const [worker] = await lockWorkers(tx, [workerId]);
   if (!worker) throw refused({ code: 'profile_required' });
+  // Staff can still put a deleted account's wages right.
+  if (worker.deleted && tx.actor.kind === 'worker') throw failed({ code: 'unauthenticated' });
   return worker;
 }

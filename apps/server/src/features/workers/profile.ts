@@ -26,13 +26,14 @@ export const profileSchema = z.object({
   experienceTags: z.array(z.string()),
   workStatus: z.enum(WORK_STATUSES),
   idStatus: z.enum(ID_STATUSES),
+  deleted: z.boolean().describe('The account is gone, and the rest is blank.'),
 });
 export type Worker = z.output<typeof profileSchema>;
 
 export const findProfile = (db: Db, workerId: string): Promise<Worker | undefined> =>
   db.selectFrom('workers').selectAll().where('id', '=', workerId).executeTakeFirst();
 
-/** Leaves the worker locked. */
+/** The account must be locked. Leaves the worker locked too. */
 export async function storeProfile(tx: Tx, workerId: string, profile: Profile): Promise<void> {
   const { email } = await readAccount(tx.db, workerId);
   await tx.db

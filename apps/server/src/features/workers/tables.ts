@@ -3,7 +3,7 @@ import type { Generated } from 'kysely';
 
 declare module '../../platform/db/tables.ts' {
   interface Tables {
-    workers: Profile & { id: string; idStatus: Generated<IdStatus> };
+    workers: Profile & { id: string; idStatus: Generated<IdStatus>; deleted: Generated<boolean> };
     workerSearchKeys: { workerId: string; key: string };
   }
 }

@@ -8,6 +8,8 @@ export interface Connection {
   db: Db;
   jobOptions: ConstructorOptions;
   upkeep: Sweep[];
+  /** Overwrites what deleted rows have left in the files of these tables, where the files are ours. */
+  scrub: (tables: string[]) => Promise<void>;
   close(): Promise<void>;
 }
 

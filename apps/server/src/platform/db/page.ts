@@ -110,3 +110,17 @@ export const mapPage = <Row, Item>(page: Page<Row>, toItem: (row: Row) => Item):
   ...page,
   items: page.items.map(toItem),
 });
+
+/** Every item of a list, for an export. */
+export async function readAll<Item>(
+  read: (request: PageRequest) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await read({ cursor, limit: 500 });
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}

@@ -16,5 +16,11 @@ export async function connectToPostgres(connectionString: string, log: Log): Pro
   });
 
   const db = createDb(new PostgresDialect({ pool }));
-  return { db, jobOptions: { connectionString, max: 3 }, upkeep: [], close: () => db.destroy() };
+  return {
+    db,
+    jobOptions: { connectionString, max: 3 },
+    upkeep: [],
+    scrub: async () => undefined,
+    close: () => db.destroy(),
+  };
 }

@@ -24,6 +24,7 @@ export function idempotentRequest(
   if (key.length > MAX_KEY_LENGTH) {
     throw invalidField('idempotency-key', { code: 'too_long', maximum: MAX_KEY_LENGTH });
   }
-  const fingerprint = digest(JSON.stringify([request.url, request.body], withoutPassword));
+  const body = request.body instanceof Buffer ? digest(request.body) : request.body;
+  const fingerprint = digest(JSON.stringify([request.url, body], withoutPassword));
   return { callerId: actor.id, key, fingerprint };
 }

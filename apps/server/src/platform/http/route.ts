@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import { fields, type StaffRole } from '@single-shift/rules';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -64,4 +65,6 @@ export const emptyReply = z.object({});
 /** The reply of an action that has nothing to report. */
 export const done = () => ({});
 
-export const fileBytes = z.instanceof(Buffer).meta({ type: 'string', format: 'binary' });
+const BINARY = { type: 'string', format: 'binary' };
+export const uploadedBytes = z.instanceof(Buffer).meta(BINARY);
+export const fileBytes = z.custom<Buffer | Readable>().meta(BINARY);

@@ -1,14 +1,9 @@
 import type { PhotoSide } from '@single-shift/rules';
 import type { Context } from '../../../platform/context.ts';
 import type { Db } from '../../../platform/db/tables.ts';
-import type { Job } from '../../../platform/feature.ts';
+import { deleteFileJob } from '../../../platform/files.ts';
 import { notFound } from '../../../platform/problem.ts';
 import { type Tx, write } from '../../../platform/write.ts';
-
-export const deleteFileJob: Job = {
-  name: 'delete file',
-  run: ({ providers }, fileId) => providers.files.delete(fileId),
-};
 
 /** Out of reach at commit, and off the disk once their jobs have run. */
 export async function discardPhotos(

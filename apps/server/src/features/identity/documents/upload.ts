@@ -1,6 +1,6 @@
 import { type DocType, type PhotoSide, SIDES_NEEDED } from '@single-shift/rules';
 import type { Context, WorkerActor } from '../../../platform/context.ts';
-import { newId } from '../../../platform/ids.ts';
+import { storeFile } from '../../../platform/files.ts';
 import { notFound, refused } from '../../../platform/problem.ts';
 import { type Tx, write } from '../../../platform/write.ts';
 import { cleanPhoto } from './clean-photo.ts';
@@ -33,24 +33,22 @@ export async function uploadPhoto(
   side: PhotoSide,
   upload: Buffer,
 ) {
-  const { actor, vault, providers } = context;
+  const { actor, vault } = context;
   if (workerId !== actor.id) throw notFound();
   // Asked first too, so that a photo which we must not hold never touches the disk.
   await write(context, 'identity.upload', (tx) => checkSideIsWanted(tx, workerId, side));
 
-  const fileId = newId();
-  const sealed = vault.seal(await cleanPhoto(upload), fileId);
-  try {
-    await providers.files.put(fileId, sealed);
-    await write(context, 'identity.upload', async (tx) => {
-      await checkSideIsWanted(tx, workerId, side);
-      await vault.bind(tx.db);
-      await discardPhotos(tx, { workerId, side });
-      await tx.db.insertInto('idPhotos').values({ workerId, side, fileId }).execute();
-      return workerId;
-    });
-  } catch (error) {
-    await providers.files.delete(fileId);
-    throw error;
-  }
+  const photo = await cleanPhoto(upload);
+  await storeFile(
+    context,
+    (fileId) => vault.seal(photo, fileId),
+    (fileId) =>
+      write(context, 'identity.upload', async (tx) => {
+        await checkSideIsWanted(tx, workerId, side);
+        await vault.bind(tx.db);
+        await discardPhotos(tx, { workerId, side });
+        await tx.db.insertInto('idPhotos').values({ workerId, side, fileId }).execute();
+        return fileId;
+      }),
+  );
 }

@@ -1,6 +1,6 @@
 import { DOC_TYPES, MAX_PHOTO_MEGABYTES, PHOTO_SIDES, SIDES_NEEDED } from '@single-shift/rules';
 import { z } from 'zod';
-import { done, emptyReply, fileBytes, idParams, route } from '../../../platform/http/route.ts';
+import { done, emptyReply, idParams, route, uploadedBytes } from '../../../platform/http/route.ts';
 import { submitIdentity } from './submit.ts';
 import { startUpload, uploadPhoto } from './upload.ts';
 import { identitySchema, readIdentity } from './view.ts';
@@ -42,7 +42,7 @@ export const workerDocumentRoutes = [
     summary: 'Upload one photo of an ID: a JPEG, PNG or WebP',
     access: 'worker',
     params: photoParams,
-    body: fileBytes,
+    body: uploadedBytes,
     uploadMegabytes: MAX_PHOTO_MEGABYTES,
     reply: emptyReply,
     handle: (context, { params, body }) =>

@@ -68,14 +68,14 @@ async function priceOne(
   const { reason, worker } = change;
   const kind = isTheChange ? change.kind : 'correction';
   const heading = {
-    ...headingFor(worker, attendance, terms),
+    ...headingFor(attendance, terms),
     kind,
     reason,
     checkIn,
     checkOut,
     breakMinutes,
   };
-  const differenceYen = await postDifference(tx, heading, due);
+  const differenceYen = await postDifference(tx, worker, heading, due);
   if (kind === 'correction') {
     await notify(tx, worker.id, {
       type: 'pay_corrected',

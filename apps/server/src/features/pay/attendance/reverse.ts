@@ -22,7 +22,8 @@ export const reverse = (context: Context, applicationId: string, reason: string)
     const { worker, posting } = application;
     await postDifference(
       tx,
-      { ...headingFor(worker, attendance, posting), kind: 'reversal', reason },
+      worker,
+      { ...headingFor(attendance, posting), kind: 'reversal', reason },
       NO_PAY,
     );
     await priceHours(tx, { kind: 'reversal', reason, worker, attendance });

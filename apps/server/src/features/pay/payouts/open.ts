@@ -1,6 +1,7 @@
-import { dayOf, fullName, type PayoutKind } from '@single-shift/rules';
+import { dayOf, type PayoutKind } from '@single-shift/rules';
 import { newId } from '../../../platform/ids.ts';
 import type { Tx } from '../../../platform/write.ts';
+import { nameOnRecord } from '../../ledger/index.ts';
 import type { Worker } from '../../workers/index.ts';
 import type { Quote } from './quote.ts';
 
@@ -12,12 +13,13 @@ interface Method {
 
 /** Claims the quoted entries. The database refuses one that a live payout already holds. */
 export async function openPayout(
-  { db, now }: Tx,
+  tx: Tx,
   worker: Worker,
   quoted: Quote,
   method: Method,
 ): Promise<string> {
   const { entries, taxLines, amountYen, taxYen, feeYen, expectedOn } = quoted;
+  const { db, now } = tx;
   const payoutId = newId();
   await db
     .insertInto('payouts')
@@ -26,7 +28,7 @@ export async function openPayout(
       ...method,
       status: 'requested',
       workerId: worker.id,
-      workerName: fullName(worker),
+      workerName: await nameOnRecord(tx, worker),
       amountYen,
       taxYen,
       feeYen,

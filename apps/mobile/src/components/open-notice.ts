@@ -1,8 +1,8 @@
 import type { Notification } from '@single-shift/api-client';
-import type { Href } from 'expo-router';
+import { type Href, router } from 'expo-router';
+import { useLocalState } from '../data/local-state';
 
-/** The screen that shows what a notification is about. */
-export function destinationOf(notification: Notification): Href {
+function destinationOf(notification: Notification): Href {
   switch (notification.type) {
     case 'application_status':
       if (notification.status === 'confirmed') return `/day/${notification.applicationId}`;
@@ -23,5 +23,22 @@ export function destinationOf(notification: Notification): Href {
       return '/identity';
     case 'bank_account_changed':
       return '/bank-account';
+    case 'password_changed':
+      return '/settings';
+    case 'exchange_status':
+      return '/gift-codes';
+    case 'promotion':
+      return '/search';
   }
+}
+
+/** Shows what a notification is about. For a promotion, that is the shifts which it was aimed by. */
+export function openNotice(notification: Notification): void {
+  if (notification.type === 'promotion') {
+    const { prefecture, category } = notification;
+    useLocalState.setState({
+      filters: { prefecture: prefecture ?? undefined, category: category ?? undefined },
+    });
+  }
+  router.navigate(destinationOf(notification));
 }

@@ -1,0 +1,1 @@
+export { GiftCodesScreen as default } from '../features/points/gift-codes-screen';

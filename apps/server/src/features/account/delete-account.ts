@@ -1,0 +1,55 @@
+import { tiesLeft } from '@single-shift/rules';
+import type { Context, WorkerActor } from '../../platform/context.ts';
+import type { Job } from '../../platform/feature.ts';
+import { refused } from '../../platform/problem.ts';
+import { write } from '../../platform/write.ts';
+import { askForPassword, eraseAccount, lockAccount } from '../auth/index.ts';
+import { eraseIdentity } from '../identity/index.ts';
+import { eraseRecipient } from '../notifications/index.ts';
+import { forgetPayoutAccounts } from '../pay/index.ts';
+import { erasePoints } from '../points/index.ts';
+import { eraseApplications } from '../shifts/index.ts';
+import { giveUpComingSeats } from '../training/index.ts';
+import { eraseProfile, lockWorkers } from '../workers/index.ts';
+import { previewDeletion } from './deletion-preview.ts';
+
+/** The tables in which a person's details stood as plain text. */
+const PERSONAL_TABLES = [
+  'accounts',
+  'workers',
+  'worker_search_keys',
+  'outbox',
+  'notifications',
+  'device_tokens',
+  'day_notices',
+  'bank_accounts',
+];
+
+export const scrubJob: Job = { name: 'scrub', run: ({ scrub }) => scrub(PERSONAL_TABLES) };
+
+/** Erases the person, and keeps the wage records that the Labour Standards Act, art. 109, requires. */
+export async function deleteAccount(
+  context: Context<WorkerActor>,
+  password: string,
+  address: string,
+) {
+  await askForPassword(context, password, address);
+  const workerId = context.actor.id;
+  return write(context, 'account.delete', async (tx) => {
+    const { email } = await lockAccount(tx, workerId);
+    await lockWorkers(tx, [workerId]);
+    const { ties } = await previewDeletion(tx.db, workerId);
+    if (tiesLeft(ties).length > 0) throw refused({ code: 'deletion_blocked', ...ties });
+
+    await eraseApplications(tx, workerId);
+    await giveUpComingSeats(tx, workerId);
+    await forgetPayoutAccounts(tx, workerId);
+    await eraseIdentity(tx, workerId);
+    await erasePoints(tx, workerId);
+    await eraseProfile(tx, workerId);
+    await eraseAccount(tx, workerId);
+    await eraseRecipient(tx, workerId, email);
+    await tx.enqueue(scrubJob, workerId);
+    return workerId;
+  });
+}
