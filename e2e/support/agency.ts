@@ -63,7 +63,7 @@ export function agencyAt(origin: string, adminToken: string) {
     const apply = (postingId: string) => unwrap(own.POST('/applications', { body: { postingId } }));
     async function book(postingId: string) {
       const path = { id: (await apply(postingId)).id };
-      return unwrap(api.POST('/staff/applications/{id}/confirm', { params: { path } }));
+      return unwrap(api.POST('/staff/applications/{id}/confirm', { params: { path }, body: {} }));
     }
     /** Submits an ID, and saves a bank account. */
     async function submitId() {

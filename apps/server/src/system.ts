@@ -7,6 +7,7 @@ import { notifications } from './features/notifications/index.ts';
 import { pay } from './features/pay/index.ts';
 import { points } from './features/points/index.ts';
 import { promotions } from './features/promotions/index.ts';
+import { rates } from './features/rates/index.ts';
 import { schedule } from './features/schedule/index.ts';
 import { shifts } from './features/shifts/index.ts';
 import { training } from './features/training/index.ts';
@@ -32,6 +33,7 @@ export const FEATURES = [
   training,
   identity,
   pay,
+  rates,
   points,
   promotions,
   account,

@@ -99,5 +99,6 @@ export const PAY_LINES = [
   'nightYen',
   'overtimeYen',
   'extraYen',
+  'compensationYen',
   'transportYen',
 ] as const;

@@ -29,7 +29,10 @@ function verdict(worker, posting, held = []) {
     paidMinutes: paidMinutes(each),
     ...spanOf(each),
   }));
-  return refusalToApply({ worker, posting, heldTimes }, NOW)?.code ?? 'allowed';
+  return (
+    refusalToApply({ worker, posting, heldTimes, otherJobs: [], schoolHolidays: [] }, NOW)?.code ??
+    'allowed'
+  );
 }
 
 test("the worker's own application is named before the posting's state", () => {

@@ -1,14 +1,34 @@
-import { dayOf, epochMs, type Instant, timeOf } from './japan-time.ts';
+import { firstWorkingDay } from './age.ts';
 import {
-  lawfulHoursRefusal,
-  type Shift,
+  type HourLimit,
+  hourLimitsOn,
+  isMinorOn,
+  type SchoolHoliday,
+  sevenDaysFrom,
   type WorkerFacts,
   type WorkOnDay,
-} from './lawful-hours.ts';
+} from './hour-limits.ts';
+import {
+  addMonths,
+  type Day,
+  dayOf,
+  epochMs,
+  type Instant,
+  timeOf,
+  weekStartOf,
+} from './japan-time.ts';
 import type { PostingStatus } from './posting-status.ts';
 import type { ApplyRefusal, WorkRefusal } from './refusal.ts';
-import { overlaps, type Span, spanOf } from './shift-time.ts';
+import {
+  nightMinutes,
+  overlaps,
+  paidMinutes,
+  type ShiftTimes,
+  type Span,
+  spanOf,
+} from './shift-time.ts';
 import type { HeldTimeKind } from './vocabulary.ts';
+import { type CheckedWorker, documentRefusal } from './work-documents.ts';
 
 /** A stretch of a worker's time that is spoken for. */
 export interface HeldTime extends Span, WorkOnDay {
@@ -17,10 +37,20 @@ export interface HeldTime extends Span, WorkOnDay {
   subjectId: string;
 }
 
-interface Candidacy<Posting> {
+export interface Schedule {
+  heldTimes: readonly HeldTime[];
+  /** What the worker has declared. */
+  otherJobs: readonly WorkOnDay[];
+  schoolHolidays: readonly SchoolHoliday[];
+}
+
+export interface Shift extends ShiftTimes {
+  adultsOnly: boolean;
+}
+
+interface Candidacy<Posting> extends Schedule {
   worker: WorkerFacts;
   posting: Posting & { id: string };
-  heldTimes: readonly HeldTime[];
 }
 
 export function overlapRefusal(span: Span, heldTimes: readonly HeldTime[]): WorkRefusal | null {
@@ -35,16 +65,67 @@ export function overlapRefusal(span: Span, heldTimes: readonly HeldTime[]): Work
   };
 }
 
-/** Time held for this very posting is left out, so a standing booking can be checked again. */
-export function refusalToWork({
-  worker,
-  posting,
-  heldTimes,
-}: Candidacy<Shift>): WorkRefusal | null {
-  const others = heldTimes.filter((held) => held.subjectId !== posting.id);
-  const otherWork = others.filter((held) => held.kind === 'shift');
-  return overlapRefusal(spanOf(posting), others) ?? lawfulHoursRefusal(worker, posting, otherWork);
+/** Why nobody under 18 can work this shift (Labour Standards Act, arts. 60 to 62). */
+export function refusalOfMinors(shift: Shift): WorkRefusal | null {
+  if (shift.adultsOnly) return { code: 'adults_only' };
+  if (nightMinutes(spanOf(shift)) > 0) return { code: 'minor_night_work' };
+  const aSixteenYearOld = {
+    birthDate: addMonths(shift.date, -16 * 12),
+    workStatus: 'unrestricted',
+  } as const;
+  return hoursRefusal(shift, hourLimitsOn(shift.date, aSixteenYearOld, [], []));
 }
+
+const workOf = (heldTimes: readonly HeldTime[]) =>
+  heldTimes.filter((held) => held.kind !== 'training');
+
+/** What a worker's meters show for a day. Hours at other jobs count (Labour Standards Act, art. 38). */
+export const limitsOn = (day: Day, worker: WorkerFacts, schedule: Schedule): HourLimit[] =>
+  hourLimitsOn(
+    day,
+    worker,
+    [...workOf(schedule.heldTimes), ...schedule.otherJobs],
+    schedule.schoolHolidays,
+  );
+
+function hoursRefusal(shift: Shift, limits: HourLimit[]): WorkRefusal | null {
+  const shiftMinutes = paidMinutes(shift);
+  const passed = limits.find((limit) => limit.usedMinutes + shiftMinutes > limit.limitMinutes);
+  return passed ? { ...passed, shiftMinutes } : null;
+}
+
+/** Labour Standards Act, art. 35. */
+function dayOffRefusal(shift: Shift, heldTimes: readonly HeldTime[]): WorkRefusal | null {
+  const workDays = new Set([shift.date, ...workOf(heldTimes).map((work) => work.date)]);
+  if (workDays.size < 7) return null;
+  return sevenDaysFrom(weekStartOf(shift.date)).every((day) => workDays.has(day))
+    ? { code: 'no_day_off' }
+    : null;
+}
+
+/** Time held for this very posting is left out, so a standing booking can be checked again. */
+export function lawRefusal({ worker, posting, ...schedule }: Candidacy<Shift>): WorkRefusal | null {
+  const allowedFrom = firstWorkingDay(worker.birthDate);
+  if (posting.date < allowedFrom) return { code: 'too_young', allowedFrom };
+  const heldTimes = schedule.heldTimes.filter((held) => held.subjectId !== posting.id);
+  return (
+    (isMinorOn(worker, posting.date) ? refusalOfMinors(posting) : null) ??
+    hoursRefusal(posting, limitsOn(posting.date, worker, { ...schedule, heldTimes })) ??
+    dayOffRefusal(posting, heldTimes)
+  );
+}
+
+export function refusalToWork(candidacy: Candidacy<Shift>): WorkRefusal | null {
+  const { posting, heldTimes } = candidacy;
+  const others = heldTimes.filter((held) => held.subjectId !== posting.id);
+  return overlapRefusal(spanOf(posting), others) ?? lawRefusal(candidacy);
+}
+
+/** A booking also needs its documents, which an application does not. */
+export const refusalToBook = (
+  candidacy: Candidacy<Shift> & { worker: CheckedWorker },
+): WorkRefusal | null =>
+  refusalToWork(candidacy) ?? documentRefusal(candidacy.worker, candidacy.posting);
 
 interface Availability {
   status: PostingStatus;
@@ -58,7 +139,7 @@ export function availabilityRefusal(posting: Availability, now: Date): ApplyRefu
   return posting.status === 'full' ? { code: 'full' } : null;
 }
 
-/** The app asks this to disable Apply, and the server asks it again under lock. */
+/** The app asks this to disable Apply, search to filter, and the server again under lock. */
 export function refusalToApply(
   candidacy: Candidacy<Shift & Availability>,
   now: Date,

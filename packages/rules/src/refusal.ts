@@ -1,14 +1,10 @@
 import type { ApplicationStatus } from './application-status.ts';
 import type { Ties } from './deletion.ts';
+import type { HourLimit } from './hour-limits.ts';
 import type { PhotoSide } from './identity.ts';
 import type { Day, TimeOfDay } from './japan-time.ts';
 import type { HeldTimeKind, PayoutHold, PayoutStatus } from './vocabulary.ts';
-
-export interface HoursFigures {
-  usedMinutes: number;
-  shiftMinutes: number;
-  limitMinutes: number;
-}
+import type { WorkDocument } from './work-documents.ts';
 
 /** Why this worker cannot work this shift, with the figures behind it. */
 export type WorkRefusal =
@@ -16,10 +12,10 @@ export type WorkRefusal =
   | { code: 'too_young'; allowedFrom: Day }
   | { code: 'adults_only' }
   | { code: 'minor_night_work' }
-  | ({ code: 'minor_daily_hours' } & HoursFigures)
-  | ({ code: 'minor_weekly_hours' } & HoursFigures)
-  | ({ code: 'visa_hours' } & HoursFigures)
-  | { code: 'no_day_off' };
+  | (HourLimit & { shiftMinutes: number })
+  | { code: 'no_day_off' }
+  | { code: 'documents_required'; documents: WorkDocument[] }
+  | { code: 'card_expires'; expiresOn: Day };
 
 export type ApplyRefusal =
   | WorkRefusal
@@ -76,6 +72,10 @@ export type Refusal =
   | { code: 'slots_below_filled'; filled: number }
   | { code: 'pay_below_booked' }
   | { code: 'edited_elsewhere' }
+  | { code: 'changed_again' }
+  | { code: 'change_not_accepted' }
+  | { code: 'cost_changed'; costYen: number }
+  | { code: 'table_in_force' }
   | { code: 'already_published' }
   | { code: 'not_published' }
   | { code: 'venue_in_use' }

@@ -40,3 +40,34 @@ export const lowersPay = (booked: Terms, next: Terms): boolean =>
   next.hourlyYen < booked.hourlyYen ||
   next.transportYen < booked.transportYen ||
   (next.dailyWageYen ?? 0) < (booked.dailyWageYen ?? 0);
+
+const WHEN_AND_WHERE: TermChange['field'][] = [
+  'date',
+  'startTime',
+  'endTime',
+  'breakMinutes',
+  'employerName',
+  'venueName',
+  'address',
+];
+
+/** Labour Contracts Act, art. 8: these change only by agreement. */
+export const needsAcceptance = (agreed: Terms, next: Terms): boolean =>
+  changesBetween(agreed, next).some(({ field }) => WHEN_AND_WHERE.includes(field));
+
+/** What a working-conditions notice states beside the terms. It is frozen with them. */
+export const particularsSchema = z.object({
+  workerName: z.string(),
+  paydayOfMonth: z.int(),
+  agencyName: z.string(),
+  agencyPhone: z.string().nullable(),
+  compensationPercent: z.int(),
+});
+export type Particulars = z.output<typeof particularsSchema>;
+
+export const conditionsSchema = particularsSchema.extend({
+  version: z.int(),
+  issuedOn: z.string(),
+  terms: termsSchema,
+});
+export type Conditions = z.output<typeof conditionsSchema>;

@@ -1,5 +1,6 @@
 export * from './bank-account.ts';
 export * from './bilingual.ts';
+export * from './conditions.ts';
 export * from './deletion.ts';
 export * from './faults.ts';
 export * from './field-names.ts';
@@ -7,8 +8,9 @@ export * from './format.ts';
 export * from './html.ts';
 export * from './input-errors.ts';
 export * from './labels.ts';
+export * from './lawful-work.ts';
+export * from './pay-labels.ts';
 export * from './prefectures.ts';
 export * from './refusals.ts';
 export * from './term-changes.ts';
-export * from './pay-labels.ts';
 export * from './training.ts';

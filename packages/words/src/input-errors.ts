@@ -114,6 +114,18 @@ function wording(problem: InputProblem, name: string): Bilingual {
         ja: `${name}は開始日以降にしてください。`,
         en: `${name} cannot be before the first day.`,
       };
+    case 'range_too_long':
+      return {
+        ja: `${name}は開始日から${problem.days}日以内にしてください。`,
+        en: `${name} must be within ${problem.days} days of the first day.`,
+      };
+    case 'not_checked':
+      return { ja: `「${name}」の確認も必要です。`, en: `“${name}” must be recorded too.` };
+    case 'not_a_tax_band':
+      return {
+        ja: `${name}の${problem.line}行目を確認してください。金額・税額・超過分の税率（%）の順に、0円から昇順で並べます。`,
+        en: `${name}: check line ${problem.line}. Each has the pay, the tax and the % of the excess, rising from ¥0.`,
+      };
     case 'over_a_day':
       return {
         ja: `${name}は開始から24時間以内にしてください。`,

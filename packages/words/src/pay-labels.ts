@@ -66,6 +66,7 @@ export const PAYSLIP_LABELS = {
   nightYen: { ja: '深夜割増', en: 'Night premium' },
   overtimeYen: { ja: '時間外割増', en: 'Overtime premium' },
   extraYen: { ja: '追加支給', en: 'Extra pay' },
+  compensationYen: { ja: '休業手当', en: 'Compensation' },
   transportYen: { ja: '交通費', en: 'Transport' },
   amountYen: { ja: '支給額', en: 'Earned' },
   taxYen: { ja: '源泉所得税', en: 'Income tax' },
@@ -76,5 +77,6 @@ export const PAYSLIP_LABELS = {
 export const ENTRY_KIND_LABELS = {
   approval: { ja: '承認', en: 'Approved' },
   correction: { ja: '訂正', en: 'Corrected' },
+  compensation: { ja: '休業手当', en: 'Compensation' },
   reversal: { ja: '取り消し', en: 'Taken back' },
 } satisfies Record<string, Bilingual>;

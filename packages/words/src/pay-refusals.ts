@@ -20,8 +20,8 @@ export function wordPayRefusal(refusal: PayRefusal | PointRefusal): Bilingual {
       };
     case 'identity_check_needed':
       return {
-        ja: '氏名や生年月日を変更すると、本人確認がもう一度必要になります。',
-        en: 'Changing your name or birth date means verifying your identity again.',
+        ja: '確認済みの氏名・生年月日・就労資格を変更すると、もう一度確認が必要になります。',
+        en: 'Changing a checked name, birth date or work status means verifying it again.',
       };
     case 'upload_not_started':
       return { ja: '先に本人確認書類の種類を選んでください。', en: 'Choose an ID type first.' };

@@ -1,11 +1,15 @@
-import { type HoursFigures, type Language, type Refusal, tiesLeft } from '@single-shift/rules';
+import { type HourLimit, type Language, type Refusal, tiesLeft } from '@single-shift/rules';
 import type { Bilingual } from './bilingual.ts';
 import { describeTie } from './deletion.ts';
-import { formatDay, formatDuration, formatFullDay, formatShiftTime } from './format.ts';
+import { formatDay, formatDuration, formatFullDay, formatShiftTime, formatYen } from './format.ts';
 import { APPLICATION_STATUS_LABELS } from './labels.ts';
+import { HOUR_LIMIT_LABELS, WORK_DOCUMENT_LABELS } from './lawful-work.ts';
 import { wordPayRefusal } from './pay-refusals.ts';
 
-function hoursUsed({ usedMinutes, limitMinutes, shiftMinutes }: HoursFigures, language: Language) {
+function hoursUsed(
+  { usedMinutes, limitMinutes, shiftMinutes }: HourLimit & { shiftMinutes: number },
+  language: Language,
+) {
   const [used, limit, shift] = [usedMinutes, limitMinutes, shiftMinutes].map((minutes) =>
     formatDuration(minutes, language),
   );
@@ -43,19 +47,25 @@ function wording(refusal: Refusal): Bilingual {
         en: 'Under-18s cannot work between 22:00 and 05:00.',
       };
     case 'minor_daily_hours':
-      return {
-        ja: `18歳未満の1日の上限を超えます。${hoursUsed(refusal, 'ja')}`,
-        en: `Over the daily limit for under-18s: ${hoursUsed(refusal, 'en')}`,
-      };
     case 'minor_weekly_hours':
-      return {
-        ja: `18歳未満の1週間の上限を超えます。${hoursUsed(refusal, 'ja')}`,
-        en: `Over the weekly limit for under-18s: ${hoursUsed(refusal, 'en')}`,
-      };
     case 'visa_hours':
+    case 'holiday_daily_hours':
+    case 'holiday_weekly_hours':
       return {
-        ja: `在留資格による7日間の上限を超えます。${hoursUsed(refusal, 'ja')}`,
-        en: `Over the visa's limit for any 7 days: ${hoursUsed(refusal, 'en')}`,
+        ja: `${HOUR_LIMIT_LABELS[refusal.code].ja}を超えます。${hoursUsed(refusal, 'ja')}`,
+        en: `Over ${HOUR_LIMIT_LABELS[refusal.code].en}: ${hoursUsed(refusal, 'en')}`,
+      };
+    case 'documents_required': {
+      const documents = refusal.documents.map((document) => WORK_DOCUMENT_LABELS[document]);
+      return {
+        ja: `先に事務局での書類の確認が必要です: ${documents.map(({ ja }) => ja).join('、')}`,
+        en: `The agency must first see: ${documents.map(({ en }) => en).join(', ')}.`,
+      };
+    }
+    case 'card_expires':
+      return {
+        ja: `在留カードの期限（${formatFullDay(refusal.expiresOn, 'ja')}）より後のシフトです。`,
+        en: `This is past the residence card's expiry on ${formatFullDay(refusal.expiresOn, 'en')}.`,
       };
     case 'no_day_off':
       return {
@@ -123,6 +133,26 @@ function wording(refusal: Refusal): Bilingual {
       return {
         ja: 'ほかの人が先に変更しました。最新の内容を読み込んでからやり直してください。',
         en: 'Someone else changed this first. Load the latest version and try again.',
+      };
+    case 'changed_again':
+      return {
+        ja: 'シフトの内容がもう一度変わりました。最新の内容を確認してください。',
+        en: 'The shift has changed again. Check the latest details.',
+      };
+    case 'change_not_accepted':
+      return {
+        ja: '本人が変更に同意していないため、無断欠勤にはできません。',
+        en: 'The worker never accepted the change, so this is not a no-show.',
+      };
+    case 'cost_changed':
+      return {
+        ja: `休業手当が${formatYen(refusal.costYen)}に変わりました。確認してからもう一度お試しください。`,
+        en: `The compensation is now ${formatYen(refusal.costYen)}. Check it and try again.`,
+      };
+    case 'table_in_force':
+      return {
+        ja: '適用中の税額表は変更できません。新しい適用日で登録してください。',
+        en: 'A tax table that has come into force cannot change. Add one with a new date.',
       };
     case 'already_published':
       return { ja: 'この求人はすでに公開されています。', en: 'This posting is already published.' };

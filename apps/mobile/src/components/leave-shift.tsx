@@ -66,6 +66,9 @@ export function LeaveShift({ application }: Props) {
   const close = () => setSheet(undefined);
   const { status, posting, dayNotice } = application;
 
+  // The change itself offers the way out.
+  if (application.awaitsAcceptance) return null;
+
   if (status === 'applied' || (status === 'confirmed' && workerMayCancel(posting.startsAt, now))) {
     return (
       <>

@@ -23,6 +23,8 @@ function destinationOf(notification: Notification): Href {
       return '/identity';
     case 'bank_account_changed':
       return '/bank-account';
+    case 'card_expiring':
+      return '/hours';
     case 'password_changed':
       return '/settings';
     case 'exchange_status':

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { Page } from '@single-shift/api-client';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../data/connection';
@@ -32,6 +32,14 @@ export function PagedList<Item>({ query, keyOf, children, empty, header }: Props
   }
   const loadMore = () => query.fetchNextPage({ cancelRefetch: false });
 
+  // A filter that little passes can give an empty page with more to come, and no end to reach.
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const isSieving =
+    hasNextPage && !isFetching && !isError && query.data?.pages.at(-1)?.items.length === 0;
+  useEffect(() => {
+    if (isSieving) void fetchNextPage();
+  }, [isSieving, fetchNextPage]);
+
   return (
     <FlashList
       data={itemsOf(query.data)}
@@ -41,7 +49,9 @@ export function PagedList<Item>({ query, keyOf, children, empty, header }: Props
       ListHeaderComponent={
         header ? <Column style={{ paddingBottom: space.md }}>{header}</Column> : null
       }
-      ListEmptyComponent={query.data ? empty : <NoDataYet query={query} />}
+      ListEmptyComponent={
+        query.data ? query.hasNextPage ? null : empty : <NoDataYet query={query} />
+      }
       ListFooterComponent={
         query.hasNextPage ? (
           <NoDataYet query={{ ...query, isPaused: !isOnline, refetch: loadMore }} />

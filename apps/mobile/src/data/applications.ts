@@ -7,8 +7,10 @@ import {
 } from '@single-shift/api-client';
 import type { Section } from '@single-shift/rules';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { api } from './api';
+import { useIsOnline } from './connection';
 import { cachedItems, startingFrom } from './paging';
 
 /** All that is still to come fits one page, so that it is all there offline. */
@@ -37,9 +39,6 @@ export function useActiveApplications(): Application[] {
     ...itemsOf(useApplications('applied').data),
   ];
 }
-
-export const useSchedule = () =>
-  useQuery({ queryKey: ['schedule'], queryFn: () => unwrap(api.GET('/schedule')) });
 
 /** Trying again after a lost reply sends the same key, and so finds the same application. */
 export function useApply(postingId: string) {
@@ -73,3 +72,26 @@ export const useReportAbsence = (id: string) =>
     mutationFn: (body: { message: string | null }) =>
       unwrap(api.POST('/applications/{id}/absence', { params: { path: { id } }, body })),
   });
+
+export const useAcceptChange = ({ id, conditions }: Application) =>
+  useMutation({
+    mutationFn: () =>
+      unwrap(
+        api.POST('/applications/{id}/accept', {
+          params: { path: { id } },
+          body: { version: conditions.length },
+        }),
+      ),
+  });
+
+/** Tells the office that a change or cancellation is on screen, so that it need not phone. */
+export function useReportSeen({ id, unseenSequence }: Application): void {
+  const [isOnline, isInSight] = [useIsOnline(), useIsFocused()];
+  const { mutate: report } = useMutation({
+    mutationFn: (sequence: number) =>
+      unwrap(api.POST('/applications/{id}/seen', { params: { path: { id } }, body: { sequence } })),
+  });
+  useEffect(() => {
+    if (unseenSequence !== null && isOnline && isInSight) report(unseenSequence);
+  }, [unseenSequence, isOnline, isInSight, report]);
+}

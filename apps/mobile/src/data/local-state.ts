@@ -13,6 +13,8 @@ export interface Filters {
   minHourlyYen?: number;
   noExperienceOk?: boolean;
   dailyPayOk?: boolean;
+  /** Unset is on for a worker with limits on their hours. */
+  eligibleOnly?: boolean;
 }
 
 interface LocalState {

@@ -1,4 +1,5 @@
 import { type Me, type paths, unwrap } from '@single-shift/api-client';
+import { dayOf, hasHourLimits } from '@single-shift/rules';
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { api } from './api';
 import { queryClient } from './query-client';
@@ -15,6 +16,7 @@ const toViewer = (me: Me) => ({
   givenName: me.hasProfile ? me.givenName : '',
   prefecture: me.prefecture,
   locationAllowed: me.locationAllowed,
+  hasLimits: me.hasProfile && hasHourLimits(me, dayOf(new Date())),
 });
 
 export const useMe = () => useQuery(meQuery);

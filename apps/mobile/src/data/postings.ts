@@ -18,8 +18,10 @@ type Search = NonNullable<paths['/postings']['get']['parameters']['query']>;
 
 /** The saved filters as they apply today: past dates dropped, and the prefecture settled. */
 export function useFilters() {
-  const { dateFrom, dateTo, prefecture, ...rest } = useLocalState((state) => state.filters);
-  const ownPrefecture = useViewer().data?.prefecture;
+  const { dateFrom, dateTo, prefecture, eligibleOnly, ...rest } = useLocalState(
+    (state) => state.filters,
+  );
+  const { prefecture: ownPrefecture, hasLimits } = useViewer().data ?? {};
   const today = dayOf(useNow());
   const dates =
     dateFrom && dateTo && dateTo >= today
@@ -28,6 +30,7 @@ export function useFilters() {
   return {
     ...rest,
     ...dates,
+    eligibleOnly: (eligibleOnly ?? hasLimits) || undefined,
     prefecture: (prefecture === undefined ? ownPrefecture : prefecture) ?? undefined,
   } satisfies Filters;
 }

@@ -1,12 +1,6 @@
-/** In a frame, since printing the window would print the app. */
-export async function printPage(html: string): Promise<void> {
-  const frame = Object.assign(document.createElement('iframe'), { srcdoc: html, hidden: true });
-  frame.addEventListener('load', () => {
-    frame.contentWindow?.addEventListener('afterprint', () => frame.remove());
-    frame.contentWindow?.print();
-  });
-  document.body.append(frame);
-}
+import { printInBrowser } from '@single-shift/words/print';
+
+export const printPage = async (html: string): Promise<void> => printInBrowser(html);
 
 export async function saveFile(name: string, type: string, text: string): Promise<void> {
   const href = URL.createObjectURL(new Blob([text], { type }));

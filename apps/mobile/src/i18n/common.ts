@@ -14,6 +14,7 @@ export const COMMON = {
   profile: { ja: 'プロフィール', en: 'Profile' },
   availableToday: { ja: '日払いできる金額', en: 'Available today' },
   settings: { ja: '設定', en: 'Settings' },
+  hours: { ja: '働ける時間', en: 'My hours' },
   earnings: { ja: '給与', en: 'Earnings' },
   training: { ja: '研修', en: 'Training' },
   identity: { ja: '本人確認', en: 'Identity verification' },

@@ -3,23 +3,30 @@ import type { StaffApplication } from '@single-shift/api-client';
 import {
   agencyCancellationForm,
   BOOKED_STATUSES,
-  CANCELLATION_CAUSES,
   declineForm,
+  documentsForm,
   fullName,
 } from '@single-shift/rules';
-import { dotted, END_CAUSE_LABELS, formatShiftTime } from '@single-shift/words';
+import { dotted, formatShiftTime } from '@single-shift/words';
 import { cancelBooking, confirmApplication, declineApplication } from '../data/applications.ts';
 import { useNow } from '../data/clock.ts';
 import { COMMON } from '../i18n/common.ts';
 import { useLanguage } from '../i18n/language.ts';
-import { ActionButton } from '../ui/action-button.tsx';
+import { ActionButton, announce } from '../ui/action-button.tsx';
 import { FormDialog, SMALL } from '../ui/form-dialog.tsx';
-import { LongTextField, SelectField } from '../ui/inputs.tsx';
+import { LongTextField } from '../ui/inputs.tsx';
 import { ButtonLink } from '../ui/links.tsx';
+import { CANCELLATION_DEFAULTS, CancellationFields, Holders } from './cancellation-fields.tsx';
+import { ConditionsMenu } from './conditions-menu.tsx';
+import { DocumentFields } from './document-fields.tsx';
 
 const TEXT = {
   confirm: { ja: '確定する', en: 'Confirm' },
   confirmed: (name: string) => ({ ja: `${name}さんを確定しました`, en: `${name} is confirmed` }),
+  documents: {
+    ja: '確定の前に、原本を確認して記録してください。',
+    en: 'See the originals and record them before you confirm.',
+  },
   decline: { ja: '見送る', en: 'Decline' },
   optionalReason: {
     ja: '理由（任意。ワーカーに表示されます）',
@@ -29,7 +36,7 @@ const TEXT = {
 };
 
 export function ApplicationActions({
-  application: { id, status, worker, posting },
+  application: { id, status, worker, posting, documentsNeeded, conditions },
 }: {
   application: StaffApplication;
 }) {
@@ -50,25 +57,42 @@ export function ApplicationActions({
             {subject}
             <LongTextField name="reason" label={t(TEXT.optionalReason)} />
           </FormDialog>
-          <ActionButton run={() => confirmApplication(id)} done={t(TEXT.confirmed(name))}>
-            {t(TEXT.confirm)}
-          </ActionButton>
+          {documentsNeeded.length === 0 ? (
+            <ActionButton run={() => confirmApplication(id)} done={t(TEXT.confirmed(name))}>
+              {t(TEXT.confirm)}
+            </ActionButton>
+          ) : (
+            <FormDialog
+              label={t(TEXT.confirm)}
+              button={{ size: 'xs' }}
+              schema={documentsForm}
+              defaults={{}}
+              send={(seen) => confirmApplication(id, seen)}
+              onDone={() => announce(t(TEXT.confirmed(name)))}
+            >
+              {subject}
+              <Text fw={700}>{t(TEXT.documents)}</Text>
+              <DocumentFields documents={documentsNeeded} />
+            </FormDialog>
+          )}
         </>
       )}
+      <ConditionsMenu versions={conditions} />{' '}
       {status === 'confirmed' && (
         <FormDialog
           label={t(TEXT.cancel)}
           schema={agencyCancellationForm}
-          defaults={{ cause: 'employer', reason: '' }}
+          defaults={CANCELLATION_DEFAULTS}
           send={(values) => cancelBooking(id, values)}
         >
           {subject}
-          <SelectField
-            name="cause"
-            options={CANCELLATION_CAUSES}
-            labelOf={(cause) => t(END_CAUSE_LABELS[cause])}
-          />
-          <LongTextField name="reason" label={t(COMMON.reasonForWorker)} />
+          <Holders postingId={posting.id}>
+            {(holders) => (
+              <CancellationFields
+                leaving={holders.filter((holder) => holder.applicationId === id)}
+              />
+            )}
+          </Holders>
         </FormDialog>
       )}
       {BOOKED_STATUSES.includes(status) && new Date(posting.startsAt) <= now && (

@@ -1,5 +1,11 @@
 import type { StaffApplication } from '@single-shift/api-client';
-import { dotted, END_CAUSE_LABELS, formatInstant, formatYen } from '@single-shift/words';
+import {
+  dotted,
+  END_CAUSE_LABELS,
+  formatInstant,
+  formatYen,
+  PAYSLIP_LABELS,
+} from '@single-shift/words';
 import { useMay } from '../data/session.ts';
 import type { Paged } from '../data/use-paged.ts';
 import { COMMON } from '../i18n/common.ts';
@@ -14,14 +20,23 @@ import { WorkerCell } from './worker-cell.tsx';
 
 const expires = (time: string) => ({ ja: `期限 ${time}`, en: `Expires ${time}` });
 
+const AWAITING = {
+  documents: { ja: '書類の確認待ち', en: 'Documents to see' },
+  acceptance: { ja: '変更に未回答', en: 'Change not yet accepted' },
+};
+
 function StatusCell({ application }: { application: StaffApplication }) {
   const { t, language } = useLanguage();
-  const { status, endCause, approvedYen, dayNotice } = application;
+  const { status, endCause, approvedYen, compensationYen, dayNotice } = application;
   const under = dotted(
     status === 'applied' && t(expires(formatInstant(application.expiresAt, language))),
     endCause && t(END_CAUSE_LABELS[endCause]),
     application.endReason,
     approvedYen !== null && formatYen(approvedYen),
+    compensationYen !== null &&
+      `${t(PAYSLIP_LABELS.compensationYen)} ${formatYen(compensationYen)}`,
+    application.documentsNeeded.length > 0 && t(AWAITING.documents),
+    application.awaitsAcceptance && t(AWAITING.acceptance),
   );
   return (
     <TwoLines under={under}>

@@ -1,6 +1,5 @@
-import { unwrap } from '@single-shift/api-client';
-import type { agencyCancellationForm } from '@single-shift/rules';
-import type { z } from 'zod';
+import { type StaffApplication, unwrap } from '@single-shift/api-client';
+import type { Cancellation, DocumentsInput } from '@single-shift/rules';
 import { api, byId, type QueryOf } from './api.ts';
 import { FRESH, LIVE, usePaged } from './use-paged.ts';
 
@@ -11,13 +10,13 @@ export const useApplications = (filter: QueryOf<'/staff/applications'>) =>
     FRESH,
   );
 
-export const confirmApplication = (id: string) =>
-  unwrap(api.POST('/staff/applications/{id}/confirm', byId(id)));
+export const confirmApplication = (id: string, body: Partial<DocumentsInput> = {}) =>
+  unwrap(api.POST('/staff/applications/{id}/confirm', { ...byId(id), body }));
 
 export const declineApplication = (id: string, body: { reason: string | null }) =>
   unwrap(api.POST('/staff/applications/{id}/decline', { ...byId(id), body }));
 
-export const cancelBooking = (id: string, body: z.output<typeof agencyCancellationForm>) =>
+export const cancelBooking = (id: string, body: Cancellation) =>
   unwrap(api.POST('/staff/applications/{id}/cancel', { ...byId(id), body }));
 
 export const useDayNotices = () =>
@@ -29,3 +28,14 @@ export const useDayNotices = () =>
 
 export const markNoticeSeen = (id: string) =>
   unwrap(api.POST('/staff/day-notices/{id}/seen', byId(id)));
+
+export const recordAcceptance = ({ id, conditions }: StaffApplication) =>
+  unwrap(
+    api.POST('/staff/applications/{id}/accept', {
+      ...byId(id),
+      body: { version: conditions.length },
+    }),
+  );
+
+export const recordTold = (id: string, sequence: number) =>
+  unwrap(api.POST('/staff/applications/{id}/told', { ...byId(id), body: { sequence } }));

@@ -1,5 +1,5 @@
 import { unwrap } from '@single-shift/api-client';
-import type { PostingInput } from '@single-shift/rules';
+import type { Cancellation, HeadCountCut, PostingInput } from '@single-shift/rules';
 import { useQuery } from '@tanstack/react-query';
 import { api, asJson, byId, once, type QueryOf } from './api.ts';
 import { FRESH, usePaged } from './use-paged.ts';
@@ -31,3 +31,16 @@ export const closePosting = (id: string) =>
   unwrap(api.POST('/staff/postings/{id}/close', byId(id)));
 
 export const deleteDraft = (id: string) => unwrap(api.DELETE('/staff/postings/{id}', byId(id)));
+
+export const useHolders = (id: string) =>
+  useQuery({
+    queryKey: ['holders', id],
+    queryFn: async () => (await unwrap(api.GET('/staff/postings/{id}/holders', byId(id)))).items,
+    gcTime: 0,
+  });
+
+export const cancelPosting = (id: string, body: Cancellation) =>
+  unwrap(api.POST('/staff/postings/{id}/cancel', { ...byId(id), body }));
+
+export const cutHeadCount = (id: string, body: HeadCountCut) =>
+  unwrap(api.POST('/staff/postings/{id}/cut', { ...byId(id), body }));

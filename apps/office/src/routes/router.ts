@@ -119,6 +119,11 @@ const pages = [
   }),
   createRoute({
     getParentRoute,
+    path: '/compliance',
+    component: lazy(() => import('../features/law/law-page.tsx'), 'LawPage'),
+  }),
+  createRoute({
+    getParentRoute,
     path: '/mail',
     component: lazy(() => import('../features/mail/outbox-page.tsx'), 'OutboxPage'),
   }),

@@ -1,6 +1,8 @@
 import path from 'node:path';
+import { addDays, dayOf } from '@single-shift/rules';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { allPages, ok } from '../support/caller.ts';
+import { ON_VISA } from '../support/lawful.ts';
 import { query } from '../support/postgres.ts';
 import { type Cluster, startCluster, tally } from './cluster.ts';
 
@@ -91,7 +93,7 @@ describe('across two processes', () => {
 
     expect(tally([edit, ...(await Promise.all(applications))])).toEqual({ ok: 31 });
     for (const worker of workers)
-      expect((await ok(worker.get('/schedule'))).items).toMatchObject([{ paidMinutes: 360 }]);
+      expect((await ok(worker.get('/schedule'))).heldTimes).toMatchObject([{ paidMinutes: 360 }]);
   });
 
   test('a reader of the inbox never sees a later notification before an earlier one', async () => {
@@ -125,4 +127,26 @@ describe('across two processes', () => {
   test('afterwards, every invariant holds', async () => {
     expect(await cluster.run('check')).toMatchObject({ code: 0 });
   });
+});
+
+test('applications that race cannot together pass the 28 hours', async () => {
+  await using cluster = await startCluster();
+  const worker = await cluster.addWorker(ON_VISA);
+  const postings = await Promise.all(
+    [3, 4, 5, 6, 7, 8].map((days) =>
+      cluster.addPosting({
+        date: addDays(dayOf(new Date()), days),
+        endTime: '18:45',
+        breakMinutes: 45,
+      }),
+    ),
+  );
+
+  const replies = await Promise.all(
+    postings.map(({ id }, turn) =>
+      cluster.via(turn, worker).post('/applications', { postingId: id }),
+    ),
+  );
+
+  expect(tally(replies)).toEqual({ ok: 3, visa_hours: 3 });
 });

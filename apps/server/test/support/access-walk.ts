@@ -26,7 +26,7 @@ const SHARED_SUBJECTS = /^\/(postings|training|banks|videos|quizzes)\//;
 function inputFor(method: string, url: string): [body?: unknown, headers?: Record<string, string>] {
   if (url.startsWith('/uploads/'))
     return [fs.readFileSync(PHOTO_FILE), { 'content-type': 'image/png' }];
-  return method === 'GET' ? [] : [{ minutes: 5 }];
+  return method === 'GET' ? [] : [{ minutes: 5, version: 1, sequence: 1 }];
 }
 
 /** A worker with something of every kind, and the values that would show a leak of it. */

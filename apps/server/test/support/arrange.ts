@@ -29,9 +29,9 @@ export function arrangerAt(origin: string, adminToken: string, date: string) {
 
     const apply = (posting: { id: string }) =>
       worker.post('/applications', { postingId: posting.id });
-    async function book(posting: { id: string }) {
+    async function book(posting: { id: string }, documents = {}) {
       const application = await ok(apply(posting));
-      return ok(staff.post(`/staff/applications/${application.id}/confirm`));
+      return ok(staff.post(`/staff/applications/${application.id}/confirm`, documents));
     }
     return { ...worker, id, email, token, apply, book };
   }

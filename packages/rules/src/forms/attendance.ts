@@ -27,12 +27,17 @@ function checkTimes({ checkIn, checkOut, breakMinutes }: RecordedTimes, context:
 }
 
 const extraYen = blankable(wholeNumber(0, 100_000));
+const sentHomeEarly = z
+  .boolean()
+  .optional()
+  .describe('The employer ended it early, and owes the rest.');
 const reason = requiredText(500).describe('Shown on the payslip.');
 
 export const attendanceForm = timeFields
   .extend({
     extraYen: extraYen.describe('Added to the pay that is worked out. It needs a reason.'),
     reason: blankable(reason),
+    sentHomeEarly,
   })
   .superRefine(checkTimes)
   .refine(
@@ -42,6 +47,10 @@ export const attendanceForm = timeFields
 export type Approval = z.output<typeof attendanceForm>;
 
 export const correctionForm = timeFields
-  .extend({ extraYen: extraYen.describe('The new total added. Unchanged if left out.'), reason })
+  .extend({
+    extraYen: extraYen.describe('The new total added. Unchanged if left out.'),
+    reason,
+    sentHomeEarly,
+  })
   .superRefine(checkTimes);
 export type Correction = z.output<typeof correctionForm>;

@@ -27,6 +27,9 @@ export type InputProblem =
   | { code: 'after_start' }
   | { code: 'not_after_start' }
   | { code: 'before_range_start' }
+  | { code: 'range_too_long'; days: number }
+  | { code: 'not_checked' }
+  | { code: 'not_a_tax_band'; line: number }
   | { code: 'over_a_day' }
   | { code: 'outside_shift' }
   | { code: 'break_too_long' }

@@ -15,6 +15,7 @@ export const searchQuery = z
     noExperienceOk: flag,
     dailyPayOk: flag,
     featured: flag,
+    eligibleOnly: flag.describe('Only what this worker could apply for now.'),
     lat: decimal(z.number().min(-90).max(90)),
     lng: decimal(z.number().min(-180).max(180)),
   })

@@ -1,14 +1,9 @@
 import { z } from 'zod';
-import { CANCELLATION_CAUSES } from '../application-status.ts';
+import { LEAST_COMPENSATION_PERCENT } from '../compensation.ts';
 import { blankable, freeText, phone, requiredText, timeOfDay, wholeNumber } from './fields.ts';
 
 export const declineForm = z.object({
   reason: blankable(freeText(500)).describe('Shown to the worker.'),
-});
-
-export const agencyCancellationForm = z.object({
-  cause: z.enum(CANCELLATION_CAUSES).default('employer'),
-  reason: requiredText(500).describe('Shown to the worker.'),
 });
 
 /** For a step that someone must later be able to understand. */
@@ -24,6 +19,9 @@ export const agencyForm = z.object({
   // From the 10th, so that a payday moved back past holidays never falls before the close.
   paydayOfMonth: wholeNumber(10, 28),
   payoutCutoff: timeOfDay.describe('A payout asked for from this time on is sent the next day.'),
+  compensationPercent: wholeNumber(LEAST_COMPENSATION_PERCENT, 100)
+    .optional()
+    .describe('Of the expected pay, for bookings confirmed from now on. Unchanged if left out.'),
   pointsEnabled: z.boolean().optional().describe('Unchanged if left out.'),
 });
 export type AgencySettings = z.output<typeof agencyForm>;

@@ -15,6 +15,7 @@ import {
 } from '@single-shift/words';
 import { useLocalSearchParams } from 'expo-router';
 import { CardHeading } from '../../components/card-heading';
+import { ConditionsLink } from '../../components/conditions-link';
 import { QueryView } from '../../components/query-view';
 import { Screen } from '../../components/screen';
 import { useEarning } from '../../data/pay';
@@ -45,6 +46,8 @@ const TEXT = {
   }),
 };
 
+const OCCASIONAL: string[] = ['extraYen', 'compensationYen'];
+
 interface Props {
   earning: Earning;
 }
@@ -69,10 +72,12 @@ function Hours({
             formatHours({ startTime: timeOf(checkIn), endTime: timeOf(checkOut) }, language),
         )}
       </Text>
-      <FigureRow
-        label={fieldName('breakMinutes', language)}
-        value={formatDuration(breakMinutes ?? 0, language)}
-      />
+      {checkIn && (
+        <FigureRow
+          label={fieldName('breakMinutes', language)}
+          value={formatDuration(breakMinutes ?? 0, language)}
+        />
+      )}
       <FigureRow label={t(TEXT.worked)} value={formatDuration(workedMinutes ?? 0, language)} />
       <FigureRow
         label={fieldName(rate, language)}
@@ -92,7 +97,9 @@ function Lines({ earning }: Props) {
   };
   return (
     <Card>
-      {PAY_LINES.filter((line) => line !== 'extraYen' || earning.extraYen > 0).map((line) => (
+      {PAY_LINES.filter(
+        (line) => earning[line] !== 0 || (earning.checkIn && !OCCASIONAL.includes(line)),
+      ).map((line) => (
         <FigureRow
           key={line}
           label={dotted(
@@ -154,7 +161,10 @@ export function PayslipScreen() {
             {earning.payday && (
               <Callout text={t(TEXT.payday(formatDay(earning.payday, language)))} />
             )}
-            <History earning={earning} />
+            <History earning={earning} />{' '}
+            <Card>
+              <ConditionsLink applicationId={earning.applicationId} />
+            </Card>
           </>
         )}
       </QueryView>

@@ -1,7 +1,10 @@
+import { dayOf } from '@single-shift/rules';
 import { router } from 'expo-router';
+import { HourMeters } from '../../components/hour-meters';
 import { PagedList } from '../../components/paged-list';
 import { PostingCard } from '../../components/posting-card';
 import { Screen } from '../../components/screen';
+import { useNow } from '../../data/clock';
 import { useViewer } from '../../data/me';
 import { useSearch } from '../../data/postings';
 import { COMMON } from '../../i18n/common';
@@ -28,12 +31,16 @@ const openSearch = () => router.navigate('/search');
 export function HomeScreen() {
   const { t } = useLanguage();
   const viewer = useViewer().data;
-  const featured = useSearch({ featured: true, prefecture: viewer?.prefecture ?? undefined });
+  const featured = useSearch({
+    featured: true,
+    prefecture: viewer?.prefecture ?? undefined,
+    eligibleOnly: viewer?.hasLimits || undefined,
+  });
   const header = (
     <>
       <NextShift />
       <AvailablePay />
-      <LocationCard />
+      <HourMeters day={dayOf(useNow())} onPress={() => router.push('/hours')} /> <LocationCard />
       <Row spread>
         <Heading>{t(TEXT.featured)}</Heading>
         <Button kind="link" label={t(TEXT.all)} onPress={openSearch} />

@@ -5,13 +5,14 @@ import { AgencyContact } from '../../components/agency-contact';
 import { LegalLinks } from '../../components/legal-links';
 import { Screen } from '../../components/screen';
 import { useAgency } from '../../data/agency';
-import { useMe } from '../../data/me';
+import { useMe, useViewer } from '../../data/me';
 import { COMMON } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { Card } from '../../ui/card';
 import {
   CircleUserRoundIcon,
   GraduationCapIcon,
+  HourglassIcon,
   IdCardIcon,
   LandmarkIcon,
   SettingsIcon,
@@ -33,6 +34,7 @@ const IN_SETTINGS = {
 export function MeScreen() {
   const { t } = useLanguage();
   const me = useMe().data;
+  const hasLimits = useViewer().data?.hasLimits;
   const agency = useAgency().data;
   return (
     <Screen root title={t(COMMON.me)}>
@@ -48,6 +50,16 @@ export function MeScreen() {
           label={t(COMMON.training)}
           onPress={() => router.push('/training')}
         />
+        {hasLimits && (
+          <>
+            <Divider />
+            <LinkRow
+              icon={HourglassIcon}
+              label={t(COMMON.hours)}
+              onPress={() => router.push('/hours')}
+            />
+          </>
+        )}
       </Card>
       <Card>
         <LinkRow

@@ -1,7 +1,15 @@
 import type { Application } from '@single-shift/api-client';
-import { dotted, END_CAUSE_LABELS, formatInstant } from '@single-shift/words';
+import {
+  dotted,
+  END_CAUSE_LABELS,
+  formatInstant,
+  formatYen,
+  PAYSLIP_LABELS,
+} from '@single-shift/words';
 import { router } from 'expo-router';
 import { ApplicationTags } from '../../components/application-tags';
+import { Changes } from '../../components/changes';
+import { DocumentsNote } from '../../components/documents-note';
 import { LeaveShift } from '../../components/leave-shift';
 import { SentNotice } from '../../components/sent-notice';
 import { ShiftSummary } from '../../components/shift-summary';
@@ -23,9 +31,9 @@ const TEXT = {
   },
 };
 
-function destinationOf({ id, status, postingId }: Application) {
+function destinationOf({ id, status, postingId, compensationYen }: Application) {
   if (status === 'confirmed') return `/day/${id}` as const;
-  return status === 'completed'
+  return status === 'completed' || compensationYen
     ? (`/earnings/${id}` as const)
     : (`/postings/${postingId}` as const);
 }
@@ -33,12 +41,14 @@ function destinationOf({ id, status, postingId }: Application) {
 export function ApplicationCard({ application }: { application: Application }) {
   const { t, language } = useLanguage();
   const now = useNow();
-  const { status, posting, endCause, endReason } = application;
+  const { status, posting, endCause, endReason, compensationYen } = application;
   const note = dotted(
     status === 'applied' && t(TEXT.answerBy(formatInstant(application.expiresAt, language))),
     status === 'confirmed' && new Date(posting.endsAt) <= now && t(TEXT.awaitingHours),
     endCause && endCause !== 'worker' && t(END_CAUSE_LABELS[endCause]),
     endReason,
+    compensationYen !== null &&
+      `${t(PAYSLIP_LABELS.compensationYen)} ${formatYen(compensationYen)}`,
   );
   return (
     <Card>
@@ -48,14 +58,18 @@ export function ApplicationCard({ application }: { application: Application }) {
         style={{ gap: space.sm }}
       >
         <ApplicationTags application={application} />
-        <ShiftSummary posting={posting} yen={application.approvedYen ?? undefined} />
+        <ShiftSummary
+          posting={posting}
+          yen={application.approvedYen ?? compensationYen ?? undefined}
+        />
         {note ? (
           <Text size="small" quiet>
             {note}
           </Text>
         ) : null}
       </Tappable>
-      <SentNotice application={application} />
+      <SentNotice application={application} /> <DocumentsNote application={application} />{' '}
+      <Changes key={`changes ${application.id}`} application={application} />
       <LeaveShift key={application.id} application={application} />
     </Card>
   );

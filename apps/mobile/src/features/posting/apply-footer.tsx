@@ -2,9 +2,8 @@ import type { Posting } from '@single-shift/api-client';
 import { availabilityRefusal, refusalToApply } from '@single-shift/rules';
 import { describeRefusal, formatInstant } from '@single-shift/words';
 import { WriteButton } from '../../components/write-button';
-import { useSchedule } from '../../data/applications';
 import { useNow } from '../../data/clock';
-import { useMe } from '../../data/me';
+import { useCandidate } from '../../data/schedule';
 import { useLanguage } from '../../i18n/language';
 import { Callout } from '../../ui/callout';
 import { Text } from '../../ui/text';
@@ -20,12 +19,10 @@ const TEXT = {
 export function ApplyFooter({ posting, onApply }: { posting: Posting; onApply: () => void }) {
   const { t, language } = useLanguage();
   const now = useNow();
-  const worker = useMe().data;
-  const heldTimes = useSchedule().data?.items;
-  const refusal =
-    worker?.hasProfile && heldTimes
-      ? refusalToApply({ worker, posting, heldTimes }, now)
-      : availabilityRefusal(posting, now);
+  const candidate = useCandidate();
+  const refusal = candidate
+    ? refusalToApply({ ...candidate, posting }, now)
+    : availabilityRefusal(posting, now);
   return (
     <>
       {refusal ? (

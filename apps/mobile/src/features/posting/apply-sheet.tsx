@@ -1,6 +1,7 @@
 import type { Posting } from '@single-shift/api-client';
 import { CATEGORY_LABELS, formatInstant } from '@single-shift/words';
 import { type Href, router } from 'expo-router';
+import { DocumentsNote } from '../../components/documents-note';
 import { ShiftSummary } from '../../components/shift-summary';
 import { WriteButton } from '../../components/write-button';
 import { useApply } from '../../data/applications';
@@ -58,6 +59,7 @@ export function ApplySheet({ posting, onClose }: { posting: Posting; onClose: ()
           title={t(TEXT.sent)}
           body={t(TEXT.answerBy(formatInstant(apply.data.expiresAt, language)))}
         />
+        <DocumentsNote application={apply.data} />{' '}
         {isFirstTime && (
           <Callout
             icon={GraduationCapIcon}

@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { ApplicationTags } from '../../components/application-tags';
 import { Changes } from '../../components/changes';
+import { HourMeters } from '../../components/hour-meters';
 import { PlaceCard } from '../../components/place-card';
 import { PostingTags } from '../../components/posting-tags';
 import { QueryView } from '../../components/query-view';
@@ -41,7 +42,8 @@ function PostingDetails({ posting }: { posting: Posting }) {
         <Heading size="title">{posting.title}</Heading>
         <Text quiet>{dotted(posting.venueName, t(CATEGORY_LABELS[posting.category]))}</Text>
       </Column>
-      <PayCard posting={posting} />
+      <PayCard posting={posting} />{' '}
+      <HourMeters day={posting.date} onPress={() => router.push('/hours')} />
       <Card>
         {Object.entries(details).map(([field, value]) => (
           <Detail key={field} label={fieldName(field, language)} value={value} />
@@ -79,7 +81,7 @@ export function PostingScreen() {
   );
   return (
     <Screen source={query} actions={own && <ApplicationTags application={own} />} footer={footer}>
-      {own && <Changes changes={own.changes} />}
+      {own && <Changes application={own} />}
       <QueryView query={query}>{(loaded) => <PostingDetails posting={loaded} />}</QueryView>
       {isApplying && posting && (
         <ApplySheet posting={posting} onClose={() => setIsApplying(false)} />

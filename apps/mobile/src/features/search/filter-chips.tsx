@@ -38,7 +38,7 @@ export function FilterChips() {
             role="checkbox"
             label={fieldName(flag, language)}
             selected={filters[flag]}
-            onPress={() => changeFilters({ [flag]: !filters[flag] || undefined })}
+            onPress={() => changeFilters({ [flag]: !filters[flag] })}
           />
         ))}
       </Strip>

@@ -1,5 +1,6 @@
 import { CATEGORIES, type Day } from '@single-shift/rules';
 import { CATEGORY_LABELS, fieldName } from '@single-shift/words';
+import { DateStrip } from '../../components/date-strip';
 import { changeFilters } from '../../data/local-state';
 import { useAreas, useFilters } from '../../data/postings';
 import { useLanguage } from '../../i18n/language';
@@ -8,7 +9,6 @@ import { CheckRow } from '../../ui/check-row';
 import { OneOf } from '../../ui/choices';
 import { Field } from '../../ui/field';
 import { Sheet } from '../../ui/sheet';
-import { DateStrip } from './date-strip';
 import { CLEAR, clearFilters, FILTERS, FLAGS, payFloor } from './filters';
 
 const PAY_FLOORS = [undefined, 1200, 1300, 1400, 1500, 1600, 1800, 2000];
@@ -71,7 +71,7 @@ export function FilterSheet({ onClose }: { onClose: () => void }) {
           key={flag}
           label={name(flag)}
           checked={filters[flag] ?? false}
-          onChange={(isOn) => changeFilters({ [flag]: isOn || undefined })}
+          onChange={(isOn) => changeFilters({ [flag]: isOn })}
         />
       ))}
     </Sheet>

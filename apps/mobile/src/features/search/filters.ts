@@ -4,7 +4,7 @@ import { useLocalState } from '../../data/local-state';
 export const FILTERS = { ja: '条件', en: 'Filters' };
 export const CLEAR = { ja: '条件をクリア', en: 'Clear filters' };
 
-export const FLAGS = ['dailyPayOk', 'noExperienceOk'] as const;
+export const FLAGS = ['eligibleOnly', 'dailyPayOk', 'noExperienceOk'] as const;
 
 export const payFloor = (yen: number) => ({ ja: `${formatYen(yen)}〜`, en: `${formatYen(yen)}+` });
 

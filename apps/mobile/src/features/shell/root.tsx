@@ -35,6 +35,8 @@ const STAGES = {
     'quiz',
     'videos/[id]',
     'gift-codes',
+    'hours',
+    'conditions/[id]',
   ],
 };
 

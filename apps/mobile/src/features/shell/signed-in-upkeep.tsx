@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 import { useAgency } from '../../data/agency';
-import { useActiveApplications, useSchedule } from '../../data/applications';
+import { useActiveApplications } from '../../data/applications';
 import { useMe, useSavePreferences, useViewer } from '../../data/me';
 import { useTrackPosition } from '../../data/position';
 import { useFilters, useSearch } from '../../data/postings';
+import { useSchedule } from '../../data/schedule';
 import { useLanguage } from '../../i18n/language';
 import { usePushes } from './use-pushes';
 

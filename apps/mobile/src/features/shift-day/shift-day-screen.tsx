@@ -5,6 +5,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { ApplicationTags } from '../../components/application-tags';
 import { Changes } from '../../components/changes';
+import { ConditionsLink } from '../../components/conditions-link';
 import { LeaveShift } from '../../components/leave-shift';
 import { PlaceCard } from '../../components/place-card';
 import { QueryView } from '../../components/query-view';
@@ -46,7 +47,7 @@ function DayCard({ application }: { application: Application }) {
         <Text color={quietOnHero}>{posting.title}</Text>
       </Card>
       <SentNotice application={application} />
-      <Changes changes={application.changes} />
+      <Changes application={application} />
       <PlaceCard posting={posting} />
       <Checklist application={application} />
       <DayContact contact={application.dayContact} />
@@ -56,7 +57,7 @@ function DayCard({ application }: { application: Application }) {
           label={t(TEXT.details)}
           onPress={() => router.navigate(`/postings/${posting.id}`)}
         />
-        <LeaveShift application={application} />
+        <ConditionsLink applicationId={application.id} /> <LeaveShift application={application} />
       </Card>
     </>
   );

@@ -11,7 +11,7 @@ import { useState } from 'react';
 import { CardHeading } from '../../components/card-heading';
 import { ConfirmSheet } from '../../components/confirm-sheet';
 import { WriteButton } from '../../components/write-button';
-import { useSchedule } from '../../data/applications';
+import { useSchedule } from '../../data/schedule';
 import { useNow } from '../../data/clock';
 import { useBookTraining, useCancelTraining } from '../../data/training';
 import { useLanguage } from '../../i18n/language';
@@ -39,7 +39,7 @@ interface Props {
 function SeatAction({ session, when }: Props & { when: string }) {
   const { t, language } = useLanguage();
   const [book, cancel] = [useBookTraining(session.id), useCancelTraining(session.id)];
-  const heldTimes = useSchedule().data?.items ?? [];
+  const heldTimes = useSchedule().data?.heldTimes ?? [];
   const [isCancelling, setIsCancelling] = useState(false);
 
   if (session.status === 'booked') {

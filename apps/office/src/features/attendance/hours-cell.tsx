@@ -1,4 +1,4 @@
-import { Group, Input, TextInput } from '@mantine/core';
+import { Checkbox, Group, Input, TextInput } from '@mantine/core';
 import { dotted, fieldName, formatDuration, formatHours } from '@single-shift/words';
 import { useLanguage } from '../../i18n/language.ts';
 import { typedHoursOf } from './typed-hours.ts';
@@ -31,10 +31,19 @@ export function HoursCell({ row, isEditable }: { row: SheetRow; isEditable: bool
             inputMode="numeric"
             aria-label={fieldName(field, language)}
             value={row.typed[field]}
-            onChange={({ target }) => row.type(field, target.value)}
+            onChange={({ target }) => row.type({ [field]: target.value })}
           />
         ))}
       </Group>
+      {row.approval && row.approval.checkOut < new Date(row.line.application.posting.endsAt) && (
+        <Checkbox
+          size="xs"
+          mt={6}
+          label={fieldName('sentHomeEarly', language)}
+          checked={row.typed.sentHomeEarly}
+          onChange={({ target }) => row.type({ sentHomeEarly: target.checked })}
+        />
+      )}{' '}
       {row.problem && (
         <Input.Error role="alert" mt={4} maw={240}>
           {row.problem}

@@ -5,7 +5,7 @@ import { dotted, formatYen, formatYenChange } from '@single-shift/words';
 import { useWatch } from 'react-hook-form';
 import { COMMON } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
-import { LongTextField, NumberField } from '../../ui/inputs.tsx';
+import { CheckField, LongTextField, NumberField } from '../../ui/inputs.tsx';
 import { Callout } from '../../ui/tag.tsx';
 import { payFor, withTimesOfDay } from './typed-hours.ts';
 
@@ -23,6 +23,7 @@ export function HoursFields({ line }: { line: RosterLine }) {
         <NumberField name="checkOut" />
         <NumberField name="breakMinutes" />
       </SimpleGrid>
+      <CheckField name="sentHomeEarly" />
       <NumberField name="extraYen" leftSection="¥" />
       <LongTextField name="reason" label={t(COMMON.reasonForWorker)} />
       {yen !== undefined && (

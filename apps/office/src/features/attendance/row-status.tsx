@@ -1,5 +1,6 @@
 import { paidMinutes, spanMinutes } from '@single-shift/rules';
 import { formatDuration, formatYen, PAY_STATUS_LABELS } from '@single-shift/words';
+import { BreachTags } from '../../components/breach-tags.tsx';
 import { ApplicationTag, DayNoticeTag } from '../../components/status-tags.tsx';
 import { useLanguage } from '../../i18n/language.ts';
 import { TwoLines } from '../../ui/page.tsx';
@@ -25,6 +26,7 @@ export function RowStatus({ row: { line, isOpen, approval } }: { row: SheetRow }
     return (
       <TwoLines under={standing && t(standing)}>
         <ApplicationTag status={application.status} />
+        <BreachTags breaches={line.breaches} />
       </TwoLines>
     );
   }

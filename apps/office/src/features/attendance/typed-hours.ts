@@ -1,12 +1,14 @@
 import type { RosterLine } from '@single-shift/api-client';
 import {
+  type Approval,
   attendanceForm,
   fields,
   instantNear,
   type Language,
-  type RecordedTimes,
+  PAY_LINES,
+  payDue,
+  sumOf,
   timeOf,
-  workedPay,
 } from '@single-shift/rules';
 import { errorsIn } from '@single-shift/words';
 import { z } from 'zod';
@@ -15,6 +17,7 @@ export interface TypedHours {
   checkIn: string;
   checkOut: string;
   breakMinutes: string;
+  sentHomeEarly: boolean;
 }
 
 /** What was recorded, or else what was planned. */
@@ -23,6 +26,7 @@ export function typedHoursOf({ application: { posting }, payslip }: RosterLine):
     checkIn: timeOf(payslip?.checkIn ?? posting.startsAt),
     checkOut: timeOf(payslip?.checkOut ?? posting.endsAt),
     breakMinutes: String(payslip?.breakMinutes ?? posting.breakMinutes),
+    sentHomeEarly: (payslip?.compensationYen ?? 0) > 0,
   };
 }
 
@@ -40,16 +44,18 @@ export function withTimesOfDay<Output, Input>(
 
 /** Worked out by the same rule as on the server. */
 export function payFor(
-  { application: { posting }, earlierWork }: RosterLine,
-  times: RecordedTimes & { extraYen: number | null },
+  { application, minimumHourlyYen, earlierWork }: RosterLine,
+  approval: Approval,
 ): number {
-  const work = {
-    startsAt: times.checkIn,
-    endsAt: times.checkOut,
-    breakMinutes: times.breakMinutes,
-  };
-  const { baseYen, nightYen, overtimeYen } = workedPay(posting, work, earlierWork);
-  return baseYen + nightYen + overtimeYen + posting.transportYen + (times.extraYen ?? 0);
+  const conditions = application.conditions.at(-1);
+  if (!conditions) return 0;
+  const { due } = payDue(
+    conditions,
+    minimumHourlyYen,
+    { ...approval, extraYen: approval.extraYen ?? 0 },
+    earlierWork,
+  );
+  return sumOf(PAY_LINES, (line) => due[line]);
 }
 
 export function readHours(line: RosterLine, typed: TypedHours, language: Language) {

@@ -42,8 +42,8 @@ export function useRosterSheet(isOver: boolean) {
       yen,
       problem: isOpen ? (problem ?? refusal) : undefined,
       isTicked: isOpen && isTicked && approval !== undefined,
-      type: (field: keyof TypedHours, text: string) =>
-        edit(id, { typed: { ...typed, [field]: text }, refusal: undefined }),
+      type: (change: Partial<TypedHours>) =>
+        edit(id, { typed: { ...typed, ...change }, refusal: undefined }),
       tick: (ticked: boolean) => edit(id, { isTicked: ticked }),
     };
   }

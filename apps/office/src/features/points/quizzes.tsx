@@ -29,7 +29,7 @@ function QuizFields() {
   return (
     <>
       <SimpleGrid cols={2}>
-        <TextField name="date" type="date" />
+        <TextField name="date" label={t(COMMON.day)} type="date" />
         <NumberField name="points" />
       </SimpleGrid>
       <LongTextField name="question" />

@@ -14,8 +14,8 @@ import { PostingFields } from './posting-fields.tsx';
 
 const TEXT = {
   willTell: (count: number) => ({
-    ja: `条件を変えると、応募・確定している${count}名に通知されます。`,
-    en: `A change of terms is sent to the ${count} who hold this shift.`,
+    ja: `条件を変えると、応募・確定している${count}名に通知されます。日時・休憩・会場の変更には本人の同意が必要で、辞退や未回答には休業手当が発生します。`,
+    en: `A change of terms is sent to the ${count} who hold this shift. A new date, time, break or venue needs their acceptance, and anyone who leaves or does not answer is owed compensation.`,
   }),
   merge: {
     ja: '最新の内容を読み込む（入力は残ります）',

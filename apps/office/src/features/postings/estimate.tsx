@@ -1,5 +1,12 @@
-import { estimatedYen, paidMinutes, plannedPay, postingForm } from '@single-shift/rules';
 import {
+  estimatedYen,
+  paidMinutes,
+  plannedPay,
+  postingForm,
+  refusalOfMinors,
+} from '@single-shift/rules';
+import {
+  describeRefusal,
   dotted,
   formatDuration,
   formatYen,
@@ -16,7 +23,7 @@ const REST = {
   title: '-',
   category: 'other',
   slots: 1,
-  date: '2000-01-01',
+  date: '2030-01-01',
 };
 
 const estimate = (yen: string, length: string) => ({
@@ -24,10 +31,12 @@ const estimate = (yen: string, length: string) => ({
   en: `Estimated pay ${yen} each, for ${length}`,
 });
 
+const NO_MINORS = { ja: '18歳未満は応募できません。', en: 'No under-18s can apply. ' };
+
 export function Estimate() {
   const { t, language } = useLanguage();
-  const { startTime, endTime, breakMinutes, hourlyYen, dailyWageYen } =
-    useWatch<Record<string, string>>();
+  const { startTime, endTime, breakMinutes, hourlyYen, dailyWageYen, adultsOnly } =
+    useWatch<Record<string, unknown>>();
   const posting = postingForm.safeParse({
     ...REST,
     startTime,
@@ -35,6 +44,7 @@ export function Estimate() {
     breakMinutes,
     hourlyYen,
     dailyWageYen,
+    adultsOnly,
   }).data;
   if (!posting) return null;
 
@@ -42,17 +52,24 @@ export function Estimate() {
   const premiums = (['nightYen', 'overtimeYen'] as const).map(
     (line) => pay[line] > 0 && `${t(PAYSLIP_LABELS[line])} ${formatYenChange(pay[line])}`,
   );
+  const shutOut = refusalOfMinors(posting);
   return (
-    <Callout tone="info">
-      {dotted(
-        t(
-          estimate(
-            formatYen(estimatedYen(posting)),
-            formatDuration(paidMinutes(posting), language),
+    <>
+      {' '}
+      <Callout tone="info">
+        {dotted(
+          t(
+            estimate(
+              formatYen(estimatedYen(posting)),
+              formatDuration(paidMinutes(posting), language),
+            ),
           ),
-        ),
-        ...premiums,
+          ...premiums,
+        )}
+      </Callout>
+      {shutOut && (
+        <Callout tone="notice">{t(NO_MINORS) + describeRefusal(shutOut, language)}</Callout>
       )}
-    </Callout>
+    </>
   );
 }

@@ -8,6 +8,7 @@ import { useLanguage } from '../../i18n/language.ts';
 import { ActionButton } from '../../ui/action-button.tsx';
 import { ConfirmDialog } from '../../ui/form-dialog.tsx';
 import { ButtonLink } from '../../ui/links.tsx';
+import { CancelDialogs } from './cancel-dialogs.tsx';
 
 const TEXT = {
   publish: { ja: '公開する', en: 'Publish' },
@@ -22,13 +23,10 @@ const TEXT = {
 
 const PLAIN = { variant: 'default' } as const;
 
-export function PostingActions({
-  posting: { id, title, status, startsAt },
-}: {
-  posting: StaffPosting;
-}) {
+export function PostingActions({ posting }: { posting: StaffPosting }) {
   const { t } = useLanguage();
   const now = useNow();
+  const { id, title, status, startsAt, filled } = posting;
   const navigate = useNavigate();
   if (status !== 'draft' && new Date(startsAt) <= now) {
     return (
@@ -49,6 +47,7 @@ export function PostingActions({
           <Text>{title}</Text>
         </ConfirmDialog>
       )}
+      {filled > 0 && <CancelDialogs posting={posting} />}{' '}
       <ButtonLink {...PLAIN} to="/postings/$id/edit" params={{ id }}>
         {t(COMMON.edit)}
       </ButtonLink>

@@ -18,6 +18,7 @@ import { COMMON, PAGES } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { Facts, Figures, Page, Section } from '../../ui/page.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
+import { Callout } from '../../ui/tag.tsx';
 import { PostingActions } from './posting-actions.tsx';
 import { FLAGS } from './posting-fields.tsx';
 
@@ -25,6 +26,10 @@ const TEXT = {
   confirmed: { ja: '確定', en: 'Confirmed' },
   waiting: { ja: '回答待ち', en: 'Waiting' },
   estimate: { ja: '見込み給与', en: 'Estimated pay' },
+  overtaken: (yen: string) => ({
+    ja: `最低賃金が${yen}に上がりました。給与はこの額で計算されます。時給を直してください。`,
+    en: `The minimum wage has risen to ${yen}, which is what will be paid. Please raise the posting's pay.`,
+  }),
   details: { ja: '内容', en: 'Details' },
   conditions: { ja: '条件', en: 'Conditions' },
   none: { ja: '応募はまだありません。', en: 'Nobody has applied yet.' },
@@ -75,6 +80,9 @@ export function PostingPage() {
               [t(TEXT.estimate), formatYen(posting.estimatedYen)],
             ]}
           />
+          {posting.overtakenByYen !== null && (
+            <Callout tone="bad">{t(TEXT.overtaken(formatYen(posting.overtakenByYen)))}</Callout>
+          )}{' '}
           <Section title={t(PAGES.applicants)}>
             <ApplicationTable list={applications} about="posting" empty={t(TEXT.none)} />
           </Section>

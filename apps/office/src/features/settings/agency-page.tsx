@@ -34,6 +34,10 @@ const TEXT = {
     ja: 'オフの間は獲得も交換もできません。残高とギフトコードは残ります。',
     en: 'While off, nobody earns or exchanges. Balances and gift codes are kept.',
   },
+  compensation: {
+    ja: '勤務先都合の中止・早上がりで支払う割合。60以上。',
+    en: 'Owed when the employer cancels or sends someone home. At least 60.',
+  },
   legal: { ja: '登録時に同意を得る文書', en: 'Agreed to at sign-up' },
 };
 
@@ -68,6 +72,7 @@ function AgencyEditor({ agency }: { agency: Agency }) {
           <NumberField name="applicationExpiryHours" description={t(TEXT.hours)} />
           <NumberField name="paydayOfMonth" description={t(TEXT.payday)} />
           <NumberField name="payoutCutoff" description={t(TEXT.cutoff)} />
+          <NumberField name="compensationPercent" description={t(TEXT.compensation)} />
         </SimpleGrid>
       </Section>
       <Section title={t(PAGES.points)}>

@@ -1,5 +1,6 @@
-import { Anchor, Group } from '@mantine/core';
-import { dotted, formatInstant, formatPhone } from '@single-shift/words';
+import { Group } from '@mantine/core';
+import { dotted, formatInstant } from '@single-shift/words';
+import { PhoneLink } from '../../components/phone-link.tsx';
 import { PostingCell } from '../../components/posting-cell.tsx';
 import { DayNoticeTag } from '../../components/status-tags.tsx';
 import { WorkerCell } from '../../components/worker-cell.tsx';
@@ -14,7 +15,7 @@ import { PagedTable } from '../../ui/paged-table.tsx';
 const TEXT = {
   title: { ja: '遅刻・欠勤の連絡', en: 'Late and absence notices' },
   notice: { ja: '連絡', en: 'Notice' },
-  phone: { ja: '電話', en: 'Phone' },
+
   none: { ja: '新しい連絡はありません。', en: 'No new notices.' },
   seen: { ja: '確認した', en: 'Seen' },
 };
@@ -46,12 +47,8 @@ export function DayNotices() {
             cell: ({ application }) => <PostingCell posting={application.posting} />,
           },
           {
-            header: t(TEXT.phone),
-            cell: ({ application: { worker } }) => (
-              <Anchor inherit href={`tel:${worker.phone}`}>
-                {formatPhone(worker.phone)}
-              </Anchor>
-            ),
+            header: t(COMMON.phone),
+            cell: ({ application: { worker } }) => <PhoneLink phone={worker.phone} />,
           },
           may('coordinator') && {
             header: t(COMMON.actions),

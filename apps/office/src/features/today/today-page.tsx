@@ -13,6 +13,7 @@ import { useLanguage } from '../../i18n/language.ts';
 import { TextLink } from '../../ui/links.tsx';
 import { Figures, Page, Section } from '../../ui/page.tsx';
 import { DayNotices } from './day-notices.tsx';
+import { ToPhone } from './to-phone.tsx';
 
 const ROWS = 5;
 
@@ -59,7 +60,7 @@ export function TodayPage() {
           ],
         ]}
       />
-      <DayNotices />
+      <ToPhone /> <DayNotices />
       <Section title={t(TEXT.waiting)}>
         <ApplicationTable list={waiting} empty={t(TEXT.allAnswered)} />
       </Section>

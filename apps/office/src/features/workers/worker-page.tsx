@@ -15,6 +15,7 @@ import { ConfirmDialog } from '../../ui/form-dialog.tsx';
 import { Page, Section } from '../../ui/page.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 import { Callout } from '../../ui/tag.tsx';
+import { LimitsSection } from './limits-section.tsx';
 import { PaySection } from './pay-section.tsx';
 import { PointsSection } from './points-section.tsx';
 
@@ -65,6 +66,7 @@ export function WorkerPage() {
           <Section title={t(TEXT.profile)} actions={<IdTag status={worker.idStatus} />}>
             {worker.deleted ? <Text>{t(TEXT.deleted)}</Text> : <WorkerFacts worker={worker} />}
           </Section>
+          <LimitsSection worker={worker} />{' '}
           <Section title={t(TEXT.applications)}>
             <ApplicationTable list={applications} about="worker" empty={t(TEXT.noApplications)} />
           </Section>

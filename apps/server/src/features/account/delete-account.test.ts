@@ -84,7 +84,11 @@ test('deletion frees slots and seats, and leaves only the wage records', async (
   for (const detail of [worker.email, profile.phone, profile.kana, profile.birthDate]) {
     expect(await tablesHolding(app.db, detail)).toEqual([]);
   }
-  expect(await tablesHolding(app.db, '消去')).toEqual(['public.earning_entries', 'public.payouts']);
+  expect(await tablesHolding(app.db, '消去')).toEqual([
+    'public.booking_terms',
+    'public.earning_entries',
+    'public.payouts',
+  ]);
   expect(
     (await app.visitor.post('/auth/signup', { email: worker.email, password: PASSWORD })).status,
   ).toBe(201);

@@ -8,6 +8,7 @@ import { eraseIdentity } from '../identity/index.ts';
 import { eraseRecipient } from '../notifications/index.ts';
 import { forgetPayoutAccounts } from '../pay/index.ts';
 import { erasePoints } from '../points/index.ts';
+import { eraseDeclarations } from '../schedule/index.ts';
 import { eraseApplications } from '../shifts/index.ts';
 import { giveUpComingSeats } from '../training/index.ts';
 import { eraseProfile, lockWorkers } from '../workers/index.ts';
@@ -46,6 +47,7 @@ export async function deleteAccount(
     await forgetPayoutAccounts(tx, workerId);
     await eraseIdentity(tx, workerId);
     await erasePoints(tx, workerId);
+    await eraseDeclarations(tx, workerId);
     await eraseProfile(tx, workerId);
     await eraseAccount(tx, workerId);
     await eraseRecipient(tx, workerId, email);

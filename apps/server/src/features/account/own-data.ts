@@ -10,6 +10,7 @@ import {
 import { notificationSchema, readInbox } from '../notifications/index.ts';
 import { earningSchema, listEarnings, listOwnPayouts, payoutSchema } from '../pay/index.ts';
 import { exchangeSchema, listOwnExchanges, pointEntrySchema, readPoints } from '../points/index.ts';
+import { readScheduleOf, scheduleSchema } from '../schedule/index.ts';
 import { applicationSchema, listOwnApplications } from '../shifts/index.ts';
 import { listOwnSessions, ownSessionSchema } from '../training/index.ts';
 import { meSchema, readMe } from './me.ts';
@@ -19,6 +20,7 @@ export const ownDataSchema = z
     exportedAt: z.date(),
     account: meSchema,
     identity: identitySchema,
+    schedule: scheduleSchema,
     bankAccount: bankAccountSchema.nullable(),
     applications: z.array(applicationSchema),
     training: z.array(ownSessionSchema),
@@ -37,6 +39,7 @@ export async function readOwnData(context: Context<SignedIn<WorkerActor>>) {
     exportedAt: now,
     account: await readMe(context),
     identity: await readIdentity(db, actor.id),
+    schedule: await readScheduleOf(context, actor.id),
     bankAccount: await currentBankAccount(db, actor.id),
     applications: await readAll((page) => listOwnApplications(context, page)),
     training: await readAll((page) => listOwnSessions(context, { ...page, mine: true })),

@@ -14,6 +14,7 @@ const agencySchema = z
     applicationExpiryHours: z.int(),
     paydayOfMonth: z.int(),
     payoutCutoff: z.string(),
+    compensationPercent: z.int(),
     pointsEnabled: z.boolean(),
     resetByMail: z.boolean().describe('False when a reset code must be asked for by phone.'),
     mapTiles: z.object({ url: z.string(), credit: z.string() }),

@@ -21,6 +21,8 @@ test('staff see what waits for them, the most pressing first', async ({ app }) =
     identityChecks: 0,
     payouts: 0,
     exchanges: 0,
+    toPhone: 0,
+    overtaken: 0,
   });
   expect(await listed('status=applied')).toMatchObject([{ id: sooner.id }, { id: later.id }]);
   expect(await listed('status=confirmed&ended=true')).toMatchObject([{ id: worked.id }]);

@@ -2,6 +2,7 @@ import { type Expression, sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import { waitingPayouts } from '../pay/index.ts';
+import { needsPhoneCall } from '../shifts/index.ts';
 
 /** Past this a badge says "99+", and counting on would only cost time. */
 const COUNT_CAP = 100;
@@ -14,6 +15,8 @@ export const attentionSchema = z
     dayNotices: z.int().describe('Late and absence notices that nobody has seen.'),
     identityChecks: z.int().describe('ID documents to review.'),
     payouts: z.int().describe('Payouts that are unsettled or disputed.'),
+    toPhone: z.int().describe('Workers who have not seen or answered a change or cancellation.'),
+    overtaken: z.int().describe('Postings under a new minimum wage.'),
     exchanges: z.int().describe('Exchanges that wait for a gift code.'),
   })
   .meta({ id: 'Attention', description: `Each count stops at ${COUNT_CAP}.` });
@@ -38,6 +41,8 @@ export function countAttention({ db, now }: Context) {
         db.selectFrom('idDocuments').select('workerId').where('submittedAt', 'is not', null),
       ).as('identityChecks'),
       cappedCount(db.selectFrom('payouts').select('id').where(waitingPayouts)).as('payouts'),
+      cappedCount(applications.where(needsPhoneCall(now))).as('toPhone'),
+      cappedCount(upcoming.where('overtakenByYen', 'is not', null)).as('overtaken'),
       cappedCount(db.selectFrom('exchanges').select('id').where('status', '=', 'pending')).as(
         'exchanges',
       ),

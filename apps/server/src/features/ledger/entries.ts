@@ -10,6 +10,7 @@ export const payLinesSchema = z.object({
   nightYen: z.int(),
   overtimeYen: z.int(),
   extraYen: z.int(),
+  compensationYen: z.int(),
   transportYen: z.int(),
 });
 export type PayLines = z.output<typeof payLinesSchema>;
@@ -21,7 +22,7 @@ const linesFrom = (yenOf: (line: keyof PayLines) => number): PayLines =>
 
 export const NO_PAY = linesFrom(() => 0);
 
-export const ENTRY_KINDS = ['approval', 'correction', 'reversal'] as const;
+export const ENTRY_KINDS = ['approval', 'correction', 'reversal', 'compensation'] as const;
 
 /** What work an entry pays for, and why it was made. */
 export interface EntryHeading extends Partial<RecordedTimes> {

@@ -16,6 +16,7 @@ export const payloadWith = <Shape extends z.ZodRawShape>(more: Shape) =>
         applicationId: z.string(),
       })
       .extend(more),
+    z.object({ type: z.literal('card_expiring'), expiresOn: z.string() }).extend(more),
     z.object({ type: z.literal('training_cancelled'), sessionId: z.string() }).extend(more),
     z
       .object({ type: z.literal('identity_status'), status: z.enum(['verified', 'rejected']) })
@@ -55,6 +56,8 @@ export type Notice = z.output<typeof payloadSchema> & {
   session?: { startsAt: string; place: string };
   receipt?: { amountYen: number; taxYen: number; feeYen: number; netYen: number };
   differenceYen?: number;
+  compensationYen?: number;
+  needsAcceptance?: boolean;
   /** Staff's own words, which stand in every language. */
   text?: { title: string; body: string };
   cause?: EndCause;

@@ -1,6 +1,7 @@
 import type { ApplicationStatus, Language } from '@single-shift/rules';
 import {
   type Bilingual,
+  formatFullDay,
   formatInstant,
   formatShiftTime,
   formatYen,
@@ -38,6 +39,8 @@ function titleOf(notice: Notice): Bilingual {
         : { ja: '本人確認書類を再提出してください', en: 'Please send your ID again' };
     case 'bank_account_changed':
       return { ja: '振込先の口座が変更されました', en: 'Your bank account was changed' };
+    case 'card_expiring':
+      return { ja: '在留カードの期限が近づいています', en: 'Your residence card expires soon' };
     case 'password_changed':
       return { ja: 'パスワードが変更されました', en: 'Your password was changed' };
     case 'exchange_status':
@@ -57,6 +60,18 @@ function titleOf(notice: Notice): Bilingual {
 }
 
 function adviceFor(notice: Notice): Bilingual | undefined {
+  if (notice.needsAcceptance) {
+    return {
+      ja: '新しい日時・場所で働けるか、開始までにお答えください。辞退しても不利益はありません。',
+      en: 'Please accept the new time or place before the start, or leave at no cost.',
+    };
+  }
+  if (notice.type === 'card_expiring') {
+    return {
+      ja: `期限は${formatFullDay(notice.expiresOn, 'ja')}です。更新したら、新しいカードを事務局に見せてください。`,
+      en: `It runs out on ${formatFullDay(notice.expiresOn, 'en')}. Show the agency your new card once you have it.`,
+    };
+  }
   if (notice.type === 'bank_account_changed' || notice.type === 'password_changed') {
     return {
       ja: '心当たりがなければ、すぐに事務局へ連絡してください。',
@@ -82,7 +97,7 @@ const DIFFERENCE: Bilingual = { ja: '差額', en: 'Difference' };
 
 export function wordNotice(notice: Notice, language: Language): { title: string; body: string } {
   if (notice.text) return notice.text;
-  const { shift, session, receipt, differenceYen, reason } = notice;
+  const { shift, session, receipt, differenceYen, compensationYen, reason } = notice;
   const figure = (label: Bilingual, yen: number) => `${label[language]} ${formatYen(yen)}`;
   const lines = [
     shift && [formatShiftTime(shift, language), `${shift.title} · ${shift.venueName}`],
@@ -96,6 +111,7 @@ export function wordNotice(notice: Notice, language: Language): { title: string;
       ].join(' · '),
     ],
     differenceYen && figure(DIFFERENCE, differenceYen),
+    compensationYen && figure(PAYSLIP_LABELS.compensationYen, compensationYen),
     reason,
     adviceFor(notice)?.[language],
   ];

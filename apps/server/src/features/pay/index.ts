@@ -7,6 +7,7 @@ import { exchangeWithProvider, sendTransferJob } from './payouts/transfer.ts';
 import { workerPayoutRoutes } from './payouts/worker-routes.ts';
 
 export { approve } from './attendance/approve.ts';
+export { raiseToMinimum } from './attendance/raise-to-minimum.ts';
 export { earningSchema, listEarnings } from './earnings/list.ts';
 export { forgetPayoutAccounts } from './payouts/erase.ts';
 export { waitingPayouts } from './payouts/holds.ts';
@@ -14,6 +15,7 @@ export { unpaidEntries } from './payouts/quote.ts';
 export { requestPayout } from './payouts/request.ts';
 export { settleByHand } from './payouts/settle.ts';
 export { listOwnPayouts, payoutSchema } from './payouts/view.ts';
+export { dropTaxTable, listTaxTables, storeTaxTable } from './tax/tables.ts';
 
 export const pay: Feature = {
   name: 'pay',

@@ -3,15 +3,18 @@ import type { Invariant } from '../../platform/feature.ts';
 
 export const invariants: Invariant[] = [
   {
-    statement: 'A shift has recorded hours and approved pay if, and only if, it is completed',
+    statement:
+      'Only a completed shift has hours, and only it or one that the employer cancelled has pay',
     violations: sql`
       select applications.id from applications
       left join attendances on application_id = applications.id
       left join (
-        select application_id as id, sum(amount_yen) as yen from earning_entries group by 1
+        select application_id as id, sum(amount_yen) as yen, bool_or(kind = 'compensation') as compensated
+        from earning_entries group by 1
       ) approved on approved.id = applications.id
       where (status = 'completed') <> (sequence is not null)
-        or sign(coalesce(yen, 0)) <> (status = 'completed')::int`,
+        or (coalesce(yen, 0) <> 0) <> (status = 'completed' or coalesce(compensated and end_cause = 'employer', false))
+        or yen < 0`,
   },
   {
     statement: 'For each worker, approved = paid + in flight + owed + tax + fees',

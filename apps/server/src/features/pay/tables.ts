@@ -1,4 +1,11 @@
-import type { Day, PayoutKind, PayoutStatus, RecordedTimes, TaxBand } from '@single-shift/rules';
+import type {
+  Breach,
+  Day,
+  PayoutKind,
+  PayoutStatus,
+  RecordedTimes,
+  TaxBand,
+} from '@single-shift/rules';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { TaxLine } from './tax/lines.ts';
 
@@ -15,6 +22,8 @@ declare module '../../platform/db/tables.ts' {
       dailyOvertimeMinutes: Generated<number>;
       overtimeMinutes: Generated<number>;
       extraYen: number;
+      sentHomeEarly: Generated<boolean>;
+      breaches: Breach[];
       approvedAt: Date;
     };
     employmentRuns: {

@@ -2,7 +2,6 @@ import {
   addDays,
   type Day,
   dayOf,
-  LIMIT_REACH_DAYS,
   paidMinutes,
   type ShiftTimes,
   spanOf,
@@ -51,17 +50,28 @@ export async function releaseTime({ db }: Tx, workerId: string, subjectId: strin
     .execute();
 }
 
-const selectFrom = (db: Db, workerId: string, day: Day) =>
+/** Once a shift has been worked, its real length counts toward the limits. */
+export async function recountShift(
+  { db }: Tx,
+  workerId: string,
+  subjectId: string,
+  minutes: number,
+) {
+  await db
+    .updateTable('heldTimes')
+    .set({ paidMinutes: minutes })
+    .where((held) => held.and({ workerId, subjectId }))
+    .execute();
+}
+
+export const selectHeldTimes = (db: Db, workerId: string, firstDay: Day, lastDay: Day) =>
   db
     .selectFrom('heldTimes')
     .select(['kind', 'subjectId', 'date', 'startsAt', 'endsAt', 'paidMinutes'])
     .where('workerId', '=', workerId)
-    .where('date', '>=', addDays(day, -LIMIT_REACH_DAYS));
+    .where((held) => held.between('date', firstDay, lastDay))
+    .orderBy('startsAt');
 
-/** All that bears on a shift on that day. */
+/** All that could overlap something on that day. */
 export const heldTimesAround = (db: Db, workerId: string, day: Day) =>
-  selectFrom(db, workerId, day).where('date', '<=', addDays(day, LIMIT_REACH_DAYS)).execute();
-
-/** All that bears on any shift from that day on. */
-export const heldTimesFrom = (db: Db, workerId: string, day: Day) =>
-  selectFrom(db, workerId, day).orderBy('startsAt').execute();
+  selectHeldTimes(db, workerId, addDays(day, -1), addDays(day, 1)).execute();

@@ -1,12 +1,17 @@
 import type { Feature } from '../../platform/feature.ts';
 import { routes } from './routes.ts';
 
+export { eraseDeclarations } from './erase.ts';
 export {
   heldTimesAround,
-  heldTimesFrom,
   holdShift,
   holdTraining,
+  recountShift,
   releaseTime,
 } from './held-times.ts';
+export { storeOtherJob } from './other-jobs.ts';
+export { scheduleAround, scheduleFrom } from './read.ts';
+export { readScheduleOf, scheduleSchema } from './routes.ts';
+export { dropSchoolHoliday, storeSchoolHoliday } from './school-holidays.ts';
 
 export const schedule: Feature = { name: 'schedule', routes };

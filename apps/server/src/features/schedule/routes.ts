@@ -1,30 +1,53 @@
 import { dayOf, HELD_TIME_KINDS } from '@single-shift/rules';
 import { z } from 'zod';
-import { pageSchema } from '../../platform/db/page.ts';
-import { route } from '../../platform/http/route.ts';
-import { heldTimesFrom } from './held-times.ts';
+import type { Context } from '../../platform/context.ts';
+import { idParams, route } from '../../platform/http/route.ts';
+import { findProfile } from '../workers/index.ts';
+import { scheduleFrom } from './read.ts';
+import { schoolHolidaySchema } from './school-holidays.ts';
 
-const heldTimeSchema = z
-  .object({
+const workOnDay = z.object({ date: z.string(), paidMinutes: z.int() });
+
+const heldTimeSchema = workOnDay
+  .extend({
     kind: z.enum(HELD_TIME_KINDS),
     subjectId: z.string().describe('The posting or training session that holds it.'),
-    date: z.string(),
     startsAt: z.date(),
     endsAt: z.date(),
-    paidMinutes: z.int(),
   })
   .meta({ id: 'HeldTime' });
+
+export const scheduleSchema = z
+  .object({
+    heldTimes: z.array(heldTimeSchema),
+    otherJobs: z.array(workOnDay),
+    schoolHolidays: z.array(schoolHolidaySchema),
+  })
+  .meta({ id: 'WorkerSchedule' });
+
+export async function readScheduleOf({ db, now }: Context, workerId: string) {
+  const worker = await findProfile(db, workerId);
+  return worker
+    ? scheduleFrom(db, worker, dayOf(now))
+    : { heldTimes: [], otherJobs: [], schoolHolidays: [] };
+}
 
 export const routes = [
   route({
     method: 'GET',
     url: '/schedule',
-    summary: "The worker's held time from six days ago on, whole, to judge eligibility by",
+    summary: "The worker's hours from six days ago on, whole, to judge eligibility by",
     access: 'worker',
-    reply: pageSchema(heldTimeSchema),
-    handle: async ({ db, actor, now }) => ({
-      items: await heldTimesFrom(db, actor.id, dayOf(now)),
-      nextCursor: null,
-    }),
+    reply: scheduleSchema,
+    handle: (context) => readScheduleOf(context, context.actor.id),
+  }),
+  route({
+    method: 'GET',
+    url: '/staff/workers/:id/schedule',
+    summary: "A worker's hours and school holidays, from six days ago on",
+    access: 'staff',
+    params: idParams,
+    reply: scheduleSchema,
+    handle: (context, { params }) => readScheduleOf(context, params.id),
   }),
 ];

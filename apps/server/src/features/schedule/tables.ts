@@ -1,7 +1,9 @@
-import type { Day, HeldTimeKind } from '@single-shift/rules';
+import type { Day, HeldTimeKind, SchoolHoliday, WorkOnDay } from '@single-shift/rules';
 
 declare module '../../platform/db/tables.ts' {
   interface Tables {
+    otherJobs: WorkOnDay & { workerId: string };
+    schoolHolidays: SchoolHoliday & { id: string; workerId: string };
     heldTimes: {
       workerId: string;
       kind: HeldTimeKind;

@@ -1,9 +1,12 @@
 import type { Feature } from '../../platform/feature.ts';
+import { cancelUnaccepted } from './applications/acceptance.ts';
+import { changeRoutes } from './applications/change-routes.ts';
 import { expireUnanswered } from './applications/expire.ts';
 import { staffApplicationRoutes } from './applications/staff-routes.ts';
 import { workerApplicationRoutes } from './applications/worker-routes.ts';
 import { dayNoticeRoutes } from './day-notices/routes.ts';
 import { invariants } from './invariants.ts';
+import { cancelRoutes } from './postings/cancel-routes.ts';
 import { staffPostingRoutes } from './postings/staff-routes.ts';
 import { workerPostingRoutes } from './postings/worker-routes.ts';
 import { venueRoutes } from './venues/routes.ts';
@@ -15,15 +18,24 @@ export { decline } from './applications/decline.ts';
 export { eraseApplications } from './applications/erase.ts';
 export { lockApplication, type LockedApplication } from './applications/lock.ts';
 export { shiftSummary } from './applications/notice.ts';
+export { reviseWorker } from './applications/revise-worker.ts';
 export {
   listStaffApplications,
   readStaffApplication,
+  readStaffApplications,
   staffApplicationSchema,
 } from './applications/staff-view.ts';
-export { currentTermsOf } from './applications/terms.ts';
+export { conditionsOf, currentTermsOf } from './applications/terms.ts';
+export { needsPhoneCall } from './applications/unseen.ts';
 export { applicationSchema } from './applications/view.ts';
-export { listOwnApplications, upcomingShiftsOf } from './applications/worker-view.ts';
+export { listOwnApplications } from './applications/worker-view.ts';
 export { sendDayNotice } from './day-notices/send.ts';
+export {
+  dropMinimumWage,
+  minimumWageOf,
+  minimumWageOn,
+  storeMinimumWage,
+} from './minimum-wages.ts';
 export { createPosting } from './postings/create.ts';
 export { editPosting } from './postings/edit.ts';
 export { createVenue } from './venues/create.ts';
@@ -36,8 +48,13 @@ export const shifts: Feature = {
     ...venueRoutes,
     ...staffPostingRoutes,
     ...staffApplicationRoutes,
+    ...changeRoutes,
+    ...cancelRoutes,
     ...dayNoticeRoutes,
   ],
-  sweeps: [{ name: 'expire applications', everySeconds: 5, run: expireUnanswered }],
+  sweeps: [
+    { name: 'expire applications', everySeconds: 5, run: expireUnanswered },
+    { name: 'cancel unaccepted changes', everySeconds: 5, run: cancelUnaccepted },
+  ],
   invariants,
 };

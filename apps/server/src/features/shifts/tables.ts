@@ -1,8 +1,9 @@
 import type {
   ApplicationStatus,
-  Day,
   DayNoticeKind,
   EndCause,
+  MinimumWage,
+  Particulars,
   PostingInput,
   Publication,
   Terms,
@@ -18,7 +19,7 @@ declare module '../../platform/db/tables.ts' {
       employerId: string;
       foldedName: string;
     };
-    minimumWages: { prefecture: string; effectiveFrom: Day; hourlyYen: number };
+    minimumWages: MinimumWage;
     postings: PostingInput & {
       id: string;
       version: Generated<number>;
@@ -26,6 +27,7 @@ declare module '../../platform/db/tables.ts' {
       prefecture: string;
       startsAt: Date;
       filled: Generated<number>;
+      overtakenByYen: number | null;
     };
     applications: {
       id: string;
@@ -38,6 +40,9 @@ declare module '../../platform/db/tables.ts' {
       endCause: EndCause | null;
       endReason: string | null;
       endedByStaffId: string | null;
+      acceptedVersion: Generated<number>;
+      awaitsAcceptance: Generated<boolean>;
+      unseenSequence: number | null;
       createdAt: Date;
       updatedAt: Date;
     };
@@ -50,6 +55,12 @@ declare module '../../platform/db/tables.ts' {
       seen: boolean;
       createdAt: Date;
     };
-    bookingTerms: { applicationId: string; version: number; terms: Terms; issuedAt: Date };
+    bookingTerms: {
+      applicationId: string;
+      version: number;
+      terms: Terms;
+      particulars: Particulars;
+      issuedAt: Date;
+    };
   }
 }

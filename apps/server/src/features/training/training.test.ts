@@ -65,7 +65,7 @@ test('a cancelled session frees its trainees and tells them', async ({ app }) =>
   expect((await ok(worker.get('/notifications'))).items).toMatchObject([
     { type: 'training_cancelled', body: 'Sat 9 Jan 14:00\n東京研修室\n講師の急病' },
   ]);
-  expect((await ok(worker.get('/schedule'))).items).toEqual([]);
+  expect((await ok(worker.get('/schedule'))).heldTimes).toEqual([]);
   expect(await session.book(worker)).toMatchObject({ code: 'session_cancelled' });
 });
 

@@ -17,7 +17,13 @@ const NOBODY: Profile = {
 export async function eraseProfile({ db }: Tx, workerId: string): Promise<void> {
   await db
     .updateTable('workers')
-    .set({ ...NOBODY, idStatus: 'none', deleted: true })
+    .set({
+      ...NOBODY,
+      idStatus: 'none',
+      minorDocumentsChecked: false,
+      cardExpiresOn: null,
+      deleted: true,
+    })
     .where('id', '=', workerId)
     .execute();
   await db.deleteFrom('workerSearchKeys').where('workerId', '=', workerId).execute();

@@ -26,6 +26,9 @@ export const profileSchema = z.object({
   experienceTags: z.array(z.string()),
   workStatus: z.enum(WORK_STATUSES),
   idStatus: z.enum(ID_STATUSES),
+  minorDocumentsChecked: z.boolean(),
+  cardExpiresOn: z.string().nullable(),
+  recheckNeeded: z.boolean().describe('Checked details have changed since.'),
   deleted: z.boolean().describe('The account is gone, and the rest is blank.'),
 });
 export type Worker = z.output<typeof profileSchema>;

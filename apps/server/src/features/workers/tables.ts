@@ -1,9 +1,17 @@
-import type { IdStatus, Profile } from '@single-shift/rules';
+import type { Day, IdStatus, Profile } from '@single-shift/rules';
 import type { Generated } from 'kysely';
 
 declare module '../../platform/db/tables.ts' {
   interface Tables {
-    workers: Profile & { id: string; idStatus: Generated<IdStatus>; deleted: Generated<boolean> };
+    workers: Profile & {
+      id: string;
+      idStatus: Generated<IdStatus>;
+      deleted: Generated<boolean>;
+      minorDocumentsChecked: Generated<boolean>;
+      cardExpiresOn: Day | null;
+      cardReminderSent: Generated<boolean>;
+      recheckNeeded: Generated<boolean>;
+    };
     workerSearchKeys: { workerId: string; key: string };
   }
 }

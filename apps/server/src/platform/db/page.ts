@@ -124,3 +124,31 @@ export async function readAll<Item>(
   } while (cursor);
   return items;
 }
+
+const SIEVE_PAGE_SIZE = 100;
+const MOST_SIEVED_PAGES = 10;
+
+/**
+ * A page of the rows that pass a test which SQL cannot make. After a thousand rows it gives what
+ * it has, with a cursor, so that a test which little passes never holds a request up.
+ */
+export async function sievePage<Row>(
+  read: (request: PageRequest) => Promise<Row[]>,
+  order: Order<NoInfer<Row>>,
+  request: PageRequest,
+  passes: (row: Row) => boolean,
+): Promise<Page<Row>> {
+  const passed: Row[] = [];
+  let { cursor } = request;
+  for (let turn = 0; turn < MOST_SIEVED_PAGES; turn++) {
+    const next = {
+      cursor,
+      limit: turn === 0 ? Math.min(2 * request.limit, SIEVE_PAGE_SIZE) : SIEVE_PAGE_SIZE,
+    };
+    const page = toPage(await read(next), order, next);
+    passed.push(...page.items.filter(passes));
+    if (passed.length > request.limit || !page.nextCursor) return toPage(passed, order, request);
+    cursor = page.nextCursor;
+  }
+  return { items: passed, nextCursor: cursor ?? null };
+}

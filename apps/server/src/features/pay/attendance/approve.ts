@@ -3,6 +3,7 @@ import type { Context } from '../../../platform/context.ts';
 import { write } from '../../../platform/write.ts';
 import { concludeShift, lockApplication } from '../../shifts/index.ts';
 import { trackEmployment } from '../tax/employment.ts';
+import { countHours } from './breaches.ts';
 import { checkTimes } from './check-times.ts';
 import { priceHours } from './price.ts';
 
@@ -10,7 +11,7 @@ import { priceHours } from './price.ts';
 export const approve = (
   context: Context,
   applicationId: string,
-  { extraYen, reason, ...times }: Approval,
+  { extraYen, reason, sentHomeEarly, ...times }: Approval,
 ) =>
   write(context, 'attendance.approve', async (tx) => {
     const application = await lockApplication(tx, applicationId);
@@ -27,6 +28,8 @@ export const approve = (
         workDate: posting.date,
         ...times,
         extraYen: extraYen ?? 0,
+        sentHomeEarly,
+        breaches: await countHours(tx, application, times),
         approvedAt: tx.now,
       })
       .returningAll()

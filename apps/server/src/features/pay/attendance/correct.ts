@@ -3,6 +3,7 @@ import type { Context } from '../../../platform/context.ts';
 import { refused } from '../../../platform/problem.ts';
 import { write } from '../../../platform/write.ts';
 import { lockApplication } from '../../shifts/index.ts';
+import { countHours } from './breaches.ts';
 import { checkTimes } from './check-times.ts';
 import { priceHours } from './price.ts';
 
@@ -10,7 +11,7 @@ import { priceHours } from './price.ts';
 export const correct = (
   context: Context,
   applicationId: string,
-  { extraYen, reason, ...times }: Correction,
+  { extraYen, reason, sentHomeEarly, ...times }: Correction,
 ) =>
   write(context, 'attendance.correct', async (tx) => {
     const application = await lockApplication(tx, applicationId);
@@ -20,7 +21,12 @@ export const correct = (
 
     const attendance = await tx.db
       .updateTable('attendances')
-      .set({ ...times, extraYen: extraYen ?? undefined })
+      .set({
+        ...times,
+        extraYen: extraYen ?? undefined,
+        sentHomeEarly,
+        breaches: await countHours(tx, application, times),
+      })
       .where('applicationId', '=', applicationId)
       .returningAll()
       .executeTakeFirstOrThrow();

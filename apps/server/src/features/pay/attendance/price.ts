@@ -1,20 +1,21 @@
 import {
   addDays,
+  type Conditions,
   type EarlierWork,
   earlierWorkOn,
-  type Terms,
-  workedPay,
+  payDue,
 } from '@single-shift/rules';
 import type { Tx } from '../../../platform/write.ts';
 import { isSamePay, postDifference, postedPay } from '../../ledger/index.ts';
 import { notify } from '../../notifications/index.ts';
-import { currentTermsOf, shiftSummary } from '../../shifts/index.ts';
+import { conditionsOf, minimumWageOf, shiftSummary } from '../../shifts/index.ts';
 import type { Worker } from '../../workers/index.ts';
 import { type Attendance, headingFor } from './heading.ts';
 import { attendancesAround, OVERTIME_REACH_DAYS } from './nearby.ts';
 
 export interface Change {
-  kind: 'approval' | 'correction' | 'reversal';
+  /** A `repricing` changes no hours, and posts nothing unless the pay differs. */
+  kind: 'approval' | 'correction' | 'reversal' | 'repricing';
   reason: string | null;
   worker: Worker;
   /** The hours that were just recorded, re-entered or taken back. */
@@ -32,7 +33,10 @@ export async function priceHours(tx: Tx, change: Change): Promise<void> {
     addDays(day, OVERTIME_REACH_DAYS),
   ];
   const nearby = await attendancesAround(tx.db, [workerId], day, 2 * OVERTIME_REACH_DAYS)
-    .select((row) => currentTermsOf(row.ref('attendances.applicationId')).as('terms'))
+    .select((row) => [
+      conditionsOf(row.ref('attendances.applicationId')).as('conditions'),
+      minimumWageOf(row.ref('attendances.applicationId')).as('minimumYen'),
+    ])
     .execute();
 
   for (const [index, attendance] of nearby.entries()) {
@@ -46,27 +50,26 @@ export async function priceHours(tx: Tx, change: Change): Promise<void> {
 async function priceOne(
   tx: Tx,
   change: Change,
-  attendance: Attendance & { terms: Terms },
+  attendance: Attendance & { conditions: Conditions[]; minimumYen: number },
   earlier: EarlierWork,
 ) {
-  const { applicationId, checkIn, checkOut, breakMinutes, extraYen, terms } = attendance;
-  const { baseYen, nightYen, overtimeYen, workedMinutes, ...premiumMinutes } = workedPay(
-    terms,
-    { startsAt: checkIn, endsAt: checkOut, breakMinutes },
-    earlier,
-  );
+  const { applicationId, checkIn, checkOut, breakMinutes } = attendance;
+  const conditions = attendance.conditions.at(-1);
+  if (!conditions) throw new Error(`The worked shift ${applicationId} has no terms`);
+  const { terms } = conditions;
+  const { due, premiumMinutes } = payDue(conditions, attendance.minimumYen, attendance, earlier);
   await tx.db
     .updateTable('attendances')
     .set(premiumMinutes)
     .where('applicationId', '=', applicationId)
     .execute();
 
-  const due = { baseYen, nightYen, overtimeYen, extraYen, transportYen: terms.transportYen };
-  const isTheChange = applicationId === change.attendance.applicationId;
-  if (!isTheChange && isSamePay(due, await postedPay(tx, applicationId))) return premiumMinutes;
+  const ownKind =
+    applicationId === change.attendance.applicationId && change.kind !== 'repricing' && change.kind;
+  if (!ownKind && isSamePay(due, await postedPay(tx, applicationId))) return premiumMinutes;
 
   const { reason, worker } = change;
-  const kind = isTheChange ? change.kind : 'correction';
+  const kind = ownKind || 'correction';
   const heading = {
     ...headingFor(attendance, terms),
     kind,

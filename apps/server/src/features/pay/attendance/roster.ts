@@ -1,8 +1,13 @@
-import { earlierWorkOn } from '@single-shift/rules';
+import { BREACHES, earlierWorkOn } from '@single-shift/rules';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../../platform/context.ts';
 import type { PageRequest } from '../../../platform/db/page.ts';
-import { listStaffApplications, staffApplicationSchema } from '../../shifts/index.ts';
+import {
+  listStaffApplications,
+  minimumWageOf,
+  staffApplicationSchema,
+} from '../../shifts/index.ts';
 import { payslipSchema, readPayslips } from '../earnings/payslips.ts';
 import { attendancesAround, OVERTIME_REACH_DAYS } from './nearby.ts';
 
@@ -10,6 +15,8 @@ export const rosterLineSchema = z
   .object({
     application: staffApplicationSchema,
     payslip: payslipSchema.nullable(),
+    minimumHourlyYen: z.int(),
+    breaches: z.array(z.enum(BREACHES)).describe('The limits that the recorded times broke.'),
     earlierWork: z
       .object({ dayMinutes: z.int(), weekMinutes: z.int(), monthOvertimeMinutes: z.int() })
       .describe(
@@ -25,7 +32,10 @@ export async function readRoster(context: Context, postingId: string, request: P
   if (!first) return { ...page, items: [] };
 
   const { date } = first.posting;
-  const [payslips, nearby] = await Promise.all([
+  const [{ minimumHourlyYen }, payslips, nearby] = await Promise.all([
+    context.db
+      .selectNoFrom(minimumWageOf(sql.val(first.id)).as('minimumHourlyYen'))
+      .executeTakeFirstOrThrow(),
     readPayslips(
       context.db,
       page.items.map((application) => application.id),
@@ -44,6 +54,8 @@ export async function readRoster(context: Context, postingId: string, request: P
     const ownPlace = approved.findIndex(({ applicationId }) => applicationId === application.id);
     return {
       application,
+      minimumHourlyYen,
+      breaches: approved[ownPlace]?.breaches ?? [],
       payslip: payslips.find(({ applicationId }) => applicationId === application.id) ?? null,
       earlierWork: earlierWorkOn(date, ownPlace === -1 ? approved : approved.slice(0, ownPlace)),
     };

@@ -4,6 +4,7 @@ import { idParams, route } from '../../../platform/http/route.ts';
 import { readStaffApplication, staffApplicationSchema } from '../../shifts/index.ts';
 import { payslipSchema, readPayslip } from '../earnings/payslips.ts';
 import { approve } from './approve.ts';
+import { breachSchema, listBreaches } from './breaches.ts';
 import { recordConsent } from './consent.ts';
 import { correct } from './correct.ts';
 import { reverse } from './reverse.ts';
@@ -26,6 +27,15 @@ export const attendanceRoutes = [
     query: pageQuery,
     reply: pageSchema(rosterLineSchema),
     handle: (context, { params, query }) => readRoster(context, params.id, query),
+  }),
+  route({
+    method: 'GET',
+    url: '/staff/breaches',
+    summary: 'Recorded times that broke a limit, and were paid in full',
+    access: 'staff',
+    query: pageQuery,
+    reply: pageSchema(breachSchema),
+    handle: ({ db }, { query }) => listBreaches(db, query),
   }),
   route({
     ...record,

@@ -1,4 +1,4 @@
-import { CATEGORIES, dayOf, nextPayday, payableEntries } from '@single-shift/rules';
+import { atLeastMinimum, CATEGORIES, dayOf, nextPayday, payableEntries } from '@single-shift/rules';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../../platform/context.ts';
@@ -8,7 +8,7 @@ import { KEY, type Order, type PageRequest, readPage } from '../../../platform/d
 import type { Db } from '../../../platform/db/tables.ts';
 import { notFound } from '../../../platform/problem.ts';
 import { readAgency } from '../../agency/index.ts';
-import { currentTermsOf } from '../../shifts/index.ts';
+import { currentTermsOf, minimumWageOn } from '../../shifts/index.ts';
 import { taxLinesFor } from '../tax/lines.ts';
 import { openEntries } from './open-entries.ts';
 import { payslipSchema, readPayslips } from './payslips.ts';
@@ -53,9 +53,15 @@ async function readShifts(db: Db, applicationIds: string[]) {
     .innerJoin('postings', 'postings.id', 'postingId')
     .select(['applications.id', 'postingId', 'category'])
     .select((row) => currentTermsOf(row.ref('applications.id')).as('terms'))
+    .select((row) =>
+      minimumWageOn(row.ref('postings.prefecture'), row.ref('postings.date')).as('minimumYen'),
+    )
     .where(isAnyOf('applications.id', applicationIds))
     .execute();
-  return shifts.map(({ terms, ...shift }) => ({ ...terms, ...shift }));
+  return shifts.map(({ terms, minimumYen, ...shift }) => ({
+    ...atLeastMinimum(terms, minimumYen),
+    ...shift,
+  }));
 }
 
 async function toEarnings(

@@ -16,7 +16,10 @@ export const payslipSchema = payLinesSchema
     payStatus: z.enum(PAY_STATUSES),
     unpaidYen: z.int().describe('In no payout yet. Below 0 when too much was paid.'),
     awaitingConsentYen: z.int().describe('Overpaid, and not recovered unless the worker agrees.'),
-    checkIn: z.date().nullable().describe('Null, like the other times, after a reversal.'),
+    checkIn: z
+      .date()
+      .nullable()
+      .describe('Null, like the other times, after a reversal or a cancellation.'),
     checkOut: z.date().nullable(),
     breakMinutes: z.int().nullable(),
     workedMinutes: z.int().nullable(),
@@ -79,7 +82,9 @@ export async function readPayslips(db: Db, applicationIds: string[]) {
   const byShift = Map.groupBy(entries, (entry) => entry.applicationId);
   return shifts
     .map((shift) => ({ ...shift, ...standingOf(byShift.get(shift.applicationId) ?? []) }))
-    .filter((payslip) => payslip.approvedAt || payslip.entries.some((entry) => entry.payoutStatus));
+    .filter(
+      (payslip) => payslip.approvedYen > 0 || payslip.entries.some((entry) => entry.payoutStatus),
+    );
 }
 
 export async function readPayslip(db: Db, applicationId: string) {

@@ -1,13 +1,13 @@
-import { applicationExpiry, refusalToApply } from '@single-shift/rules';
+import { refusalToApply } from '@single-shift/rules';
 import type { Context, WorkerActor } from '../../../platform/context.ts';
 import { newId } from '../../../platform/ids.ts';
 import { refused } from '../../../platform/problem.ts';
 import { type Tx, write } from '../../../platform/write.ts';
-import { readAgency } from '../../agency/index.ts';
-import { heldTimesAround, holdShift } from '../../schedule/index.ts';
+import { holdShift, scheduleAround } from '../../schedule/index.ts';
 import { lockWorker } from '../../workers/index.ts';
 import { takeSlot } from '../postings/slots.ts';
 import { readPublishedPosting } from '../postings/view.ts';
+import { expiryOf } from './expiry.ts';
 
 export async function apply(context: Context<WorkerActor>, postingId: string): Promise<string> {
   await turnAwayIfFull(context, postingId);
@@ -16,15 +16,15 @@ export async function apply(context: Context<WorkerActor>, postingId: string): P
     const { db, now } = tx;
     const worker = await lockWorker(tx, context.actor.id);
     const posting = await readPublishedPosting(db, postingId);
-    const heldTimes = await heldTimesAround(db, worker.id, posting.date);
+    const schedule = await scheduleAround(db, worker, posting.date);
 
-    const refusal = refusalToApply({ worker, posting, heldTimes }, now);
+    const refusal = refusalToApply({ worker, posting, ...schedule }, now);
     if (refusal) throw refused(refusal);
     if (await wasDeclined(tx, worker.id, postingId)) throw refused({ code: 'already_declined' });
 
     const id = newId();
     const { startsAt, endsAt } = posting;
-    const { applicationExpiryHours: expiryHours } = await readAgency(db);
+
     await db
       .insertInto('applications')
       .values({
@@ -34,7 +34,7 @@ export async function apply(context: Context<WorkerActor>, postingId: string): P
         status: 'applied',
         startsAt,
         endsAt,
-        expiresAt: applicationExpiry({ appliedAt: now, startsAt, expiryHours }),
+        expiresAt: await expiryOf(tx, worker, posting, now),
         createdAt: now,
         updatedAt: now,
       })

@@ -1,20 +1,88 @@
-import { workerMayCancel } from '@single-shift/rules';
+import {
+  atLeastMinimum,
+  type Cancellation,
+  cancellationYen,
+  workerMayCancel,
+} from '@single-shift/rules';
+import { sql } from 'kysely';
 import type { Context, WorkerActor } from '../../../platform/context.ts';
 import { refused } from '../../../platform/problem.ts';
-import { write } from '../../../platform/write.ts';
-import { lockApplication } from './lock.ts';
+import { type Tx, write } from '../../../platform/write.ts';
+import { NO_PAY, postDifference } from '../../ledger/index.ts';
+import { minimumWageOn } from '../minimum-wages.ts';
+import { lockApplication, type LockedApplication } from './lock.ts';
 import { checkMove, type Ending, moveApplication } from './move.ts';
+import { acceptedConditions } from './terms.ts';
+import { markUnseen } from './unseen.ts';
 
+/** The percentage is the one that the worker's notice promised. */
+export async function costOfCancelling(tx: Tx, application: LockedApplication) {
+  const { terms, compensationPercent } = await acceptedConditions(tx, application);
+  const { minimumYen } = await tx.db
+    .selectNoFrom(
+      minimumWageOn(sql.val(application.posting.prefecture), sql.val(terms.date)).as('minimumYen'),
+    )
+    .executeTakeFirstOrThrow();
+  return { terms, yen: cancellationYen(atLeastMinimum(terms, minimumYen), compensationPercent) };
+}
+
+/** Ends a booking, posts what the worker is owed for that, and gives the amount. */
+export async function cancelBooking(
+  tx: Tx,
+  application: LockedApplication,
+  ending: Ending,
+): Promise<number> {
+  checkMove(application, 'cancelled');
+  const { id, worker, posting } = application;
+  let compensationYen = 0;
+  if (ending.cause === 'employer') {
+    const { terms, yen } = await costOfCancelling(tx, application);
+    const heading = {
+      applicationId: id,
+      employerId: posting.employerId,
+      workDate: terms.date,
+      dailyPayOk: terms.dailyPayOk,
+    };
+    compensationYen = await postDifference(
+      tx,
+      worker,
+      { ...heading, kind: 'compensation', reason: ending.reason ?? null },
+      { ...NO_PAY, compensationYen: yen },
+    );
+  }
+  await moveApplication(tx, application, 'cancelled', { ...ending, compensationYen });
+  if (tx.actor.kind !== 'worker') await markUnseen(tx, application);
+  return compensationYen;
+}
+
+/** Nobody pays more than they were shown. */
+export function checkCost({ costYen }: Cancellation, actualYen: number): void {
+  if (costYen !== undefined && costYen !== actualYen)
+    throw refused({ code: 'cost_changed', costYen: actualYen });
+}
+
+/** Leaving over a change of time or place is the employer's cancellation, however late it comes. */
 export const cancelAsWorker = (context: Context<WorkerActor>, applicationId: string) =>
   write(context, 'application.cancel', async (tx) => {
     const application = await lockApplication(tx, applicationId);
     checkMove(application, 'cancelled');
-    if (!workerMayCancel(application.startsAt, tx.now))
+    const { awaitsAcceptance, startsAt } = application;
+    if (!awaitsAcceptance && !workerMayCancel(startsAt, tx.now))
       throw refused({ code: 'too_late_to_cancel' });
-    return moveApplication(tx, application, 'cancelled', { cause: 'worker' });
+    await cancelBooking(tx, application, { cause: awaitsAcceptance ? 'employer' : 'worker' });
+    return applicationId;
   });
 
-export const cancelAsAgency = (context: Context, applicationId: string, ending: Ending) =>
-  write(context, 'application.cancel', async (tx) =>
-    moveApplication(tx, await lockApplication(tx, applicationId), 'cancelled', ending),
-  );
+export const cancelAsAgency = (
+  context: Context,
+  applicationId: string,
+  cancellation: Cancellation,
+) =>
+  write(context, 'application.cancel', async (tx) => {
+    const { cause, reason } = cancellation;
+    checkCost(
+      cancellation,
+      await cancelBooking(tx, await lockApplication(tx, applicationId), { cause, reason }),
+    );
+    return applicationId;
+  });

@@ -16,6 +16,8 @@ export function concludeShift(
 ) {
   checkMove(application, outcome);
   if (tx.now < application.startsAt) throw refused({ code: 'shift_not_started' });
+  if (outcome === 'no_show' && application.awaitsAcceptance)
+    throw refused({ code: 'change_not_accepted' });
   return moveApplication(tx, application, outcome);
 }
 

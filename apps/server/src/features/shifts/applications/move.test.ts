@@ -110,7 +110,7 @@ test("a no-show waits for the start, keeps the slot and frees the worker's time"
     posting: { filled: 1 },
     worker: { noShowCount: 1 },
   });
-  expect((await ok(worker.get('/schedule'))).items).toEqual([]);
+  expect((await ok(worker.get('/schedule'))).heldTimes).toEqual([]);
 });
 
 test('no move skips a step or goes back', async ({ app }) => {

@@ -16,6 +16,7 @@ import { noticeAbout } from './notice.ts';
 export interface Ending {
   cause: EndCause;
   reason?: string | null;
+  compensationYen?: number;
 }
 
 export function checkMove(application: LockedApplication, status: ApplicationStatus): void {
@@ -39,6 +40,8 @@ export async function moveApplication(
     .set({
       status,
       updatedAt: now,
+      awaitsAcceptance: false,
+      unseenSequence: null,
       endCause: ending?.cause ?? null,
       endReason: ending?.reason ?? null,
       endedByStaffId: ending && actor.kind === 'staff' ? actor.id : null,

@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 import { test } from '../../../../test/support/app.ts';
 import { ok } from '../../../../test/support/caller.ts';
+import { MINOR_DOCUMENTS } from '../../../../test/support/lawful.ts';
 
 test('an edit after confirmation tells the worker, and shows old beside new', async ({ app }) => {
   const [worker, posting] = [await app.addWorker(), await app.addPosting()];
@@ -21,7 +22,7 @@ test('an edit after confirmation tells the worker, and shows old beside new', as
     { type: 'posting_changed' },
     { status: 'confirmed' },
   ]);
-  expect((await ok(worker.get('/schedule'))).items).toMatchObject([{ paidMinutes: 360 }]);
+  expect((await ok(worker.get('/schedule'))).heldTimes).toMatchObject([{ paidMinutes: 360 }]);
 });
 
 test('an edit that changes no term troubles nobody', async ({ app }) => {
@@ -69,7 +70,7 @@ test('an edit that would make a booking overlap is refused, naming who', async (
 
 test("an edit may not make a minor's booking unlawful", async ({ app }) => {
   const posting = await app.addPosting();
-  await (await app.addWorker({ birthDate: '2010-06-01' })).book(posting);
+  await (await app.addWorker({ birthDate: '2010-06-01' })).book(posting, MINOR_DOCUMENTS);
   expect((await app.editPosting(posting.id, { adultsOnly: true })).body.reason).toEqual({
     code: 'adults_only',
   });

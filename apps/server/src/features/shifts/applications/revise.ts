@@ -1,22 +1,24 @@
 import {
   ACTIVE_STATUSES,
-  applicationExpiry,
   changesBetween,
   fullName,
   lowersPay,
+  needsAcceptance,
+  refusalToBook,
   refusalToWork,
 } from '@single-shift/rules';
 import { isAnyOf } from '../../../platform/db/expressions.ts';
 import { refused } from '../../../platform/problem.ts';
 import { StaleRead, type Tx } from '../../../platform/write.ts';
-import { readAgency } from '../../agency/index.ts';
 import { notify } from '../../notifications/index.ts';
-import { heldTimesAround, holdShift } from '../../schedule/index.ts';
+import { holdShift, scheduleAround } from '../../schedule/index.ts';
 import { lockWorkers } from '../../workers/index.ts';
 import { type Posting, withPostings } from '../postings/view.ts';
+import { expiryOf } from './expiry.ts';
 import type { LockedApplication } from './lock.ts';
 import { noticeAbout } from './notice.ts';
-import { issueTerms } from './terms.ts';
+import { acceptedConditions, issueTerms } from './terms.ts';
+import { markUnseen } from './unseen.ts';
 
 /** Makes a change to postings, and carries it through to everyone who holds one of them. */
 export async function revisePostings(tx: Tx, postingIds: string[], change: () => Promise<void>) {
@@ -35,7 +37,7 @@ export async function revisePostings(tx: Tx, postingIds: string[], change: () =>
 }
 
 /** Workers are locked before postings, so someone may apply in between. Then we start again. */
-async function lockHolders(tx: Tx, postingIds: string[]): Promise<LockedApplication[]> {
+export async function lockHolders(tx: Tx, postingIds: string[]): Promise<LockedApplication[]> {
   const { db } = tx;
   const active = db
     .selectFrom('applications')
@@ -56,7 +58,10 @@ async function lockHolders(tx: Tx, postingIds: string[]): Promise<LockedApplicat
     .execute();
 
   const workers = new Map(locked.map((worker) => [worker.id, worker]));
-  const applications = await withPostings(db, await active.selectAll().execute());
+  const applications = await withPostings(
+    db,
+    await active.selectAll().orderBy('workerId').execute(),
+  );
   return applications.map((application) => {
     const worker = workers.get(application.workerId);
     if (!worker) throw new StaleRead();
@@ -66,37 +71,51 @@ async function lockHolders(tx: Tx, postingIds: string[]): Promise<LockedApplicat
 
 async function carryThrough(tx: Tx, application: LockedApplication, posting: Posting) {
   const { id, worker, posting: before } = application;
+  const isBooked = application.status === 'confirmed';
   if (lowersPay(before, posting)) throw refused({ code: 'pay_below_booked' });
-
-  const heldTimes = await heldTimesAround(tx.db, worker.id, posting.date);
-  const reason = refusalToWork({ worker, posting, heldTimes });
-  if (reason) throw refused({ code: 'edit_breaks_booking', workerName: fullName(worker), reason });
+  if (needsAcceptance(before, posting) || before.adultsOnly !== posting.adultsOnly) {
+    const schedule = await scheduleAround(tx.db, worker, posting.date);
+    const reason = (isBooked ? refusalToBook : refusalToWork)({ worker, posting, ...schedule });
+    if (reason)
+      throw refused({ code: 'edit_breaks_booking', workerName: fullName(worker), reason });
+  }
   if (changesBetween(before, posting).length === 0) return;
 
   await holdShift(tx, worker.id, posting);
-  await retime(tx, application, posting);
-  const isBooked = application.status === 'confirmed';
-  if (isBooked) await issueTerms(tx, id, posting);
+  const { startsAt, endsAt } = posting;
+  const next = isBooked
+    ? await reissueTerms(tx, application, posting)
+    : {
+        expiresAt: await expiryOf(tx, worker, posting, application.createdAt),
+        awaitsAcceptance: false,
+      };
+  await tx.db
+    .updateTable('applications')
+    .set({ startsAt, endsAt, updatedAt: tx.now, ...next })
+    .where('id', '=', id)
+    .execute();
   await notify(
     tx,
     worker.id,
-    { type: 'posting_changed', ...noticeAbout(id, posting) },
+    {
+      type: 'posting_changed',
+      ...noticeAbout(id, posting),
+      needsAcceptance: next.awaitsAcceptance,
+    },
     { alsoByMail: isBooked },
   );
+  if (isBooked) await markUnseen(tx, application);
 }
 
-async function retime(
-  { db, now }: Tx,
-  application: LockedApplication,
-  { startsAt, endsAt }: Posting,
-) {
-  const { applicationExpiryHours: expiryHours } = await readAgency(db);
-  const expiry = applicationExpiry({ appliedAt: application.createdAt, startsAt, expiryHours });
-  // A shift brought forward into its last hours must not expire its applicants on the spot.
-  const expiresAt = expiry > now ? expiry : startsAt;
-  await db
-    .updateTable('applications')
-    .set({ startsAt, endsAt, expiresAt, updatedAt: now })
-    .where('id', '=', application.id)
-    .execute();
+/** A change back to what was agreed needs no answer any more. */
+async function reissueTerms(tx: Tx, application: LockedApplication, posting: Posting) {
+  const awaitsAcceptance = needsAcceptance(
+    (await acceptedConditions(tx, application)).terms,
+    posting,
+  );
+  const version = await issueTerms(tx, application, posting);
+  return {
+    awaitsAcceptance,
+    acceptedVersion: awaitsAcceptance ? application.acceptedVersion : version,
+  };
 }

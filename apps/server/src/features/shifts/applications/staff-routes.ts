@@ -1,4 +1,4 @@
-import { agencyCancellationForm, declineForm } from '@single-shift/rules';
+import { agencyCancellationForm, declineForm, documentsForm } from '@single-shift/rules';
 import { pageSchema } from '../../../platform/db/page.ts';
 import { idParams, route } from '../../../platform/http/route.ts';
 import { cancelAsAgency } from './cancel.ts';
@@ -32,9 +32,10 @@ export const staffApplicationRoutes = [
   route({
     ...decision,
     url: '/staff/applications/:id/confirm',
-    summary: 'Confirm an application, freezing its terms',
-    handle: async (context, { params }) =>
-      readStaffApplication(context.db, await confirm(context, params.id)),
+    summary: 'Confirm an application, recording its documents and issuing its notice',
+    body: documentsForm,
+    handle: async (context, { params, body }) =>
+      readStaffApplication(context.db, await confirm(context, params.id, body)),
   }),
   route({
     ...decision,
@@ -47,7 +48,7 @@ export const staffApplicationRoutes = [
   route({
     ...decision,
     url: '/staff/applications/:id/cancel',
-    summary: 'Cancel a booking',
+    summary: "Cancel a booking. For the employer's own reasons, compensation is owed.",
     body: agencyCancellationForm,
     handle: async (context, { params, body }) =>
       readStaffApplication(context.db, await cancelAsAgency(context, params.id, body)),

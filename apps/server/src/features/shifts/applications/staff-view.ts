@@ -12,6 +12,7 @@ import { byInstant, newestFirst, pageQuery, readPage } from '../../../platform/d
 import type { Db } from '../../../platform/db/tables.ts';
 import { notFound } from '../../../platform/problem.ts';
 import { profileSchema } from '../../workers/index.ts';
+import { needsPhoneCall } from './unseen.ts';
 import { applicationSchema, selectApplications, toApplications } from './view.ts';
 
 const applicantSchema = profileSchema.extend({ completedCount: z.int(), noShowCount: z.int() });
@@ -25,6 +26,9 @@ export const staffApplicationQuery = pageQuery.extend({
   postingId: fields.id.optional(),
   workerId: fields.id.optional(),
   booked: fields.flag.optional().describe('Only those that are confirmed, completed or a no-show.'),
+  toPhone: fields.flag
+    .optional()
+    .describe('Those who have not seen a change or cancellation, or not answered a change.'),
   ended: fields.flag.optional().describe('Whether the shift is over.'),
 });
 
@@ -57,6 +61,7 @@ export async function listStaffApplications(
     workerId,
     ended,
     booked,
+    toPhone,
     ...request
   }: z.output<typeof staffApplicationQuery>,
 ) {
@@ -67,7 +72,9 @@ export async function listStaffApplications(
   if (workerId) applications = applications.where('workerId', '=', workerId);
   if (ended !== undefined) applications = applications.where('endsAt', ended ? '<=' : '>', now);
 
-  const page = await readPage(applications, orderFor(status), request);
+  if (toPhone) applications = applications.where(needsPhoneCall(now));
+  const order = toPhone ? byInstant('applications', 'startsAt') : orderFor(status);
+  const page = await readPage(applications, order, request);
   return { ...page, items: await toApplications(db, page.items) };
 }
 

@@ -1,19 +1,35 @@
-import { type Terms, termsSchema } from '@single-shift/rules';
+import { type Conditions, fullName, type Terms, termsSchema } from '@single-shift/rules';
 import { type Expression, sql } from 'kysely';
 import type { Tx } from '../../../platform/write.ts';
+import { readAgency } from '../../agency/index.ts';
 import type { Posting } from '../postings/view.ts';
+import type { LockedApplication } from './lock.ts';
 
-/** Freezes the posting as it now stands, as the booking's next version of its terms. */
-export async function issueTerms({ db, now }: Tx, applicationId: string, posting: Posting) {
-  await db
+/** Freezes the posting as it now stands, as the booking's next notice of working conditions. */
+export async function issueTerms(
+  { db, now }: Tx,
+  { id, worker }: LockedApplication,
+  posting: Posting,
+) {
+  const { name, phone, paydayOfMonth, compensationPercent } = await readAgency(db);
+  const { version } = await db
     .insertInto('bookingTerms')
     .values({
-      applicationId,
-      version: sql`(select count(*) + 1 from booking_terms where application_id = ${applicationId})`,
+      applicationId: id,
+      version: sql`(select count(*) + 1 from booking_terms where application_id = ${id})`,
       terms: termsSchema.parse(posting),
+      particulars: {
+        workerName: fullName(worker),
+        agencyName: name,
+        agencyPhone: phone,
+        paydayOfMonth,
+        compensationPercent,
+      },
       issuedAt: now,
     })
-    .execute();
+    .returning('version')
+    .executeTakeFirstOrThrow();
+  return version;
 }
 
 export const currentTermsOf = (applicationId: Expression<string>) =>
@@ -21,8 +37,19 @@ export const currentTermsOf = (applicationId: Expression<string>) =>
     select terms from booking_terms where application_id = ${applicationId}
     order by version desc limit 1)`;
 
-/** Every version of a booking's terms, oldest first, once there is more than one. */
-export const revisedTermsOf = (applicationId: Expression<string>) =>
-  sql<Terms[] | null>`(
-    select jsonb_agg(terms order by version) from booking_terms
-    where application_id = ${applicationId} having count(*) > 1)`;
+/** Every version of a booking's notice, oldest first. There is none before the confirmation. */
+export const conditionsOf = (applicationId: Expression<string>) =>
+  sql<Conditions[]>`(
+    select coalesce(jsonb_agg(particulars || jsonb_build_object('version', version, 'terms', terms,
+      'issuedOn', (issued_at at time zone 'UTC' + interval '9 hours')::date) order by version), '[]')
+    from booking_terms where application_id = ${applicationId})`;
+
+/** The version that binds: the last whose time and place the worker agreed to. */
+export async function acceptedConditions({ db }: Tx, { id, acceptedVersion }: LockedApplication) {
+  const { terms, particulars } = await db
+    .selectFrom('bookingTerms')
+    .select(['terms', 'particulars'])
+    .where((row) => row.and({ applicationId: id, version: acceptedVersion }))
+    .executeTakeFirstOrThrow();
+  return { terms, ...particulars };
+}

@@ -1,16 +1,21 @@
 import {
   APPLICATION_STATUSES,
   changesBetween,
+  type CheckedWorker,
+  conditionsSchema,
+  documentsNeeded,
   END_CAUSES,
   termChangeSchema,
+  WORK_DOCUMENTS,
 } from '@single-shift/rules';
-import type { InferResult } from 'kysely';
+import { type InferResult, sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../../platform/db/tables.ts';
 import { approvedYenOf } from '../../ledger/index.ts';
 import { dayNoticeSchema, latestDayNoticeOf } from '../day-notices/latest.ts';
 import { postingSchema, withPostings } from '../postings/view.ts';
-import { revisedTermsOf } from './terms.ts';
+import { conditionsOf } from './terms.ts';
+import { isUnseen } from './unseen.ts';
 
 export const applicationSchema = z
   .object({
@@ -24,6 +29,20 @@ export const applicationSchema = z
     endCause: z.enum(END_CAUSES).nullable(),
     endReason: z.string().nullable(),
     approvedYen: z.int().nullable(),
+    compensationYen: z.int().nullable().describe('For a booking that the employer cancelled.'),
+    documentsNeeded: z
+      .array(z.enum(WORK_DOCUMENTS))
+      .describe('What the agency must see before it confirms.'),
+    conditions: z
+      .array(conditionsSchema.meta({ id: 'ConditionsNotice' }))
+      .describe('Each version of the working-conditions notice, oldest first.'),
+    awaitsAcceptance: z
+      .boolean()
+      .describe('Its time or place has changed, and the worker has not agreed.'),
+    unseenSequence: z
+      .int()
+      .nullable()
+      .describe('Set while the worker has not seen a change or cancellation.'),
     changed: z.boolean(),
     changes: z
       .array(termChangeSchema.meta({ id: 'TermChange' }))
@@ -34,13 +53,20 @@ export const applicationSchema = z
   })
   .meta({ id: 'Application' });
 
+const checkedWorker = sql<CheckedWorker>`(
+  select json_build_object('birthDate', birth_date, 'workStatus', work_status, 'cardExpiresOn', card_expires_on,
+    'minorDocumentsChecked', minor_documents_checked, 'recheckNeeded', recheck_needed)
+  from workers where workers.id = applications.worker_id)`;
+
 export const selectApplications = (db: Db) =>
   db
     .selectFrom('applications')
     .selectAll('applications')
     .select((row) => [
       approvedYenOf(row.ref('applications.id')).as('approvedYen'),
-      revisedTermsOf(row.ref('applications.id')).as('revisedTerms'),
+      conditionsOf(row.ref('applications.id')).as('conditions'),
+      isUnseen.as('isUnseen'),
+      checkedWorker.as('checked'),
       latestDayNoticeOf(row.ref('applications.id')).as('dayNotice'),
     ]);
 
@@ -49,7 +75,8 @@ type ApplicationRow = InferResult<ReturnType<typeof selectApplications>>[number]
 export async function toApplications<Row extends ApplicationRow>(db: Db, rows: Row[]) {
   return (await withPostings(db, rows)).map((row) => {
     const isBooked = row.status === 'confirmed';
-    const [agreed, current] = [row.revisedTerms?.at(0), row.revisedTerms?.at(-1)];
+    const agreed = row.conditions.at(row.awaitsAcceptance ? row.acceptedVersion - 1 : 0)?.terms;
+    const current = row.conditions.at(-1)?.terms;
     const changes = isBooked && agreed && current ? changesBetween(agreed, current) : [];
     const dayContact = isBooked ? row.posting.dayContact : null;
     return {
@@ -59,6 +86,9 @@ export async function toApplications<Row extends ApplicationRow>(db: Db, rows: R
       changes,
       dayContact,
       approvedYen: row.status === 'completed' ? row.approvedYen : null,
+      compensationYen: row.status === 'cancelled' && row.approvedYen ? row.approvedYen : null,
+      documentsNeeded: row.status === 'applied' ? documentsNeeded(row.checked, row.posting) : [],
+      unseenSequence: row.isUnseen ? row.unseenSequence : null,
     };
   });
 }

@@ -50,7 +50,8 @@ export const workerApplicationRoutes = [
     ...ownApplication,
     method: 'POST',
     url: '/applications/:id/cancel',
-    summary: 'Cancel a confirmed shift, up to 24 hours before its start',
+    summary:
+      'Cancel a confirmed shift, up to 24 hours before its start, or at any time over a change',
     handle: async (context, { params }) =>
       readOwnApplication(context, await cancelAsWorker(context, params.id)),
   }),

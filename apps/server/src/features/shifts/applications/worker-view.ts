@@ -1,8 +1,7 @@
-import { ACTIVE_STATUSES, fields, SECTION_STATUSES, SECTIONS } from '@single-shift/rules';
+import { fields, SECTION_STATUSES, SECTIONS } from '@single-shift/rules';
 import { z } from 'zod';
 import type { Context, WorkerActor } from '../../../platform/context.ts';
 import { byInstant, newestFirst, pageQuery, readPage } from '../../../platform/db/page.ts';
-import type { Db } from '../../../platform/db/tables.ts';
 import { notFound } from '../../../platform/problem.ts';
 import { selectApplications, toApplications } from './view.ts';
 
@@ -41,14 +40,3 @@ export async function readOwnApplication(context: Context<WorkerActor>, id: stri
   if (!application) throw notFound();
   return application;
 }
-
-/** The postings that a worker has applied for or booked, and not yet started. */
-export const upcomingShiftsOf = (db: Db, workerId: string, now: Date) =>
-  db
-    .selectFrom('applications')
-    .innerJoin('postings', 'postings.id', 'applications.postingId')
-    .selectAll('postings')
-    .where('workerId', '=', workerId)
-    .where('status', 'in', ACTIVE_STATUSES)
-    .where('applications.startsAt', '>', now)
-    .execute();

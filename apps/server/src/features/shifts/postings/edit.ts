@@ -25,7 +25,11 @@ export const editPosting = (
       const row = await toPostingRow(tx, posting);
       // A posting whose deadline has passed can still have its other details mended.
       if (row.deadline.getTime() !== before.deadline.getTime()) checkDeadlineIsAhead(row, tx.now);
-      await tx.db.updateTable('postings').set(row).where('id', '=', id).execute();
+      await tx.db
+        .updateTable('postings')
+        .set({ ...row, overtakenByYen: null })
+        .where('id', '=', id)
+        .execute();
     });
     return id;
   });

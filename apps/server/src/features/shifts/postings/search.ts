@@ -1,6 +1,6 @@
-import { addDays, instantAt, type SearchQuery } from '@single-shift/rules';
+import { addDays, dayOf, instantAt, refusalToApply, type SearchQuery } from '@single-shift/rules';
 import { sql } from 'kysely';
-import type { Context } from '../../../platform/context.ts';
+import type { Context, WorkerActor } from '../../../platform/context.ts';
 import {
   byInstant,
   inOrder,
@@ -9,16 +9,20 @@ import {
   mapPage,
   type Order,
   type PageRequest,
+  sievePage,
   toPage,
 } from '../../../platform/db/page.ts';
 import type { Db } from '../../../platform/db/tables.ts';
-import { selectPostings, toPosting } from './view.ts';
+import { scheduleFrom } from '../../schedule/index.ts';
+import { findProfile } from '../../workers/index.ts';
+import { type PostingRow, selectPostings, toPosting } from './view.ts';
 
 // Both orders find a page of ids inside an index first, and only then join what a card shows.
 
 type Search = SearchQuery & PageRequest;
 
 const EARTH_RADIUS_METERS = 6_371_000;
+const BY_START = byInstant('postings', 'startsAt');
 
 function matchingPostings(db: Db, search: Search, now: Date) {
   const { dateFrom, dateTo, category, minHourlyYen } = search;
@@ -46,18 +50,12 @@ function matchingVenues(db: Db, { prefecture, area }: Search) {
   return venues;
 }
 
-async function searchByStart({ db, now }: Context, search: Search) {
+function readByStart({ db, now }: Context, search: Search) {
   let matches = matchingPostings(db, search, now);
   if (search.prefecture) matches = matches.where('prefecture', '=', search.prefecture);
   if (search.area) matches = matches.where('venueId', 'in', matchingVenues(db, search));
-
-  const order = byInstant('postings', 'startsAt');
-  const page = limitToPage(matches, order, search).as('page');
-  const rows = await inOrder(
-    selectPostings(db).innerJoin(page, 'page.id', 'postings.id'),
-    order,
-  ).execute();
-  return mapPage(toPage(rows, order, search), toPosting);
+  const page = limitToPage(matches, BY_START, search).as('page');
+  return inOrder(selectPostings(db).innerJoin(page, 'page.id', 'postings.id'), BY_START).execute();
 }
 
 /** `chord` is the straight line through a globe of radius 1. */
@@ -65,12 +63,12 @@ const byDistance = (chordTable: string): Order<{ chord: number; startsAt: Date; 
   direction: 'asc',
   keys: [
     { column: sql.ref(`${chordTable}.chord`), type: KEY.number, of: (row) => row.chord },
-    ...byInstant('postings', 'startsAt').keys,
+    ...BY_START.keys,
   ],
 });
 
 /** Walks the venues outward from the position, and stops when the page is full. */
-async function searchByDistance({ db, now }: Context, search: Search, lat: number, lng: number) {
+function readByDistance({ db, now }: Context, search: Search, lat: number, lng: number) {
   const nearest = matchingVenues(db, search)
     .select(sql<number>`position <-> globe_point(${lat}, ${lng})`.as('chord'))
     .orderBy('chord')
@@ -87,18 +85,40 @@ async function searchByDistance({ db, now }: Context, search: Search, lat: numbe
     .select(['postings.id', 'nearest.chord']);
 
   const page = limitToPage(matches, byDistance('nearest'), search).as('page');
-  const order = byDistance('page');
   const cards = selectPostings(db).innerJoin(page, 'page.id', 'postings.id').select('page.chord');
-  return mapPage(toPage(await inOrder(cards, order).execute(), order, search), (row) => ({
-    ...toPosting(row),
-    distanceMeters: Math.round(2 * Math.asin(Math.min(1, row.chord / 2)) * EARTH_RADIUS_METERS),
-  }));
+  return inOrder(cards, byDistance('page')).execute();
+}
+
+/** The same rule that decides an application, so that search never offers what it would refuse. */
+async function eligibilityTest({ db, actor, now }: Context<WorkerActor>) {
+  const worker = await findProfile(db, actor.id);
+  if (!worker) return undefined;
+  const schedule = await scheduleFrom(db, worker, dayOf(now));
+  return (row: PostingRow) =>
+    refusalToApply({ worker, posting: toPosting(row), ...schedule }, now) === null;
 }
 
 /** Soonest first, or nearest first from a position. Full postings are listed too. */
-export function searchPostings(context: Context, search: Search) {
+export async function searchPostings(context: Context<WorkerActor>, search: Search) {
+  const isEligible = search.eligibleOnly ? await eligibilityTest(context) : undefined;
+  async function pageOf<Row extends PostingRow>(
+    read: (search: Search) => Promise<Row[]>,
+    order: Order<NoInfer<Row>>,
+  ) {
+    if (!isEligible) return toPage(await read(search), order, search);
+    return sievePage<Row>((request) => read({ ...search, ...request }), order, search, isEligible);
+  }
+
   const { lat, lng } = search;
-  return lat === undefined || lng === undefined
-    ? searchByStart(context, search)
-    : searchByDistance(context, search, lat, lng);
+  if (lat === undefined || lng === undefined) {
+    return mapPage(await pageOf((next) => readByStart(context, next), BY_START), toPosting);
+  }
+  const page = await pageOf<PostingRow & { chord: number }>(
+    (next) => readByDistance(context, next, lat, lng),
+    byDistance('page'),
+  );
+  return mapPage(page, (row) => ({
+    ...toPosting(row),
+    distanceMeters: Math.round(2 * Math.asin(Math.min(1, row.chord / 2)) * EARTH_RADIUS_METERS),
+  }));
 }

@@ -9,6 +9,10 @@ export const staffPostingSchema = postingSchema
   .extend({
     version: z.int(),
     dayContact: z.string(),
+    overtakenByYen: z
+      .int()
+      .nullable()
+      .describe('A new minimum wage that exceeds its pay, and is paid instead.'),
     waitingCount: z.int().describe('How many of `filled` still wait for an answer.'),
   })
   .meta({ id: 'StaffPosting' });
@@ -19,6 +23,7 @@ export const staffPostingQuery = pageQuery.extend({
   dateFrom: fields.day.optional(),
   dateTo: fields.day.optional(),
   hasFreeSlots: fields.flag.optional(),
+  overtaken: fields.flag.optional().describe('Only those under a new minimum wage.'),
   latestFirst: fields.flag.optional(),
 });
 
@@ -46,6 +51,7 @@ export async function listStaffPostings(db: Db, query: z.output<typeof staffPost
   if (venueId) postings = postings.where('venueId', '=', venueId);
   if (dateFrom) postings = postings.where('startsAt', '>=', instantAt(dateFrom));
   if (dateTo) postings = postings.where('startsAt', '<', instantAt(addDays(dateTo, 1)));
+  if (query.overtaken) postings = postings.where('overtakenByYen', 'is not', null);
   if (query.hasFreeSlots) postings = postings.whereRef('filled', '<', 'slots');
 
   const order = byInstant('postings', 'startsAt', query.latestFirst ? 'desc' : 'asc');

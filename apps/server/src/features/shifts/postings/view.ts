@@ -48,7 +48,7 @@ export const selectPostings = (db: Db) =>
     .select(['venues.name as venueName', 'area', 'address', 'nearestStation', 'lat', 'lng'])
     .select(['employerId', 'employers.name as employerName']);
 
-type PostingRow = InferResult<ReturnType<typeof selectPostings>>[number];
+export type PostingRow = InferResult<ReturnType<typeof selectPostings>>[number];
 
 export const toPosting = <Row extends PostingRow>(row: Row) => ({
   ...row,

@@ -1,0 +1,94 @@
+import { Group, Text } from '@mantine/core';
+import type { StaffApplication } from '@single-shift/api-client';
+import { fullName } from '@single-shift/rules';
+import { describeTermChange, dotted } from '@single-shift/words';
+import { PhoneLink } from '../../components/phone-link.tsx';
+import { PostingCell } from '../../components/posting-cell.tsx';
+import { WorkerCell } from '../../components/worker-cell.tsx';
+import { recordAcceptance, recordTold, useApplications } from '../../data/applications.ts';
+import { useMay } from '../../data/session.ts';
+import { COMMON } from '../../i18n/common.ts';
+import { useLanguage } from '../../i18n/language.ts';
+import { ActionButton } from '../../ui/action-button.tsx';
+import { ConfirmDialog } from '../../ui/form-dialog.tsx';
+import { Section, TwoLines } from '../../ui/page.tsx';
+import { PagedTable } from '../../ui/paged-table.tsx';
+import { Tag } from '../../ui/tag.tsx';
+
+const TEXT = {
+  title: { ja: '電話で伝える人', en: 'To phone' },
+  what: { ja: '伝えること', en: 'What to tell them' },
+  cancelled: { ja: 'キャンセルを未読', en: 'Has not seen the cancellation' },
+  unseen: { ja: '変更を未読', en: 'Has not seen the change' },
+  unanswered: { ja: '変更に未回答', en: 'Has not answered the change' },
+  told: { ja: '伝えた', en: 'Told' },
+  accepted: { ja: '同意を得た', en: 'They accept' },
+  acceptedNote: (name: string) => ({
+    ja: `${name}さん本人が、新しい日時・場所に同意したことを記録します。`,
+    en: `This records that ${name} agreed to the new time or place.`,
+  }),
+};
+
+interface Props {
+  application: StaffApplication;
+}
+
+function News({ application: { status, unseenSequence, changes, endReason } }: Props) {
+  const { t, language } = useLanguage();
+  const described = changes.map((change) => describeTermChange(change, language));
+  const change = unseenSequence === null ? TEXT.unanswered : TEXT.unseen;
+  return (
+    <TwoLines
+      under={dotted(endReason, ...described.map(({ name, from, to }) => `${name} ${from} → ${to}`))}
+    >
+      <Tag tone={status === 'cancelled' ? 'bad' : 'notice'}>
+        {t(status === 'cancelled' ? TEXT.cancelled : change)}
+      </Tag>
+    </TwoLines>
+  );
+}
+
+function Outcome({ application }: Props) {
+  const { t } = useLanguage();
+  const { id, unseenSequence, awaitsAcceptance, worker } = application;
+  return (
+    <Group gap={6} wrap="nowrap">
+      {awaitsAcceptance && (
+        <ConfirmDialog label={t(TEXT.accepted)} run={() => recordAcceptance(application)}>
+          <Text>{t(TEXT.acceptedNote(fullName(worker)))}</Text>
+        </ConfirmDialog>
+      )}
+      {unseenSequence !== null && (
+        <ActionButton run={() => recordTold(id, unseenSequence)}>{t(TEXT.told)}</ActionButton>
+      )}
+    </Group>
+  );
+}
+
+/** Someone who has not seen a cancellation will turn up for it. */
+export function ToPhone() {
+  const { t } = useLanguage();
+  const may = useMay();
+  const list = useApplications({ toPhone: true });
+  if (list.items.length === 0) return null;
+  return (
+    <Section title={t(TEXT.title)}>
+      <PagedTable
+        list={list}
+        empty=""
+        keyOf={({ id }) => id}
+        columns={[
+          { header: t(COMMON.worker), cell: ({ worker }) => <WorkerCell worker={worker} /> },
+          { header: t(TEXT.what), cell: (application) => <News application={application} /> },
+          { header: t(COMMON.shift), cell: ({ posting }) => <PostingCell posting={posting} /> },
+          { header: t(COMMON.phone), cell: ({ worker }) => <PhoneLink phone={worker.phone} /> },
+          may('coordinator') && {
+            header: t(COMMON.actions),
+            kind: 'actions',
+            cell: (application) => <Outcome application={application} />,
+          },
+        ]}
+      />
+    </Section>
+  );
+}

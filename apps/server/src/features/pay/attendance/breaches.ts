@@ -1,0 +1,44 @@
+import { BREACHES, breachesOf, type RecordedTimes, spanMinutes } from '@single-shift/rules';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { attach } from '../../../platform/db/attach.ts';
+import { newestFirst, type PageRequest, readPage } from '../../../platform/db/page.ts';
+import type { Db } from '../../../platform/db/tables.ts';
+import type { Tx } from '../../../platform/write.ts';
+import { recountShift, scheduleAround } from '../../schedule/index.ts';
+import {
+  type LockedApplication,
+  readStaffApplications,
+  staffApplicationSchema,
+} from '../../shifts/index.ts';
+
+/** Counts the hours really worked toward the worker's limits, and gives those that they broke. */
+export async function countHours(
+  tx: Tx,
+  { worker, posting }: LockedApplication,
+  times: RecordedTimes,
+) {
+  const workedMinutes =
+    spanMinutes({ startsAt: times.checkIn, endsAt: times.checkOut }) - times.breakMinutes;
+  await recountShift(tx, worker.id, posting.id, workedMinutes);
+  return breachesOf(worker, posting, times, await scheduleAround(tx.db, worker, posting.date));
+}
+
+export const breachSchema = z
+  .object({ application: staffApplicationSchema, breaches: z.array(z.enum(BREACHES)) })
+  .meta({ id: 'BreachRecord' });
+
+export async function listBreaches(db: Db, request: PageRequest) {
+  const flagged = db
+    .selectFrom('attendances')
+    .select(['applicationId as id', 'breaches'])
+    .where(sql<boolean>`breaches <> '{}'`);
+  const page = await readPage(flagged, newestFirst('applicationId'), request);
+  const items = await attach(
+    page.items,
+    'application',
+    ({ id }) => id,
+    (ids) => readStaffApplications(db, ids),
+  );
+  return { ...page, items };
+}
