@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 import { version } from '../../package.json';
 import { watchConnection } from '../device/connection';
 import { storage } from '../device/storage';
-import { CACHE_LIFETIME_MS, queryClient } from './query-client';
+import { CACHE_LIFETIME_MS, queryClient, refreshAll } from './query-client';
 import { useSession } from './session';
 
 /** Only these reach the disk. The profile, pay, bank and identity never do. */
@@ -49,6 +49,8 @@ export function DataProvider({ children }: { children: ReactNode }) {
     <PersistQueryClientProvider
       key={cacheId}
       client={queryClient}
+      // What was saved is shown at once, and may be behind however young it is.
+      onSuccess={() => void refreshAll()}
       persistOptions={{
         persister,
         buster: `${version} ${cacheId}`,
