@@ -13,6 +13,7 @@ const SERVER_FEATURES = [
   'identity',
   'pay',
   'rates',
+  'feedback',
   'points',
   'promotions',
   'account',

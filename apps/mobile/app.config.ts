@@ -9,12 +9,13 @@ const PERMISSION_TEXTS = {
   ja: {
     NSLocationWhenInUseUsageDescription:
       '近いシフトから順に表示するために使います。位置は保存しません。',
-    NSCameraUsageDescription: '日払いの本人確認で、書類と顔写真を撮影するために使います。',
+    NSCameraUsageDescription: '本人確認の撮影と、出退勤のQRコードの読み取りに使います。',
   },
   en: {
     NSLocationWhenInUseUsageDescription:
       'Shows the nearest shifts first. Your position is not stored.',
-    NSCameraUsageDescription: 'Photographs your ID and your face, to verify you for same-day pay.',
+    NSCameraUsageDescription:
+      'Photographs your ID for same-day pay, and scans the code that clocks you in.',
   },
 };
 

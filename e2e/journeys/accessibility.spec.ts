@@ -72,6 +72,7 @@ test('axe finds no serious fault on any screen, in light and dark', async ({ pag
   const workerIds = {
     postings: booking.postingId,
     day: booking.id,
+    messages: booking.id,
     conditions: booking.id,
     earnings: await firstId(hanako, '/applications?section=completed'),
     videos: (await ok(hanako.get('/points/today'))).videos[0].id,

@@ -42,7 +42,14 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse() {},
 }));
 
-jest.mock('expo-camera', () => ({ Camera: { requestCameraPermissionsAsync: jest.fn() } }));
+jest.mock('expo-camera', () => {
+  const { View } = require('react-native');
+  return {
+    Camera: { requestCameraPermissionsAsync: jest.fn() },
+    CameraView: (props) => <View testID="camera" {...props} />,
+    useCameraPermissions: () => [{ granted: true }],
+  };
+});
 
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn() }));
 

@@ -1,11 +1,15 @@
 import NetInfo from '@react-native-community/netinfo';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { Directory } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { Linking, Platform } from 'react-native';
 import { launchCamera } from 'react-native-image-picker';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { api } from '../src/data/api';
+import { DataProvider } from '../src/data/data-provider';
+import { ClockSheet } from '../src/features/shift-day/clock-sheet';
 import { chooseLanguage } from '../src/i18n/language';
 import { launch, tap, type } from './phone';
 
@@ -178,4 +182,32 @@ test("Settings leads to the system's permission, and saves the data where the wo
   await waitFor(() =>
     expect(write).toHaveBeenCalledWith(expect.stringContaining('haruto@example.com')),
   );
+});
+
+test('the camera clocks in once however long the code stays in view', async () => {
+  const post = jest.spyOn(api, 'POST');
+  await render(
+    <DataProvider>
+      <SafeAreaProvider
+        initialMetrics={{
+          frame: { x: 0, y: 0, width: 390, height: 844 },
+          insets: { top: 0, left: 0, right: 0, bottom: 0 },
+        }}
+      >
+        <ClockSheet
+          applicationId={'00000000-0000-7000-8000-000000000000'}
+          direction="in"
+          onClose={() => {}}
+        />
+      </SafeAreaProvider>
+    </DataProvider>,
+  );
+
+  for (const data of ['123456', '123456'])
+    await fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', { data });
+
+  await expectText('This was not found.');
+  expect(post.mock.calls.filter(([url]) => url.endsWith('/clock'))).toMatchObject([
+    ['/applications/{id}/clock', { body: { direction: 'in', code: '123456' } }],
+  ]);
 });

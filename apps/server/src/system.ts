@@ -2,6 +2,7 @@ import { account } from './features/account/index.ts';
 import { agency } from './features/agency/index.ts';
 import { attention } from './features/attention/index.ts';
 import { auth, findCaller } from './features/auth/index.ts';
+import { feedback } from './features/feedback/index.ts';
 import { identity } from './features/identity/index.ts';
 import { notifications } from './features/notifications/index.ts';
 import { pay } from './features/pay/index.ts';
@@ -34,6 +35,7 @@ export const FEATURES = [
   identity,
   pay,
   rates,
+  feedback,
   points,
   promotions,
   account,

@@ -76,3 +76,9 @@ export function applicationExpiry(application: {
   if (appliedAt >= lastCall) return new Date(application.startsAt);
   return new Date(Math.min(appliedAt + application.expiryHours * HOUR_MS, lastCall));
 }
+
+/** What counts against a worker's reliability, unless staff excuse it. */
+export const isAbsence = (application: {
+  status: ApplicationStatus;
+  endCause: EndCause | null;
+}): boolean => application.status === 'no_show' || application.endCause === 'worker_absence';

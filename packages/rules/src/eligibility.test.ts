@@ -3,7 +3,7 @@ import { refusalToApply } from './eligibility.ts';
 import { paidMinutes, spanOf } from './shift-time.ts';
 
 const NOW = new Date('2027-01-06T09:00+09:00');
-const ADULT = { birthDate: '1995-05-20', workStatus: 'unrestricted' };
+const ADULT = { suspendedUntil: null, birthDate: '1995-05-20', workStatus: 'unrestricted' };
 const MINOR = { ...ADULT, birthDate: '2010-06-01' };
 const ON_VISA = { ...ADULT, workStatus: 'hour_limited' };
 

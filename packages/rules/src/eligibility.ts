@@ -139,12 +139,32 @@ export function availabilityRefusal(posting: Availability, now: Date): ApplyRefu
   return posting.status === 'full' ? { code: 'full' } : null;
 }
 
-/** The app asks this to disable Apply, search to filter, and the server again under lock. */
-export function refusalToApply(
-  candidacy: Candidacy<Shift & Availability>,
+type Applicant<Posting> = Candidacy<Posting> & {
+  worker: { suspendedUntil: Day | null; suspensionReason: string | null };
+};
+
+/** The reasons that hold even when staff book the worker past a deadline. */
+export function personalRefusal(candidacy: Applicant<Shift>, now: Date): ApplyRefusal | null {
+  const { posting, heldTimes, worker } = candidacy;
+  if (heldTimes.some((held) => held.subjectId === posting.id)) return { code: 'already_applied' };
+  return suspensionRefusal(worker, now) ?? refusalToWork(candidacy);
+}
+
+export function suspensionRefusal(
+  { suspendedUntil: until, suspensionReason }: Applicant<Shift>['worker'],
   now: Date,
 ): ApplyRefusal | null {
-  const { posting, heldTimes } = candidacy;
-  if (heldTimes.some((held) => held.subjectId === posting.id)) return { code: 'already_applied' };
-  return availabilityRefusal(posting, now) ?? refusalToWork(candidacy);
+  return until && dayOf(now) <= until
+    ? { code: 'suspended', until, reason: suspensionReason ?? '' }
+    : null;
+}
+
+/** The app asks this to disable Apply, search to filter, and the server again under lock. */
+export function refusalToApply(
+  candidacy: Applicant<Shift & Availability>,
+  now: Date,
+): ApplyRefusal | null {
+  const personal = personalRefusal(candidacy, now);
+  if (personal?.code === 'already_applied') return personal;
+  return availabilityRefusal(candidacy.posting, now) ?? personal;
 }

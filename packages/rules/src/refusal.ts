@@ -20,6 +20,7 @@ export type WorkRefusal =
 export type ApplyRefusal =
   | WorkRefusal
   | { code: 'already_applied' }
+  | { code: 'suspended'; until: Day; reason: string }
   | { code: 'closed' }
   | { code: 'deadline_passed' }
   | { code: 'full' };
@@ -80,6 +81,11 @@ export type Refusal =
   | { code: 'not_published' }
   | { code: 'venue_in_use' }
   | { code: 'not_shift_day' }
+  | { code: 'shift_over' }
+  | { code: 'not_clocking_time' }
+  | { code: 'nobody_booked' }
+  | { code: 'thread_full' }
+  | { code: 'already_disputed' }
   | { code: 'session_full' }
   | { code: 'session_started' }
   | { code: 'session_not_started' }

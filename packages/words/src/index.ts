@@ -1,6 +1,7 @@
 export * from './bank-account.ts';
 export * from './bilingual.ts';
 export * from './conditions.ts';
+export * from './crew.ts';
 export * from './deletion.ts';
 export * from './faults.ts';
 export * from './field-names.ts';

@@ -215,6 +215,11 @@ function wording(problem: InputProblem, name: string): Bilingual {
         ja: `${name}が、この方の承認済みの別の勤務と重なっています。`,
         en: `${name} overlaps hours already approved for this worker's other shift.`,
       };
+    case 'wrong_clock_code':
+      return {
+        ja: 'このシフトのコードではありません。現場の用紙を確認してください。',
+        en: "That is not this shift's code. Check the sheet at the venue.",
+      };
     case 'wrong_password':
       return { ja: `${name}が違います。`, en: `${name} is wrong.` };
     case 'unknown':

@@ -168,6 +168,30 @@ function wording(refusal: Refusal): Bilingual {
         ja: '遅刻や欠勤の連絡は、開始の24時間前から終了まで送れます。',
         en: 'A late or absence notice can be sent from 24 hours before the start until the end.',
       };
+    case 'suspended':
+      return {
+        ja: `${formatFullDay(refusal.until, 'ja')}まで応募が停止されています。理由: ${refusal.reason}`,
+        en: `Applying is suspended until ${formatFullDay(refusal.until, 'en')}. Reason: ${refusal.reason}`,
+      };
+    case 'shift_over':
+      return { ja: 'このシフトはすでに終わっています。', en: 'This shift is over.' };
+    case 'not_clocking_time':
+      return {
+        ja: '打刻できるのは、開始の1時間前から終了の4時間後までです。',
+        en: 'Clocking works from an hour before the start until 4 hours after the end.',
+      };
+    case 'nobody_booked':
+      return { ja: '確定しているワーカーがいません。', en: 'Nobody is booked on this shift.' };
+    case 'thread_full':
+      return {
+        ja: 'これ以上は送れません。事務局に電話してください。',
+        en: 'No more can be sent about this shift. Please phone the agency.',
+      };
+    case 'already_disputed':
+      return {
+        ja: 'この勤務の申し立ては、事務局が確認中です。',
+        en: 'The agency is already looking at these hours.',
+      };
     case 'session_full':
       return { ja: 'この研修は満席です。', en: 'This session is full.' };
     case 'session_started':

@@ -81,7 +81,8 @@ export function LeaveShift({ application }: Props) {
       </>
     );
   }
-  if (status !== 'confirmed' || !takesDayNotices(posting, now)) return null;
+  if (status !== 'confirmed' || application.clockedInAt || !takesDayNotices(posting, now))
+    return null;
   return (
     <>
       <Callout tone="plain" text={describeRefusal({ code: 'too_late_to_cancel' }, language)} />

@@ -13,6 +13,13 @@ function destinationOf(notification: Notification): Href {
       return `/postings/${notification.postingId}`;
     case 'record_reversed':
       return '/shifts?section=confirmed';
+    case 'reconfirm':
+      return `/day/${notification.applicationId}`;
+    case 'message':
+      return `/messages/${notification.applicationId}`;
+    case 'suspension':
+      return '/me';
+    case 'dispute_refused':
     case 'pay_corrected':
       return `/earnings/${notification.applicationId}`;
     case 'payout_status':

@@ -5,13 +5,14 @@ import {
   newIdempotencyKey,
   unwrap,
 } from '@single-shift/api-client';
-import type { Section } from '@single-shift/rules';
+import type { ClockInput, Section } from '@single-shift/rules';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { api } from './api';
 import { useIsOnline } from './connection';
 import { cachedItems, startingFrom } from './paging';
+import { queryClient } from './query-client';
 
 /** All that is still to come fits one page, so that it is all there offline. */
 const UPCOMING_PAGE_SIZE = 100;
@@ -95,3 +96,19 @@ export function useReportSeen({ id, unseenSequence }: Application): void {
     if (unseenSequence !== null && isOnline && isInSight) report(unseenSequence);
   }, [unseenSequence, isOnline, isInSight, report]);
 }
+
+export const useReconfirm = (id: string) =>
+  useMutation({
+    mutationFn: () =>
+      unwrap(api.POST('/applications/{id}/reconfirm', { params: { path: { id } } })),
+  });
+
+export const useClock = (id: string) =>
+  useMutation({
+    mutationFn: (body: ClockInput) =>
+      unwrap(api.POST('/applications/{id}/clock', { params: { path: { id } }, body })),
+    onSuccess: (application) => queryClient.setQueryData(['application', id], application),
+  });
+
+export const useReliability = () =>
+  useQuery({ queryKey: ['reliability'], queryFn: () => unwrap(api.GET('/me/reliability')) });

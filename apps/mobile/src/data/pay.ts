@@ -1,4 +1,5 @@
 import { cursorPaging, itemsOf, unwrap } from '@single-shift/api-client';
+import type { DisputeInput } from '@single-shift/rules';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useLanguage } from '../i18n/language';
 import { api } from './api';
@@ -47,5 +48,13 @@ export const useRequestPayout = (latestPayoutId: string | undefined) =>
     mutationFn(netYen: number) {
       const header = { 'idempotency-key': `${netYen} after ${latestPayoutId ?? 'none'}` };
       return unwrap(api.POST('/payouts', { params: { header }, body: { netYen } }));
+    },
+  });
+
+export const useDispute = (id: string) =>
+  useMutation({
+    mutationFn({ checkIn, checkOut, ...claim }: DisputeInput) {
+      const body = { ...claim, checkIn: checkIn.toISOString(), checkOut: checkOut.toISOString() };
+      return unwrap(api.POST('/applications/{id}/dispute', { params: { path: { id } }, body }));
     },
   });

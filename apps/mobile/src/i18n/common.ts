@@ -15,6 +15,7 @@ export const COMMON = {
   availableToday: { ja: '日払いできる金額', en: 'Available today' },
   settings: { ja: '設定', en: 'Settings' },
   hours: { ja: '働ける時間', en: 'My hours' },
+  messages: { ja: '事務局とのメッセージ', en: 'Messages' },
   earnings: { ja: '給与', en: 'Earnings' },
   training: { ja: '研修', en: 'Training' },
   identity: { ja: '本人確認', en: 'Identity verification' },

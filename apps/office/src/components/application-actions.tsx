@@ -19,6 +19,8 @@ import { ButtonLink } from '../ui/links.tsx';
 import { CANCELLATION_DEFAULTS, CancellationFields, Holders } from './cancellation-fields.tsx';
 import { ConditionsMenu } from './conditions-menu.tsx';
 import { DocumentFields } from './document-fields.tsx';
+import { RecordToggles } from './record-toggles.tsx';
+import { ThreadDialog } from './thread-dialog.tsx';
 
 const TEXT = {
   confirm: { ja: '確定する', en: 'Confirm' },
@@ -28,24 +30,18 @@ const TEXT = {
     en: 'See the originals and record them before you confirm.',
   },
   decline: { ja: '見送る', en: 'Decline' },
-  optionalReason: {
-    ja: '理由（任意。ワーカーに表示されます）',
-    en: 'Reason (optional, shown to the worker)',
-  },
+
   cancel: { ja: '確定を取り消す', en: 'Cancel booking' },
 };
 
-export function ApplicationActions({
-  application: { id, status, worker, posting, documentsNeeded, conditions },
-}: {
-  application: StaffApplication;
-}) {
+export function ApplicationActions({ application }: { application: StaffApplication }) {
   const { t, language } = useLanguage();
   const now = useNow();
+  const { id, status, worker, posting, documentsNeeded, conditions } = application;
   const name = fullName(worker);
   const subject = <Text>{dotted(name, posting.title, formatShiftTime(posting, language))}</Text>;
   return (
-    <Group gap={6} wrap="nowrap">
+    <Group gap={6}>
       {status === 'applied' && (
         <>
           <FormDialog
@@ -55,7 +51,7 @@ export function ApplicationActions({
             send={(values) => declineApplication(id, values)}
           >
             {subject}
-            <LongTextField name="reason" label={t(TEXT.optionalReason)} />
+            <LongTextField name="reason" label={t(COMMON.optionalReason)} />
           </FormDialog>
           {documentsNeeded.length === 0 ? (
             <ActionButton run={() => confirmApplication(id)} done={t(TEXT.confirmed(name))}>
@@ -76,6 +72,10 @@ export function ApplicationActions({
             </FormDialog>
           )}
         </>
+      )}
+      <RecordToggles application={application} />
+      {(status === 'confirmed' || documentsNeeded.length > 0) && (
+        <ThreadDialog application={application} />
       )}
       <ConditionsMenu versions={conditions} />{' '}
       {status === 'confirmed' && (

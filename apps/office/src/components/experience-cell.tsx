@@ -1,15 +1,16 @@
 import type { StaffApplication } from '@single-shift/api-client';
 import { CATEGORIES, type Language } from '@single-shift/rules';
-import { CATEGORY_LABELS, dotted } from '@single-shift/words';
+import { CATEGORY_LABELS, describeReliability, dotted } from '@single-shift/words';
 import { useLanguage } from '../i18n/language.ts';
 import { TwoLines } from '../ui/page.tsx';
+import { Tag } from '../ui/tag.tsx';
 
 export const EXPERIENCE = { ja: '経験', en: 'Experience' };
 
 const TEXT = {
-  first: { ja: '初回', en: 'First shift' },
-  worked: (count: number) => ({ ja: `${count}回`, en: `${count} worked` }),
-  missed: (count: number) => ({ ja: `無断欠勤${count}回`, en: `${count} missed` }),
+  here: (count: number) => ({ ja: `この会場で${count}回`, en: `${count} at this venue` }),
+  trained: { ja: '研修済み', en: 'Trained' },
+  regular: { ja: '常連', en: 'Regular' },
 };
 
 /** A tag is a category's key when the app wrote it, and free text from anywhere else. */
@@ -21,16 +22,19 @@ export const describeTags = (tags: string[], language: Language): string =>
     }),
   );
 
-export function ExperienceCell({
-  worker: { completedCount, noShowCount, experienceTags },
-}: Pick<StaffApplication, 'worker'>) {
+export function ExperienceCell({ worker }: Pick<StaffApplication, 'worker'>) {
   const { t, language } = useLanguage();
+  const { venueCount, isTrained, isRegular, experienceTags } = worker;
   return (
-    <TwoLines under={describeTags(experienceTags, language)}>
-      {dotted(
-        t(completedCount > 0 ? TEXT.worked(completedCount) : TEXT.first),
-        noShowCount > 0 && t(TEXT.missed(noShowCount)),
+    <TwoLines
+      under={dotted(
+        venueCount > 0 && t(TEXT.here(venueCount)),
+        isTrained && t(TEXT.trained),
+        describeTags(experienceTags, language),
       )}
+    >
+      {describeReliability(worker, language)}{' '}
+      {isRegular && <Tag tone="good">{t(TEXT.regular)}</Tag>}
     </TwoLines>
   );
 }

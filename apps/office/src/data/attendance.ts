@@ -1,17 +1,20 @@
-import { unwrap } from '@single-shift/api-client';
-import type { Approval, Correction } from '@single-shift/rules';
+import { type RosterLine, unwrap } from '@single-shift/api-client';
+import type { Approval, Correction, ManualClock } from '@single-shift/rules';
 import { api, asJson, byId, once } from './api.ts';
-import { FRESH, usePaged } from './use-paged.ts';
+import { FRESH, LIVE, usePaged } from './use-paged.ts';
+
+const rosterPage = (id: string, cursor?: string) =>
+  api.GET('/staff/postings/{id}/roster', {
+    params: { path: { id }, query: { cursor, limit: 100 } },
+  });
 
 export const useRoster = (id: string) =>
-  usePaged(
-    ['roster', id],
-    (cursor) =>
-      api.GET('/staff/postings/{id}/roster', {
-        params: { path: { id }, query: { cursor, limit: 100 } },
-      }),
-    FRESH,
-  );
+  usePaged(['roster', id], (cursor) => rosterPage(id, cursor), LIVE);
+
+export async function wholeRoster(id: string, cursor?: string): Promise<RosterLine[]> {
+  const { items, nextCursor } = await unwrap(rosterPage(id, cursor));
+  return nextCursor ? [...items, ...(await wholeRoster(id, nextCursor))] : items;
+}
 
 export const approveHours = (id: string, approval: Approval) =>
   unwrap(api.POST('/staff/applications/{id}/approve', { ...byId(id), body: asJson(approval) }));
@@ -33,3 +36,27 @@ export const reverseRecord = (id: string, body: { reason: string }) =>
 
 export const recordConsent = (id: string, body: { reason: string }) =>
   unwrap(api.POST('/staff/applications/{id}/recovery-consent', { ...byId(id), body }));
+
+export const clockByHand = (id: string, body: ManualClock) =>
+  unwrap(
+    api.POST('/staff/applications/{id}/clock', {
+      ...byId(id),
+      body: { ...body, at: body.at?.toISOString() },
+    }),
+  );
+
+export const clockCodeOf = (id: string) =>
+  unwrap(api.POST('/staff/postings/{id}/clock-code', byId(id)));
+
+export const useDisputes = () =>
+  usePaged(
+    ['disputes'],
+    (cursor) => api.GET('/staff/disputes', { params: { query: { cursor } } }),
+    FRESH,
+  );
+
+export const upholdDispute = (id: string) =>
+  unwrap(api.POST('/staff/disputes/{id}/uphold', byId(id)));
+
+export const refuseDispute = (id: string, body: { reason: string }) =>
+  unwrap(api.POST('/staff/disputes/{id}/refuse', { ...byId(id), body }));

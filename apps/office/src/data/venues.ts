@@ -11,5 +11,5 @@ export const useVenues = (q: string | undefined) =>
 export const createVenue = (body: VenueInput, key: string) =>
   unwrap(api.POST('/staff/venues', { body, ...once(key) }));
 
-export const editVenue = (id: string, body: VenueInput) =>
+export const editVenue = (id: string, body: VenueInput & { version?: number }) =>
   unwrap(api.PUT('/staff/venues/{id}', { ...byId(id), body }));

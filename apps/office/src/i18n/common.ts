@@ -14,6 +14,10 @@ export const COMMON = {
   day: { ja: '日付', en: 'Day' },
   onePerLine: { ja: '1行に1つ', en: 'One on each line' },
   phone: { ja: '電話', en: 'Phone' },
+  optionalReason: {
+    ja: '理由（任意。ワーカーに表示されます）',
+    en: 'Reason (optional, shown to the worker)',
+  },
   worker: { ja: 'ワーカー', en: 'Worker' },
   shift: { ja: 'シフト', en: 'Shift' },
   pay: { ja: '給与', en: 'Pay' },
@@ -38,6 +42,7 @@ export const PAGES = {
   points: { ja: 'ポイント', en: 'Points' },
   promotions: { ja: 'お知らせ配信', en: 'Promotions' },
   law: { ja: '法令', en: 'Compliance' },
+  reports: { ja: '相談', en: 'Private reports' },
   mail: { ja: 'メール', en: 'Mail' },
   staff: { ja: 'スタッフ', en: 'Staff' },
   audit: { ja: '操作履歴', en: 'Audit log' },

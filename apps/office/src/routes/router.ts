@@ -124,6 +124,12 @@ const pages = [
   }),
   createRoute({
     getParentRoute,
+    path: '/reports',
+    staticData: { role: 'admin' },
+    component: lazy(() => import('../features/reports/reports-page.tsx'), 'ReportsPage'),
+  }),
+  createRoute({
+    getParentRoute,
     path: '/mail',
     component: lazy(() => import('../features/mail/outbox-page.tsx'), 'OutboxPage'),
   }),

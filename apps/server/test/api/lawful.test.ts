@@ -109,9 +109,8 @@ test(
       return applied;
     }
 
-    for (const [index, next] of fc
-      .sample(step, { seed: SEED, numRuns: STEPS, unbiased: true })
-      .entries()) {
+    const steps = await fc.sample(step, { seed: SEED, numRuns: STEPS, unbiased: true });
+    for (const [index, next] of steps.entries()) {
       const { status, body } = await take(next);
       expect(status).toBeLessThan(500);
       if (status >= 300) {

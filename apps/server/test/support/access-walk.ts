@@ -1,10 +1,10 @@
-import fs from 'node:fs';
 import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
 import { mayActAs, STAFF_ROLES } from '@single-shift/rules';
 import type { FastifyInstance, RouteOptions } from 'fastify';
 import type { App } from './app.ts';
 import { type Caller, ok } from './caller.ts';
-import { addPayableWorker, requestPayout, work } from './pay.ts';
+import { addPayableWorker, hoursOn, requestPayout, work } from './pay.ts';
 import { PHOTO_FILE } from './samples.ts';
 
 const PUBLIC_API = new Set([
@@ -20,13 +20,27 @@ const PUBLIC_API = new Set([
 const PUBLIC_PAGES = /^GET \/($|openapi\.json$|(docs|app|office)(\/|$))/;
 
 /** Worker routes whose `:id` names something that every worker may see. */
-const SHARED_SUBJECTS = /^\/(postings|training|banks|videos|quizzes)\//;
+const SHARED_SUBJECTS = /^\/(postings|training|banks|videos|quizzes|venues)\//;
+
+const ANY_BODY = {
+  minutes: 5,
+  version: 1,
+  sequence: 1,
+  body: '.',
+  upToId: randomUUID(),
+  direction: 'in',
+  code: '1',
+  asPosted: true,
+  kind: 'injury',
+  reason: '.',
+  ...hoursOn('2027-01-04', '10:00', '15:00'),
+};
 
 /** Input that passes every route's validation, so that only its guard can refuse it. */
 function inputFor(method: string, url: string): [body?: unknown, headers?: Record<string, string>] {
   if (url.startsWith('/uploads/'))
     return [fs.readFileSync(PHOTO_FILE), { 'content-type': 'image/png' }];
-  return method === 'GET' ? [] : [{ minutes: 5, version: 1, sequence: 1 }];
+  return method === 'GET' ? [] : [ANY_BODY];
 }
 
 /** A worker with something of every kind, and the values that would show a leak of it. */

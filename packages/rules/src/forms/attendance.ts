@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { MINUTE_MS, MINUTES_PER_DAY } from '../japan-time.ts';
-import { spanMinutes } from '../shift-time.ts';
-import { blankable, instant, requiredText, wholeNumber } from './fields.ts';
+import { type Instant, instantNear, MINUTE_MS, MINUTES_PER_DAY } from '../japan-time.ts';
+import { type Span, spanMinutes } from '../shift-time.ts';
+import { blankable, instant, requiredText, timeOfDay, wholeNumber } from './fields.ts';
 import { failing } from './input-error.ts';
 
 // Pay is by the minute. A started minute is paid whole, so seconds never cost the worker.
@@ -51,6 +51,25 @@ export const correctionForm = timeFields
     extraYen: extraYen.describe('The new total added. Unchanged if left out.'),
     reason,
     sentHomeEarly,
+    entryCount: z
+      .int()
+      .optional()
+      .describe('How many entries the payslip had. It is refused if someone has added one.'),
   })
   .superRefine(checkTimes);
 export type Correction = z.output<typeof correctionForm>;
+
+export const disputeForm = timeFields.extend({ reason: requiredText(500) }).superRefine(checkTimes);
+export type DisputeInput = z.output<typeof disputeForm>;
+
+const near = (planned: Instant) =>
+  timeOfDay.transform((time) => instantNear(planned, time).toISOString());
+
+/** Lets one of these forms take times of day, each read as the one nearest to the plan. */
+export function withTimesOfDay<Output, Input>(planned: Span, form: z.ZodType<Output, Input>) {
+  const typedTimes = z.looseObject({
+    checkIn: near(planned.startsAt),
+    checkOut: near(planned.endsAt),
+  });
+  return typedTimes.pipe(form as z.ZodType<Output, z.output<typeof typedTimes>>);
+}

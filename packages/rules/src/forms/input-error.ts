@@ -48,6 +48,7 @@ export type InputProblem =
   | { code: 'has_quiz' }
   | { code: 'overlaps_other_work' }
   | { code: 'wrong_password' }
+  | { code: 'wrong_clock_code' }
   | { code: 'unknown' }
   | { code: 'taken' }
   | { code: 'wrong_code' };

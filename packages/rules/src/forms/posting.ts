@@ -3,6 +3,7 @@ import { hourlyYenOfDailyWage } from '../estimated-pay.ts';
 import { dayOf, MINUTES_PER_DAY, timeOf } from '../japan-time.ts';
 import { lengthMinutes, paidMinutes, requiredBreakMinutes, spanOf } from '../shift-time.ts';
 import { CATEGORIES } from '../vocabulary.ts';
+import { AUTO_CONFIRM_MODES } from './crew.ts';
 import {
   blankable,
   day,
@@ -34,6 +35,7 @@ const postingFields = z.object({
   trainingRecommended: z.boolean().default(false),
   adultsOnly: z.boolean().default(false),
   featured: z.boolean().default(false),
+  autoConfirm: z.enum(AUTO_CONFIRM_MODES).default('off'),
   duties: lines(20, 200).default([]),
   dressCode: freeText(500).default(''),
   meetingPoint: freeText(200).default(''),

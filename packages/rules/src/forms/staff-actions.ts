@@ -22,6 +22,10 @@ export const agencyForm = z.object({
   compensationPercent: wholeNumber(LEAST_COMPENSATION_PERCENT, 100)
     .optional()
     .describe('Of the expected pay, for bookings confirmed from now on. Unchanged if left out.'),
+  autoApprove: z
+    .boolean()
+    .optional()
+    .describe('Approves clocked hours that match the plan. Unchanged if left out.'),
   pointsEnabled: z.boolean().optional().describe('Unchanged if left out.'),
 });
 export type AgencySettings = z.output<typeof agencyForm>;

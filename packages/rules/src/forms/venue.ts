@@ -21,3 +21,7 @@ export const venueForm = z.object({
   nearestStation: freeText(50).default(''),
 });
 export type VenueInput = z.output<typeof venueForm>;
+
+export const venueEditForm = venueForm.extend({
+  version: z.int().optional().describe("The venue's version as it was read."),
+});

@@ -14,8 +14,9 @@ import {
   PAYSLIP_LABELS,
 } from '@single-shift/words';
 import { useLocalSearchParams } from 'expo-router';
+import { ConditionsLink, MessagesLink } from '../../components/booking-links';
 import { CardHeading } from '../../components/card-heading';
-import { ConditionsLink } from '../../components/conditions-link';
+import { FeedbackCard } from '../../components/feedback-card';
 import { QueryView } from '../../components/query-view';
 import { Screen } from '../../components/screen';
 import { useEarning } from '../../data/pay';
@@ -26,6 +27,7 @@ import { Column, Divider } from '../../ui/layout';
 import { FigureRow } from '../../ui/rows';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
+import { Dispute } from './dispute';
 import { STATUS_TONES } from './status-tones';
 
 const TEXT = {
@@ -163,8 +165,14 @@ export function PayslipScreen() {
             )}
             <History earning={earning} />{' '}
             <Card>
+              <Dispute earning={earning} />
+              <MessagesLink applicationId={earning.applicationId} />
               <ConditionsLink applicationId={earning.applicationId} />
             </Card>
+            <FeedbackCard
+              applicationId={earning.applicationId}
+              isWorked={earning.checkIn !== null}
+            />
           </>
         )}
       </QueryView>

@@ -1,8 +1,9 @@
 import type { Application } from '@single-shift/api-client';
-import { addDays, dayOf } from '@single-shift/rules';
+import { addDays, dayOf, takesClocking } from '@single-shift/rules';
 import { dotted, formatShiftTime } from '@single-shift/words';
 import { router } from 'expo-router';
 import { ApplicationTags } from '../../components/application-tags';
+import { Reconfirm } from '../../components/reconfirm';
 import { useApplications } from '../../data/applications';
 import { useNow } from '../../data/clock';
 import { itemsOf } from '../../data/paging';
@@ -21,6 +22,10 @@ const TEXT = {
   none: { ja: '予定のシフトはありません', en: 'No upcoming shift' },
   find: { ja: '空いている日のシフトをさがしましょう', en: 'Find one for a day when you are free' },
 };
+
+/** The card stays past the end for someone who has yet to clock out. */
+const isStillAtWork = ({ clockedInAt, clockedOutAt, posting }: Application, now: Date) =>
+  clockedInAt !== null && !clockedOutAt && takesClocking(posting, now);
 
 function NextShiftCard({ booking, today }: { booking: Application; today: string }) {
   const { t, language } = useLanguage();
@@ -54,8 +59,16 @@ export function NextShift() {
   const { data } = useApplications('confirmed');
   if (!data) return null;
 
-  const booking = itemsOf(data).find(({ posting }) => new Date(posting.endsAt) > now);
-  if (booking) return <NextShiftCard booking={booking} today={dayOf(now)} />;
+  const booking = itemsOf(data).find(
+    (each) => new Date(each.posting.endsAt) > now || isStillAtWork(each, now),
+  );
+  if (booking)
+    return (
+      <>
+        <NextShiftCard booking={booking} today={dayOf(now)} />
+        <Reconfirm application={booking} />
+      </>
+    );
   return (
     <Card>
       <LinkRow

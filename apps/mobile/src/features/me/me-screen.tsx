@@ -22,6 +22,7 @@ import { Divider } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
+import { RecordCard } from './record-card';
 
 const ID_TONES = { none: 'plain', pending: 'notice', verified: 'good', rejected: 'bad' } as const;
 
@@ -91,6 +92,7 @@ export function MeScreen() {
           onPress={() => router.push('/settings')}
         />
       </Card>
+      <RecordCard />
       <Card>
         <Text bold>{agency?.name}</Text>
         <AgencyContact />

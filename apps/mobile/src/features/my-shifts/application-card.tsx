@@ -8,9 +8,11 @@ import {
 } from '@single-shift/words';
 import { router } from 'expo-router';
 import { ApplicationTags } from '../../components/application-tags';
+import { MessagesLink } from '../../components/booking-links';
 import { Changes } from '../../components/changes';
 import { DocumentsNote } from '../../components/documents-note';
 import { LeaveShift } from '../../components/leave-shift';
+import { Reconfirm } from '../../components/reconfirm';
 import { SentNotice } from '../../components/sent-notice';
 import { ShiftSummary } from '../../components/shift-summary';
 import { useNow } from '../../data/clock';
@@ -68,7 +70,12 @@ export function ApplicationCard({ application }: { application: Application }) {
           </Text>
         ) : null}
       </Tappable>
-      <SentNotice application={application} /> <DocumentsNote application={application} />{' '}
+      <SentNotice application={application} />
+      <Reconfirm key={`reconfirm ${application.id}`} application={application} />
+      {(application.unreadMessages > 0 || application.documentsNeeded.length > 0) && (
+        <MessagesLink applicationId={application.id} unread={application.unreadMessages} />
+      )}{' '}
+      <DocumentsNote application={application} />{' '}
       <Changes key={`changes ${application.id}`} application={application} />
       <LeaveShift key={application.id} application={application} />
     </Card>

@@ -21,6 +21,11 @@ const TEXT = {
     ja: '事務局が確認すると確定します。確定後のキャンセルは、開始の24時間前までです。',
     en: 'The agency will confirm your place. After that you can cancel up to 24 hours before the start.',
   },
+  atOnce: {
+    ja: '応募すると、その場で確定することがあります。確定後のキャンセルは、開始の24時間前までです。',
+    en: 'This may be confirmed the moment you apply. After that you can cancel up to 24 hours before the start.',
+  },
+  booked: { ja: 'シフトが確定しました', en: 'Your shift is confirmed' },
   apply: { ja: '応募する', en: 'Apply' },
   sent: { ja: '応募しました', en: 'Application sent' },
   answerBy: (time: string) => ({
@@ -45,19 +50,25 @@ export function ApplySheet({ posting, onClose }: { posting: Posting; onClose: ()
     router.navigate(href);
   }
   if (apply.data) {
+    const isBooked = apply.data.status === 'confirmed';
     return (
       <Sheet
         title={posting.title}
         onClose={onClose}
         footer={
-          <Button label={t(TEXT.seeShifts)} onPress={() => leaveFor('/shifts?section=applied')} />
+          <Button
+            label={t(TEXT.seeShifts)}
+            onPress={() => leaveFor(`/shifts?section=${apply.data.status}`)}
+          />
         }
       >
         <Placeholder
           icon={CircleCheckIcon}
           tone="good"
-          title={t(TEXT.sent)}
-          body={t(TEXT.answerBy(formatInstant(apply.data.expiresAt, language)))}
+          title={t(isBooked ? TEXT.booked : TEXT.sent)}
+          body={
+            isBooked ? undefined : t(TEXT.answerBy(formatInstant(apply.data.expiresAt, language)))
+          }
         />
         <DocumentsNote application={apply.data} />{' '}
         {isFirstTime && (
@@ -80,7 +91,7 @@ export function ApplySheet({ posting, onClose }: { posting: Posting; onClose: ()
       <Card>
         <ShiftSummary posting={posting} />
       </Card>
-      <Text quiet>{t(TEXT.terms)}</Text>
+      <Text quiet>{t(posting.autoConfirm === 'off' ? TEXT.terms : TEXT.atOnce)}</Text>
     </Sheet>
   );
 }

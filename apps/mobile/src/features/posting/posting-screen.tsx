@@ -20,6 +20,7 @@ import { Heading, Text } from '../../ui/text';
 import { ApplyFooter } from './apply-footer';
 import { ApplySheet } from './apply-sheet';
 import { PayCard } from './pay-card';
+import { VenueRatingLine } from './venue-rating';
 
 const TEXT = {
   dayCard: { ja: '当日の案内を見る', en: 'Open the shift day card' },
@@ -49,6 +50,7 @@ function PostingDetails({ posting }: { posting: Posting }) {
           <Detail key={field} label={fieldName(field, language)} value={value} />
         ))}
       </Card>
+      <VenueRatingLine venueId={posting.venueId} />
       <PlaceCard posting={posting} />
     </>
   );

@@ -35,6 +35,7 @@ const STAGES = {
     'quiz',
     'videos/[id]',
     'gift-codes',
+    'messages/[id]',
     'hours',
     'conditions/[id]',
   ],

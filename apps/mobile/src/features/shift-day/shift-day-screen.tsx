@@ -1,28 +1,27 @@
 import type { Application } from '@single-shift/api-client';
-import { takesDayNotices } from '@single-shift/rules';
 import { dotted, formatShiftTime } from '@single-shift/words';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { ApplicationTags } from '../../components/application-tags';
+import { ConditionsLink, MessagesLink } from '../../components/booking-links';
 import { Changes } from '../../components/changes';
-import { ConditionsLink } from '../../components/conditions-link';
+import { FeedbackCard } from '../../components/feedback-card';
 import { LeaveShift } from '../../components/leave-shift';
 import { PlaceCard } from '../../components/place-card';
 import { QueryView } from '../../components/query-view';
+import { Reconfirm } from '../../components/reconfirm';
 import { Screen } from '../../components/screen';
 import { SentNotice } from '../../components/sent-notice';
 import { useApplication } from '../../data/applications';
 import { useNow } from '../../data/clock';
 import { useLanguage } from '../../i18n/language';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { ClockIcon, FileTextIcon } from '../../ui/icons';
+import { FileTextIcon } from '../../ui/icons';
 import { LinkRow } from '../../ui/rows';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { Checklist } from './checklist';
+import { ClockedTimes, DayActions, dayStepsOf } from './day-actions';
 import { DayContact } from './day-contact';
-import { LateSheet, RUNNING_LATE } from './late-sheet';
 
 const TEXT = {
   title: { ja: '当日の案内', en: 'Shift day' },
@@ -34,6 +33,7 @@ function DayCard({ application }: { application: Application }) {
   const { t, language } = useLanguage();
   const { onHero, quietOnHero } = useTheme().colors;
   const { posting } = application;
+  const now = useNow();
   return (
     <>
       <Card hero>
@@ -46,6 +46,8 @@ function DayCard({ application }: { application: Application }) {
         </Text>
         <Text color={quietOnHero}>{posting.title}</Text>
       </Card>
+      <ClockedTimes application={application} />
+      <Reconfirm application={application} />
       <SentNotice application={application} />
       <Changes application={application} />
       <PlaceCard posting={posting} />
@@ -57,8 +59,12 @@ function DayCard({ application }: { application: Application }) {
           label={t(TEXT.details)}
           onPress={() => router.navigate(`/postings/${posting.id}`)}
         />
+        <MessagesLink applicationId={application.id} unread={application.unreadMessages} />
         <ConditionsLink applicationId={application.id} /> <LeaveShift application={application} />
       </Card>
+      {new Date(posting.startsAt) <= now && (
+        <FeedbackCard applicationId={application.id} isWorked={new Date(posting.endsAt) <= now} />
+      )}
     </>
   );
 }
@@ -67,25 +73,17 @@ export function ShiftDayScreen() {
   const { t } = useLanguage();
   const now = useNow();
   const query = useApplication(useLocalSearchParams<{ id: string }>().id);
-  const [isLate, setIsLate] = useState(false);
   const application = query.data;
-  const isShiftDay =
-    application?.status === 'confirmed' && takesDayNotices(application.posting, now);
+  const steps = application && dayStepsOf(application, now);
+  const hasStep = steps && (steps.direction !== undefined || steps.mayBeLate);
   return (
     <Screen
       title={t(TEXT.title)}
       source={query}
       actions={application && <ApplicationTags application={application} />}
-      footer={
-        isShiftDay && (
-          <Button icon={ClockIcon} label={t(RUNNING_LATE)} onPress={() => setIsLate(true)} />
-        )
-      }
+      footer={application && hasStep && <DayActions application={application} {...steps} />}
     >
       <QueryView query={query}>{(loaded) => <DayCard application={loaded} />}</QueryView>
-      {isLate && application && (
-        <LateSheet application={application} onClose={() => setIsLate(false)} />
-      )}
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ export function ApplicantsPage() {
         onChange={(each) => navigate({ search: { status: each } })}
       />
       <Section>
-        <ApplicationTable list={useApplications({ status })} empty={t(NONE)} />
+        <ApplicationTable list={useApplications({ status, limit: 100 })} empty={t(NONE)} />
       </Section>
     </Page>
   );

@@ -12,6 +12,7 @@ import { useLanguage } from '../../i18n/language.ts';
 import { Page, Section } from '../../ui/page.tsx';
 import { PagedTable } from '../../ui/paged-table.tsx';
 import { Tag } from '../../ui/tag.tsx';
+import { Disputes } from './disputes.tsx';
 
 const TEXT = {
   toApprove: { ja: '承認待ち', en: 'To approve' },
@@ -49,6 +50,7 @@ export function AttendancePage() {
   );
   return (
     <Page title={t(PAGES.attendance)}>
+      <Disputes />
       <Section title={t(TEXT.toApprove)}>
         <PagedTable
           list={{ query, items: postings }}

@@ -1,8 +1,9 @@
 import { Button, Checkbox, Group } from '@mantine/core';
 import type { StaffPosting } from '@single-shift/api-client';
-import { fullName, sumOf } from '@single-shift/rules';
+import { fullName, sumOf, takesClocking } from '@single-shift/rules';
 import { dotted, formatDay, formatHours, formatYen } from '@single-shift/words';
 import { useParams } from '@tanstack/react-router';
+import { CrewActions } from '../../components/crew-actions.tsx';
 import { WorkerCell } from '../../components/worker-cell.tsx';
 import { useRoster } from '../../data/attendance.ts';
 import { useNow } from '../../data/clock.ts';
@@ -10,17 +11,25 @@ import { usePosting } from '../../data/postings.ts';
 import { useMay } from '../../data/session.ts';
 import { COMMON, PAGES } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
+import { ActionButton } from '../../ui/action-button.tsx';
 import { Figures, Page, Section } from '../../ui/page.tsx';
 import { PagedTable } from '../../ui/paged-table.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
+import { ClockCell } from './clock-cell.tsx';
 import { HoursCell } from './hours-cell.tsx';
+import { printSheet } from './print-sheet.ts';
 import { RowActions } from './row-actions.tsx';
 import { RowStatus } from './row-status.tsx';
+import { SetTimesDialog } from './set-times-dialog.tsx';
 import { type SheetRow, useRosterSheet } from './use-roster-sheet.ts';
 
 const TEXT = {
   booked: { ja: '確定', en: 'Booked' },
-  approved: { ja: '承認済み', en: 'Approved' },
+  present: { ja: '出勤', en: 'Clocked in' },
+  clock: { ja: '打刻', en: 'Clock' },
+  print: { ja: 'QRコードと出勤簿を印刷', en: 'Print code and roster' },
+  selectAll: { ja: '全員を選ぶ', en: 'Select all' },
+  selectNone: { ja: '選択を外す', en: 'Select none' },
   open: { ja: '承認待ち', en: 'To approve' },
   openPay: { ja: '承認待ちの給与', en: 'Pay to approve' },
   selected: (count: number) => ({ ja: `${count}名を選択中`, en: `${count} selected` }),
@@ -39,9 +48,11 @@ function shownPay({ isOpen, yen, line }: SheetRow): string {
 function Roster({ posting }: { posting: StaffPosting }) {
   const { t, language } = useLanguage();
   const now = useNow();
-  const mayRecord = useMay()('coordinator') && new Date(posting.startsAt) <= now;
+  const mayManage = useMay()('coordinator');
+  const mayRecord = mayManage && new Date(posting.startsAt) <= now;
   const roster = useRoster(posting.id);
-  const { rowOf, approve } = useRosterSheet(new Date(posting.endsAt) <= now);
+  const presentCount = roster.items.filter(({ application }) => application.clockedInAt).length;
+  const { rowOf, approve } = useRosterSheet(new Date(posting.endsAt) <= now, presentCount > 0);
   const rows = roster.items.map(rowOf);
   const [open, ticked] = [rows.filter((row) => row.isOpen), rows.filter((row) => row.isTicked)];
 
@@ -49,13 +60,22 @@ function Roster({ posting }: { posting: StaffPosting }) {
     open.length > 0 && {
       title: t(TEXT.selected(ticked.length)),
       actions: (
-        <Button
-          disabled={ticked.length === 0}
-          loading={approve.isPending}
-          onClick={() => approve.mutate(ticked)}
-        >
-          {t(TEXT.approveAll(payOf(ticked)))}
-        </Button>
+        <>
+          <Button
+            variant="subtle"
+            onClick={() => open.forEach((row) => row.tick(ticked.length < open.length))}
+          >
+            {t(ticked.length < open.length ? TEXT.selectAll : TEXT.selectNone)}
+          </Button>
+          <SetTimesDialog rows={ticked} />
+          <Button
+            disabled={ticked.length === 0}
+            loading={approve.isPending}
+            onClick={() => approve.mutate(ticked)}
+          >
+            {t(TEXT.approveAll(payOf(ticked)))}
+          </Button>
+        </>
       ),
     };
   const nameCell = ({ line: { application }, isOpen, isTicked, tick }: SheetRow) => (
@@ -75,14 +95,22 @@ function Roster({ posting }: { posting: StaffPosting }) {
     <Page
       title={`${posting.title} ${formatHours(posting, language)}`}
       above={dotted(t(PAGES.attendance), formatDay(posting.date, language), posting.venueName)}
+      actions={
+        mayManage &&
+        posting.status !== 'draft' && (
+          <>
+            <CrewActions posting={posting} />
+            <ActionButton size="sm" variant="default" run={() => printSheet(posting, language)}>
+              {t(TEXT.print)}
+            </ActionButton>
+          </>
+        )
+      }
     >
       <Figures
         figures={[
           [t(TEXT.booked), `${posting.filled - posting.waitingCount} / ${posting.slots}`],
-          [
-            t(TEXT.approved),
-            rows.filter(({ line }) => line.application.status === 'completed').length,
-          ],
+          [t(TEXT.present), presentCount],
           [t(TEXT.open), open.length],
           [t(TEXT.openPay), payOf(open)],
         ]}
@@ -94,6 +122,10 @@ function Roster({ posting }: { posting: StaffPosting }) {
           keyOf={(row) => row.id}
           columns={[
             { header: t(COMMON.worker), cell: nameCell },
+            (presentCount > 0 || takesClocking(posting, now)) && {
+              header: t(TEXT.clock),
+              cell: (row) => <ClockCell application={row.line.application} mayRecord={mayManage} />,
+            },
             {
               header: t(TEXT.hours),
               cell: (row) => <HoursCell row={row} isEditable={mayRecord} />,

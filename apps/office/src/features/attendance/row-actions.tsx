@@ -1,7 +1,8 @@
 import { Button, Group, Text } from '@mantine/core';
-import { attendanceForm, correctionForm, fullName } from '@single-shift/rules';
+import { attendanceForm, correctionForm, fullName, withTimesOfDay } from '@single-shift/rules';
 import { formatYen } from '@single-shift/words';
 import { ReasonDialog } from '../../components/reason-dialog.tsx';
+import { RecordToggles } from '../../components/record-toggles.tsx';
 import {
   approveHours,
   correctHours,
@@ -12,7 +13,7 @@ import {
 import { useLanguage } from '../../i18n/language.ts';
 import { ConfirmDialog, FormDialog } from '../../ui/form-dialog.tsx';
 import { HoursFields } from './hours-fields.tsx';
-import { typedHoursOf, withTimesOfDay } from './typed-hours.ts';
+import { typedHoursOf } from './typed-hours.ts';
 import type { SheetRow } from './use-roster-sheet.ts';
 
 const TEXT = {
@@ -53,12 +54,17 @@ export function RowActions({ row, onApprove }: { row: SheetRow; onApprove: () =>
           send={(values) => recordConsent(id, values)}
         />
       )}
+      <RecordToggles application={application} />
       {application.status === 'completed' && (
         <FormDialog
           label={t(TEXT.correct)}
           title={name}
-          schema={withTimesOfDay(line, correctionForm)}
-          defaults={{ ...typedHoursOf(line), extraYen: String(payslip?.extraYen ?? 0) }}
+          schema={withTimesOfDay(line.application.posting, correctionForm)}
+          defaults={{
+            ...typedHoursOf(line),
+            extraYen: String(payslip?.extraYen ?? 0),
+            entryCount: payslip?.entries.length,
+          }}
           send={(correction, key) => correctHours(id, correction, key)}
         >
           <HoursFields line={line} />
@@ -73,7 +79,7 @@ export function RowActions({ row, onApprove }: { row: SheetRow; onApprove: () =>
             label={t(TEXT.extra)}
             title={name}
             action={t(TEXT.approve)}
-            schema={withTimesOfDay(line, attendanceForm)}
+            schema={withTimesOfDay(line.application.posting, attendanceForm)}
             defaults={{ ...row.typed }}
             send={(approval) => approveHours(id, approval)}
           >

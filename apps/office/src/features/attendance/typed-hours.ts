@@ -2,16 +2,15 @@ import type { RosterLine } from '@single-shift/api-client';
 import {
   type Approval,
   attendanceForm,
-  fields,
-  instantNear,
+  clockedSpan,
   type Language,
   PAY_LINES,
   payDue,
   sumOf,
   timeOf,
+  withTimesOfDay,
 } from '@single-shift/rules';
 import { errorsIn } from '@single-shift/words';
-import { z } from 'zod';
 
 export interface TypedHours {
   checkIn: string;
@@ -20,26 +19,16 @@ export interface TypedHours {
   sentHomeEarly: boolean;
 }
 
-/** What was recorded, or else what was planned. */
-export function typedHoursOf({ application: { posting }, payslip }: RosterLine): TypedHours {
+/** What was recorded, or else clocked, or else planned. */
+export function typedHoursOf({ application, payslip }: RosterLine): TypedHours {
+  const { posting } = application;
+  const clocked = clockedSpan(posting, application);
   return {
-    checkIn: timeOf(payslip?.checkIn ?? posting.startsAt),
-    checkOut: timeOf(payslip?.checkOut ?? posting.endsAt),
+    checkIn: timeOf(payslip?.checkIn ?? clocked.checkIn),
+    checkOut: timeOf(payslip?.checkOut ?? clocked.checkOut),
     breakMinutes: String(payslip?.breakMinutes ?? posting.breakMinutes),
     sentHomeEarly: (payslip?.compensationYen ?? 0) > 0,
   };
-}
-
-const near = (planned: string) =>
-  fields.timeOfDay.transform((time) => instantNear(planned, time).toISOString());
-
-/** Lets an attendance form take times of day, each read as the one nearest to the plan. */
-export function withTimesOfDay<Output, Input>(
-  { application: { posting } }: RosterLine,
-  form: z.ZodType<Output, Input>,
-) {
-  const typed = z.looseObject({ checkIn: near(posting.startsAt), checkOut: near(posting.endsAt) });
-  return typed.pipe(form as z.ZodType<Output, z.output<typeof typed>>);
 }
 
 /** Worked out by the same rule as on the server. */
@@ -59,9 +48,9 @@ export function payFor(
 }
 
 export function readHours(line: RosterLine, typed: TypedHours, language: Language) {
-  const { data: approval, error } = withTimesOfDay(line, attendanceForm).safeParse(
-    typed,
-    errorsIn(language),
-  );
+  const { data: approval, error } = withTimesOfDay(
+    line.application.posting,
+    attendanceForm,
+  ).safeParse(typed, errorsIn(language));
   return { approval, yen: approval && payFor(line, approval), problem: error?.issues[0]?.message };
 }

@@ -7,7 +7,8 @@ import { useErrorText } from '../../ui/query-view.tsx';
 import { readHours, type TypedHours, typedHoursOf } from './typed-hours.ts';
 
 interface Edit {
-  typed?: TypedHours;
+  /** Only what was typed, so that the rest follows the clock. */
+  typed?: Partial<TypedHours>;
   isTicked?: boolean;
   /** Why the server would not approve it. */
   refusal?: string;
@@ -16,7 +17,7 @@ interface Edit {
 export type SheetRow = ReturnType<ReturnType<typeof useRosterSheet>['rowOf']>;
 
 /** The hours that are being typed into a roster, and their approval. */
-export function useRosterSheet(isOver: boolean) {
+export function useRosterSheet(isOver: boolean, isClocked: boolean) {
   const { language } = useLanguage();
   const errorText = useErrorText();
   const [edits, setEdits] = useState<Record<string, Edit>>({});
@@ -24,13 +25,12 @@ export function useRosterSheet(isOver: boolean) {
     setEdits((all) => ({ ...all, [id]: { ...all[id], ...change } }));
 
   function rowOf(line: RosterLine) {
-    const { id, status, dayNotice } = line.application;
-    // The plan is a fair guess only once the shift is over, and not for someone who sent a notice.
-    const {
-      typed = typedHoursOf(line),
-      isTicked = isOver && dayNotice === null,
-      refusal,
-    } = edits[id] ?? {};
+    const { id, status, dayNotice, clockedOutAt } = line.application;
+    // The plan is a fair guess only once the shift is over, on a crew that does not clock, and not
+    // for someone who sent a notice.
+    const isKnown = clockedOutAt !== null || (isOver && !isClocked && dayNotice === null);
+    const { typed: changes, isTicked = isKnown, refusal } = edits[id] ?? {};
+    const typed = { ...typedHoursOf(line), ...changes };
     const { approval, yen, problem } = readHours(line, typed, language);
     const isOpen = status === 'confirmed';
     return {
@@ -43,7 +43,7 @@ export function useRosterSheet(isOver: boolean) {
       problem: isOpen ? (problem ?? refusal) : undefined,
       isTicked: isOpen && isTicked && approval !== undefined,
       type: (change: Partial<TypedHours>) =>
-        edit(id, { typed: { ...typed, ...change }, refusal: undefined }),
+        edit(id, { typed: { ...changes, ...change }, refusal: undefined }),
       tick: (ticked: boolean) => edit(id, { isTicked: ticked }),
     };
   }

@@ -20,7 +20,7 @@ export function NewPostingPage() {
   const navigate = useNavigate();
   const state = useSchemaForm({
     schema: postingForm,
-    defaults: { breakMinutes: '0', noExperienceOk: true, dailyPayOk: true },
+    defaults: { breakMinutes: '0', autoConfirm: 'off', noExperienceOk: true, dailyPayOk: true },
     send: createPosting,
     onDone: ({ id }) =>
       navigate({ to: '/postings/$id', params: { id }, ignoreBlocker: true, replace: true }),

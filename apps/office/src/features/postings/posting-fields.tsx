@@ -1,9 +1,17 @@
 import { Group, SimpleGrid } from '@mantine/core';
 import type { StaffPosting } from '@single-shift/api-client';
+import { AUTO_CONFIRM_MODES } from '@single-shift/rules';
+import { AUTO_CONFIRM_LABELS } from '@single-shift/words';
 import { CategoryField } from '../../components/category-field.tsx';
 import { COMMON } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
-import { CheckField, LongTextField, NumberField, TextField } from '../../ui/inputs.tsx';
+import {
+  CheckField,
+  LongTextField,
+  NumberField,
+  SelectField,
+  TextField,
+} from '../../ui/inputs.tsx';
 import { Section } from '../../ui/page.tsx';
 import { Estimate } from './estimate.tsx';
 import { VenueField } from './venue-field.tsx';
@@ -37,10 +45,15 @@ export function PostingFields({ posting }: { posting?: StaffPosting }) {
     <>
       <Section title={t(TEXT.job)}>
         <TextField name="title" />
-        <SimpleGrid cols={{ base: 1, sm: 3 }}>
+        <SimpleGrid cols={{ base: 1, xs: 2, lg: 4 }}>
           <VenueField initial={posting && { value: posting.venueId, label: posting.venueName }} />
           <CategoryField />
           <NumberField name="slots" />
+          <SelectField
+            name="autoConfirm"
+            options={AUTO_CONFIRM_MODES}
+            labelOf={(mode) => t(AUTO_CONFIRM_LABELS[mode])}
+          />
         </SimpleGrid>
         <Group>
           {FLAGS.map((flag) => (

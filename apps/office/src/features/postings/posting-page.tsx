@@ -1,5 +1,6 @@
 import type { StaffPosting } from '@single-shift/api-client';
 import {
+  AUTO_CONFIRM_LABELS,
   CATEGORY_LABELS,
   dotted,
   fieldName,
@@ -10,6 +11,7 @@ import {
 } from '@single-shift/words';
 import { useParams } from '@tanstack/react-router';
 import { ApplicationTable } from '../../components/application-table.tsx';
+import { CrewActions } from '../../components/crew-actions.tsx';
 import { PostingTag } from '../../components/status-tags.tsx';
 import { useApplications } from '../../data/applications.ts';
 import { usePosting } from '../../data/postings.ts';
@@ -45,6 +47,7 @@ function PostingDetails({ posting }: { posting: StaffPosting }) {
     breakMinutes: formatDuration(posting.breakMinutes, language),
     deadline: formatInstant(posting.deadline, language),
     employerName: posting.employerName,
+    autoConfirm: t(AUTO_CONFIRM_LABELS[posting.autoConfirm]),
     meetingPoint: posting.meetingPoint,
     dayContact: posting.dayContact,
     duties: posting.duties.join('\n'),
@@ -63,7 +66,7 @@ export function PostingPage() {
   const { t, language } = useLanguage();
   const may = useMay();
   const { id } = useParams({ from: '/postings/$id' });
-  const applications = useApplications({ postingId: id, limit: 50 });
+  const applications = useApplications({ postingId: id, limit: 100 });
   return (
     <QueryView query={usePosting(id)}>
       {(posting) => (
@@ -83,7 +86,10 @@ export function PostingPage() {
           {posting.overtakenByYen !== null && (
             <Callout tone="bad">{t(TEXT.overtaken(formatYen(posting.overtakenByYen)))}</Callout>
           )}{' '}
-          <Section title={t(PAGES.applicants)}>
+          <Section
+            title={t(PAGES.applicants)}
+            actions={may('coordinator') && <CrewActions posting={posting} />}
+          >
             <ApplicationTable list={applications} about="posting" empty={t(TEXT.none)} />
           </Section>
           <Section title={t(TEXT.details)}>

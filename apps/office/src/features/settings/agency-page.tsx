@@ -38,6 +38,10 @@ const TEXT = {
     ja: '勤務先都合の中止・早上がりで支払う割合。60以上。',
     en: 'Owed when the employer cancels or sends someone home. At least 60.',
   },
+  autoApprove: {
+    ja: '開始までに出勤し、終了から15分以内に退勤した人は、事務局が不在でもその日に受け取れます。',
+    en: 'Whoever clocks in by the start and out within 15 minutes of the end can be paid that day with nobody in the office.',
+  },
   legal: { ja: '登録時に同意を得る文書', en: 'Agreed to at sign-up' },
 };
 
@@ -74,6 +78,7 @@ function AgencyEditor({ agency }: { agency: Agency }) {
           <NumberField name="payoutCutoff" description={t(TEXT.cutoff)} />
           <NumberField name="compensationPercent" description={t(TEXT.compensation)} />
         </SimpleGrid>
+        <CheckField name="autoApprove" description={t(TEXT.autoApprove)} />
       </Section>
       <Section title={t(PAGES.points)}>
         <CheckField name="pointsEnabled" description={t(TEXT.points)} />

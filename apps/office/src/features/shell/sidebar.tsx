@@ -1,5 +1,6 @@
 import { Group, Stack, Text } from '@mantine/core';
 import type { Attention, Staff } from '@single-shift/api-client';
+import { sumOf } from '@single-shift/rules';
 import { type Bilingual, dotted, STAFF_ROLE_LABELS } from '@single-shift/words';
 import { Link, type RegisteredRouter, useRouter } from '@tanstack/react-router';
 import {
@@ -17,6 +18,7 @@ import {
   MegaphoneIcon,
   ScaleIcon,
   SettingsIcon,
+  ShieldIcon,
   UserCheckIcon,
   UsersIcon,
   WalletIcon,
@@ -36,20 +38,31 @@ const ENTRIES: {
   to: keyof RegisteredRouter['routesByPath'];
   label: Bilingual;
   icon: LucideIcon;
-  count?: keyof Attention;
+  counts?: (keyof Attention)[];
 }[] = [
-  { to: '/', label: PAGES.today, icon: LayoutDashboardIcon, count: 'dayNotices' },
+  {
+    to: '/',
+    label: PAGES.today,
+    icon: LayoutDashboardIcon,
+    counts: ['dayNotices', 'toPhone', 'messages'],
+  },
   { to: '/postings', label: PAGES.postings, icon: ClipboardListIcon },
-  { to: '/applicants', label: PAGES.applicants, icon: UserCheckIcon, count: 'waiting' },
-  { to: '/attendance', label: PAGES.attendance, icon: ClockIcon, count: 'toApprove' },
-  { to: '/payouts', label: PAGES.payouts, icon: WalletIcon, count: 'payouts' },
-  { to: '/identity', label: PAGES.identity, icon: IdCardIcon, count: 'identityChecks' },
+  { to: '/applicants', label: PAGES.applicants, icon: UserCheckIcon, counts: ['waiting'] },
+  {
+    to: '/attendance',
+    label: PAGES.attendance,
+    icon: ClockIcon,
+    counts: ['toApprove', 'disputes'],
+  },
+  { to: '/payouts', label: PAGES.payouts, icon: WalletIcon, counts: ['payouts'] },
+  { to: '/identity', label: PAGES.identity, icon: IdCardIcon, counts: ['identityChecks'] },
   { to: '/workers', label: PAGES.workers, icon: UsersIcon },
   { to: '/venues', label: PAGES.venues, icon: BuildingIcon },
   { to: '/training', label: PAGES.training, icon: GraduationCapIcon },
-  { to: '/points', label: PAGES.points, icon: CoinsIcon, count: 'exchanges' },
+  { to: '/points', label: PAGES.points, icon: CoinsIcon, counts: ['exchanges'] },
   { to: '/promotions', label: PAGES.promotions, icon: MegaphoneIcon },
-  { to: '/compliance', label: PAGES.law, icon: ScaleIcon, count: 'overtaken' },
+  { to: '/compliance', label: PAGES.law, icon: ScaleIcon, counts: ['overtaken'] },
+  { to: '/reports', label: PAGES.reports, icon: ShieldIcon, counts: ['reports'] },
   { to: '/mail', label: PAGES.mail, icon: MailIcon },
   { to: '/staff', label: PAGES.staff, icon: KeyRoundIcon },
   { to: '/audit', label: PAGES.audit, icon: HistoryIcon },
@@ -70,8 +83,8 @@ export function Sidebar({ staff, onNavigate }: { staff: Staff; onNavigate: () =>
       <Text fz={20} fw={700} c="white" p="sm" visibleFrom="md">
         Single Shift
       </Text>
-      {entries.map(({ to, label, icon: Icon, count }) => {
-        const waiting = (count && attention?.[count]) ?? 0;
+      {entries.map(({ to, label, icon: Icon, counts = [] }) => {
+        const waiting = sumOf(counts, (count) => attention?.[count] ?? 0);
         return (
           <Link key={to} to={to} className={classes.link} onClick={onNavigate}>
             <Icon size={18} aria-hidden />

@@ -1,19 +1,14 @@
-import { Group, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import type { StaffApplication } from '@single-shift/api-client';
 import { fullName } from '@single-shift/rules';
 import { describeTermChange, dotted } from '@single-shift/words';
-import { PhoneLink } from '../../components/phone-link.tsx';
-import { PostingCell } from '../../components/posting-cell.tsx';
-import { WorkerCell } from '../../components/worker-cell.tsx';
 import { recordAcceptance, recordTold, useApplications } from '../../data/applications.ts';
-import { useMay } from '../../data/session.ts';
-import { COMMON } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { ActionButton } from '../../ui/action-button.tsx';
 import { ConfirmDialog } from '../../ui/form-dialog.tsx';
-import { Section, TwoLines } from '../../ui/page.tsx';
-import { PagedTable } from '../../ui/paged-table.tsx';
+import { TwoLines } from '../../ui/page.tsx';
 import { Tag } from '../../ui/tag.tsx';
+import { BookingList } from './booking-list.tsx';
 
 const TEXT = {
   title: { ja: '電話で伝える人', en: 'To phone' },
@@ -52,7 +47,7 @@ function Outcome({ application }: Props) {
   const { t } = useLanguage();
   const { id, unseenSequence, awaitsAcceptance, worker } = application;
   return (
-    <Group gap={6} wrap="nowrap">
+    <>
       {awaitsAcceptance && (
         <ConfirmDialog label={t(TEXT.accepted)} run={() => recordAcceptance(application)}>
           <Text>{t(TEXT.acceptedNote(fullName(worker)))}</Text>
@@ -61,34 +56,20 @@ function Outcome({ application }: Props) {
       {unseenSequence !== null && (
         <ActionButton run={() => recordTold(id, unseenSequence)}>{t(TEXT.told)}</ActionButton>
       )}
-    </Group>
+    </>
   );
 }
 
 /** Someone who has not seen a cancellation will turn up for it. */
 export function ToPhone() {
   const { t } = useLanguage();
-  const may = useMay();
-  const list = useApplications({ toPhone: true });
-  if (list.items.length === 0) return null;
   return (
-    <Section title={t(TEXT.title)}>
-      <PagedTable
-        list={list}
-        empty=""
-        keyOf={({ id }) => id}
-        columns={[
-          { header: t(COMMON.worker), cell: ({ worker }) => <WorkerCell worker={worker} /> },
-          { header: t(TEXT.what), cell: (application) => <News application={application} /> },
-          { header: t(COMMON.shift), cell: ({ posting }) => <PostingCell posting={posting} /> },
-          { header: t(COMMON.phone), cell: ({ worker }) => <PhoneLink phone={worker.phone} /> },
-          may('coordinator') && {
-            header: t(COMMON.actions),
-            kind: 'actions',
-            cell: (application) => <Outcome application={application} />,
-          },
-        ]}
-      />
-    </Section>
+    <BookingList
+      title={t(TEXT.title)}
+      list={useApplications({ toPhone: true })}
+      applicationOf={(application) => application}
+      detail={{ header: t(TEXT.what), cell: (application) => <News application={application} /> }}
+      actions={(application) => <Outcome application={application} />}
+    />
   );
 }

@@ -12,6 +12,7 @@ import { formatCount, PAGES } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { TextLink } from '../../ui/links.tsx';
 import { Figures, Page, Section } from '../../ui/page.tsx';
+import { Unanswered, UnreadMessages } from './crew-lists.tsx';
 import { DayNotices } from './day-notices.tsx';
 import { ToPhone } from './to-phone.tsx';
 
@@ -61,6 +62,8 @@ export function TodayPage() {
         ]}
       />
       <ToPhone /> <DayNotices />
+      <UnreadMessages />
+      <Unanswered />
       <Section title={t(TEXT.waiting)}>
         <ApplicationTable list={waiting} empty={t(TEXT.allAnswered)} />
       </Section>

@@ -1,5 +1,5 @@
 import { Group, SimpleGrid } from '@mantine/core';
-import { venueForm } from '@single-shift/rules';
+import { venueEditForm, venueForm } from '@single-shift/rules';
 import { dotted, fieldName, prefectureName } from '@single-shift/words';
 import { useNavigate, useSearch } from '@tanstack/react-router';
 import { PrefectureField } from '../../components/prefecture-field.tsx';
@@ -92,6 +92,7 @@ export function VenuesPage() {
                     {...dialog}
                     label={t(COMMON.edit)}
                     title={venue.name}
+                    schema={venueEditForm}
                     defaults={venue}
                     send={(values) => editVenue(venue.id, values)}
                   >

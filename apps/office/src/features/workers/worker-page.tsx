@@ -18,6 +18,7 @@ import { Callout } from '../../ui/tag.tsx';
 import { LimitsSection } from './limits-section.tsx';
 import { PaySection } from './pay-section.tsx';
 import { PointsSection } from './points-section.tsx';
+import { SuspensionButton, SuspensionNote } from './suspension.tsx';
 
 const TEXT = {
   profile: { ja: 'プロフィール', en: 'Profile' },
@@ -57,7 +58,19 @@ export function WorkerPage() {
   return (
     <QueryView query={useWorker(id)}>
       {(worker) => (
-        <Page title={fullName(worker)} above={t(PAGES.workers)} actions={!worker.deleted && reset}>
+        <Page
+          title={fullName(worker)}
+          above={t(PAGES.workers)}
+          actions={
+            !worker.deleted && (
+              <>
+                {may('coordinator') && <SuspensionButton worker={worker} />}
+                {reset}
+              </>
+            )
+          }
+        >
+          <SuspensionNote worker={worker} />
           {issued && (
             <Callout tone="notice">
               {t(TEXT.code(issued.code, formatInstant(issued.expiresAt, language)))}

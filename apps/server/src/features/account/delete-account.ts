@@ -4,6 +4,7 @@ import type { Job } from '../../platform/feature.ts';
 import { refused } from '../../platform/problem.ts';
 import { write } from '../../platform/write.ts';
 import { askForPassword, eraseAccount, lockAccount } from '../auth/index.ts';
+import { eraseFeedback } from '../feedback/index.ts';
 import { eraseIdentity } from '../identity/index.ts';
 import { eraseRecipient } from '../notifications/index.ts';
 import { forgetPayoutAccounts } from '../pay/index.ts';
@@ -23,6 +24,7 @@ const PERSONAL_TABLES = [
   'notifications',
   'device_tokens',
   'day_notices',
+  'messages',
   'bank_accounts',
 ];
 
@@ -47,6 +49,7 @@ export async function deleteAccount(
     await forgetPayoutAccounts(tx, workerId);
     await eraseIdentity(tx, workerId);
     await erasePoints(tx, workerId);
+    await eraseFeedback(tx, workerId);
     await eraseDeclarations(tx, workerId);
     await eraseProfile(tx, workerId);
     await eraseAccount(tx, workerId);

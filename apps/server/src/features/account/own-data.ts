@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Context, SignedIn, WorkerActor } from '../../platform/context.ts';
 import { readAll } from '../../platform/db/page.ts';
+import { ownFeedbackSchema, readOwnFeedback } from '../feedback/index.ts';
 import {
   bankAccountSchema,
   currentBankAccount,
@@ -11,7 +12,12 @@ import { notificationSchema, readInbox } from '../notifications/index.ts';
 import { earningSchema, listEarnings, listOwnPayouts, payoutSchema } from '../pay/index.ts';
 import { exchangeSchema, listOwnExchanges, pointEntrySchema, readPoints } from '../points/index.ts';
 import { readScheduleOf, scheduleSchema } from '../schedule/index.ts';
-import { applicationSchema, listOwnApplications } from '../shifts/index.ts';
+import {
+  applicationSchema,
+  listOwnApplications,
+  listOwnMessages,
+  messageSchema,
+} from '../shifts/index.ts';
 import { listOwnSessions, ownSessionSchema } from '../training/index.ts';
 import { meSchema, readMe } from './me.ts';
 
@@ -20,6 +26,8 @@ export const ownDataSchema = z
     exportedAt: z.date(),
     account: meSchema,
     identity: identitySchema,
+    feedback: ownFeedbackSchema,
+    messages: z.array(messageSchema),
     schedule: scheduleSchema,
     bankAccount: bankAccountSchema.nullable(),
     applications: z.array(applicationSchema),
@@ -39,6 +47,8 @@ export async function readOwnData(context: Context<SignedIn<WorkerActor>>) {
     exportedAt: now,
     account: await readMe(context),
     identity: await readIdentity(db, actor.id),
+    feedback: await readOwnFeedback(context),
+    messages: await readAll((page) => listOwnMessages(context, page)),
     schedule: await readScheduleOf(context, actor.id),
     bankAccount: await currentBankAccount(db, actor.id),
     applications: await readAll((page) => listOwnApplications(context, page)),

@@ -15,6 +15,7 @@ const agencySchema = z
     paydayOfMonth: z.int(),
     payoutCutoff: z.string(),
     compensationPercent: z.int(),
+    autoApprove: z.boolean(),
     pointsEnabled: z.boolean(),
     resetByMail: z.boolean().describe('False when a reset code must be asked for by phone.'),
     mapTiles: z.object({ url: z.string(), credit: z.string() }),

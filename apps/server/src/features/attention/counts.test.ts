@@ -21,6 +21,9 @@ test('staff see what waits for them, the most pressing first', async ({ app }) =
     identityChecks: 0,
     payouts: 0,
     exchanges: 0,
+    messages: 0,
+    disputes: 0,
+    reports: 0,
     toPhone: 0,
     overtaken: 0,
   });

@@ -12,6 +12,7 @@ export { askForPassword } from './sign-in.ts';
 export { signUp } from './sign-up.ts';
 export { addApiToken, addStaff } from './staff-accounts.ts';
 export { hasAdmin } from './staff-view.ts';
+export { limitRequests } from './throttle.ts';
 
 export const auth: Feature = {
   name: 'auth',

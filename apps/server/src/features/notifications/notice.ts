@@ -12,10 +12,18 @@ export const payloadWith = <Shape extends z.ZodRawShape>(more: Shape) =>
       .extend(more),
     z
       .object({
-        type: z.enum(['posting_changed', 'record_reversed', 'pay_corrected']),
+        type: z.enum([
+          'posting_changed',
+          'record_reversed',
+          'pay_corrected',
+          'reconfirm',
+          'message',
+          'dispute_refused',
+        ]),
         applicationId: z.string(),
       })
       .extend(more),
+    z.object({ type: z.literal('suspension'), until: z.string().nullable() }).extend(more),
     z.object({ type: z.literal('card_expiring'), expiresOn: z.string() }).extend(more),
     z.object({ type: z.literal('training_cancelled'), sessionId: z.string() }).extend(more),
     z

@@ -27,6 +27,19 @@ function titleOf(notice: Notice): Bilingual {
         : STATUS_TITLES[notice.status];
     case 'posting_changed':
       return { ja: 'シフトの内容が変わりました', en: 'Your shift has changed' };
+    case 'reconfirm':
+      return { ja: '明日のシフト、予定どおり行けますか？', en: 'Are you still coming tomorrow?' };
+    case 'message':
+      return { ja: '事務局からのメッセージ', en: 'A message from the agency' };
+    case 'dispute_refused':
+      return { ja: '勤務時間は記録のままとなりました', en: 'Your recorded hours stand' };
+    case 'suspension':
+      return notice.until
+        ? {
+            ja: `${formatFullDay(notice.until, 'ja')}まで応募が停止されます`,
+            en: `You cannot apply until after ${formatFullDay(notice.until, 'en')}`,
+          }
+        : { ja: '応募を再開できます', en: 'You can apply again' };
     case 'record_reversed':
       return { ja: '勤務の記録が取り消されました', en: 'The record of your shift was taken back' };
     case 'pay_corrected':

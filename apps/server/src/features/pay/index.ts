@@ -1,5 +1,8 @@
 import type { Feature } from '../../platform/feature.ts';
 import { attendanceRoutes } from './attendance/routes.ts';
+import { autoApproveJob } from './clock/clock.ts';
+import { clockRoutes } from './clock/routes.ts';
+import { disputeRoutes } from './disputes/routes.ts';
 import { earningRoutes } from './earnings/routes.ts';
 import { invariants } from './invariants.ts';
 import { staffPayoutRoutes } from './payouts/staff-routes.ts';
@@ -19,8 +22,15 @@ export { dropTaxTable, listTaxTables, storeTaxTable } from './tax/tables.ts';
 
 export const pay: Feature = {
   name: 'pay',
-  routes: [...earningRoutes, ...workerPayoutRoutes, ...attendanceRoutes, ...staffPayoutRoutes],
-  jobs: [sendTransferJob],
+  routes: [
+    ...earningRoutes,
+    ...workerPayoutRoutes,
+    ...attendanceRoutes,
+    ...clockRoutes,
+    ...disputeRoutes,
+    ...staffPayoutRoutes,
+  ],
+  jobs: [sendTransferJob, autoApproveJob],
   sweeps: [
     { name: 'exchange with the payout provider', everySeconds: 1, run: exchangeWithProvider },
   ],

@@ -1,6 +1,7 @@
 import type {
   Breach,
   Day,
+  DisputeInput,
   PayoutKind,
   PayoutStatus,
   RecordedTimes,
@@ -25,6 +26,15 @@ declare module '../../platform/db/tables.ts' {
       sentHomeEarly: Generated<boolean>;
       breaches: Breach[];
       approvedAt: Date;
+    };
+    clockCodes: { postingId: string; code: string };
+    clockings: { applicationId: string; clockedInAt: Date | null; clockedOutAt: Date | null };
+    hourDisputes: DisputeInput & {
+      id: string;
+      applicationId: string;
+      status: 'open' | 'upheld' | 'refused';
+      answer: string | null;
+      createdAt: Date;
     };
     employmentRuns: {
       workerId: string;

@@ -4,32 +4,38 @@ import { changeRoutes } from './applications/change-routes.ts';
 import { expireUnanswered } from './applications/expire.ts';
 import { staffApplicationRoutes } from './applications/staff-routes.ts';
 import { workerApplicationRoutes } from './applications/worker-routes.ts';
+import { askToReconfirm } from './crew/reconfirmation.ts';
+import { crewRoutes } from './crew/routes.ts';
 import { dayNoticeRoutes } from './day-notices/routes.ts';
 import { invariants } from './invariants.ts';
+import { messageRoutes } from './messages/routes.ts';
 import { cancelRoutes } from './postings/cancel-routes.ts';
 import { staffPostingRoutes } from './postings/staff-routes.ts';
 import { workerPostingRoutes } from './postings/worker-routes.ts';
 import { venueRoutes } from './venues/routes.ts';
 
+export { recordAcceptance } from './applications/acceptance.ts';
 export { apply } from './applications/apply.ts';
 export { concludeShift, reopenBooking } from './applications/conclude.ts';
 export { confirm } from './applications/confirm.ts';
 export { decline } from './applications/decline.ts';
 export { eraseApplications } from './applications/erase.ts';
 export { lockApplication, type LockedApplication } from './applications/lock.ts';
-export { shiftSummary } from './applications/notice.ts';
+export { checkBooked } from './applications/move.ts';
+export { noticeAbout, shiftSummary } from './applications/notice.ts';
 export { reviseWorker } from './applications/revise-worker.ts';
 export {
   listStaffApplications,
   readStaffApplication,
-  readStaffApplications,
   staffApplicationSchema,
+  withStaffApplications,
 } from './applications/staff-view.ts';
 export { conditionsOf, currentTermsOf } from './applications/terms.ts';
 export { needsPhoneCall } from './applications/unseen.ts';
 export { applicationSchema } from './applications/view.ts';
-export { listOwnApplications } from './applications/worker-view.ts';
+export { listOwnApplications, readOwnApplication } from './applications/worker-view.ts';
 export { sendDayNotice } from './day-notices/send.ts';
+export { isForTheOffice, listOwnMessages, messageSchema } from './messages/view.ts';
 export {
   dropMinimumWage,
   minimumWageOf,
@@ -38,6 +44,7 @@ export {
 } from './minimum-wages.ts';
 export { createPosting } from './postings/create.ts';
 export { editPosting } from './postings/edit.ts';
+export { readPublishedPosting } from './postings/view.ts';
 export { createVenue } from './venues/create.ts';
 
 export const shifts: Feature = {
@@ -51,10 +58,13 @@ export const shifts: Feature = {
     ...changeRoutes,
     ...cancelRoutes,
     ...dayNoticeRoutes,
+    ...crewRoutes,
+    ...messageRoutes,
   ],
   sweeps: [
     { name: 'expire applications', everySeconds: 5, run: expireUnanswered },
     { name: 'cancel unaccepted changes', everySeconds: 5, run: cancelUnaccepted },
+    { name: 'ask to reconfirm', everySeconds: 30, run: askToReconfirm },
   ],
   invariants,
 };

@@ -18,6 +18,7 @@ declare module '../../platform/db/tables.ts' {
       id: string;
       employerId: string;
       foldedName: string;
+      version: Generated<number>;
     };
     minimumWages: MinimumWage;
     postings: PostingInput & {
@@ -43,8 +44,21 @@ declare module '../../platform/db/tables.ts' {
       acceptedVersion: Generated<number>;
       awaitsAcceptance: Generated<boolean>;
       unseenSequence: number | null;
+      reconfirmation: 'asked' | 'coming' | null;
+      excused: Generated<boolean>;
       createdAt: Date;
       updatedAt: Date;
+    };
+    regulars: { workerId: string; venueId: string };
+    messages: {
+      id: string;
+      applicationId: string;
+      kind: 'text' | 'announcement' | DayNoticeKind;
+      fromWorker: boolean;
+      body: string;
+      minutes: number | null;
+      read: boolean;
+      createdAt: Date;
     };
     dayNotices: {
       id: string;

@@ -20,6 +20,8 @@ export async function eraseProfile({ db }: Tx, workerId: string): Promise<void> 
     .set({
       ...NOBODY,
       idStatus: 'none',
+      suspendedUntil: null,
+      suspensionReason: null,
       minorDocumentsChecked: false,
       cardExpiresOn: null,
       deleted: true,

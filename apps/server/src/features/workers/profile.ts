@@ -29,6 +29,8 @@ export const profileSchema = z.object({
   minorDocumentsChecked: z.boolean(),
   cardExpiresOn: z.string().nullable(),
   recheckNeeded: z.boolean().describe('Checked details have changed since.'),
+  suspendedUntil: z.string().nullable().describe('The last day on which they cannot apply.'),
+  suspensionReason: z.string().nullable(),
   deleted: z.boolean().describe('The account is gone, and the rest is blank.'),
 });
 export type Worker = z.output<typeof profileSchema>;

@@ -7,6 +7,8 @@ declare module '../../platform/db/tables.ts' {
       id: string;
       idStatus: Generated<IdStatus>;
       deleted: Generated<boolean>;
+      suspendedUntil: Day | null;
+      suspensionReason: string | null;
       minorDocumentsChecked: Generated<boolean>;
       cardExpiresOn: Day | null;
       cardReminderSent: Generated<boolean>;

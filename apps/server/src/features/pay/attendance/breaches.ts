@@ -1,15 +1,14 @@
 import { BREACHES, breachesOf, type RecordedTimes, spanMinutes } from '@single-shift/rules';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { attach } from '../../../platform/db/attach.ts';
 import { newestFirst, type PageRequest, readPage } from '../../../platform/db/page.ts';
 import type { Db } from '../../../platform/db/tables.ts';
 import type { Tx } from '../../../platform/write.ts';
 import { recountShift, scheduleAround } from '../../schedule/index.ts';
 import {
   type LockedApplication,
-  readStaffApplications,
   staffApplicationSchema,
+  withStaffApplications,
 } from '../../shifts/index.ts';
 
 /** Counts the hours really worked toward the worker's limits, and gives those that they broke. */
@@ -31,14 +30,7 @@ export const breachSchema = z
 export async function listBreaches(db: Db, request: PageRequest) {
   const flagged = db
     .selectFrom('attendances')
-    .select(['applicationId as id', 'breaches'])
+    .select(['applicationId', 'applicationId as id', 'breaches'])
     .where(sql<boolean>`breaches <> '{}'`);
-  const page = await readPage(flagged, newestFirst('applicationId'), request);
-  const items = await attach(
-    page.items,
-    'application',
-    ({ id }) => id,
-    (ids) => readStaffApplications(db, ids),
-  );
-  return { ...page, items };
+  return withStaffApplications(db, await readPage(flagged, newestFirst('applicationId'), request));
 }

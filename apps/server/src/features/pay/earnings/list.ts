@@ -9,6 +9,7 @@ import type { Db } from '../../../platform/db/tables.ts';
 import { notFound } from '../../../platform/problem.ts';
 import { readAgency } from '../../agency/index.ts';
 import { currentTermsOf, minimumWageOn } from '../../shifts/index.ts';
+import { disputeSchema, disputesOf } from '../disputes/view.ts';
 import { taxLinesFor } from '../tax/lines.ts';
 import { openEntries } from './open-entries.ts';
 import { payslipSchema, readPayslips } from './payslips.ts';
@@ -24,6 +25,7 @@ export const earningSchema = payslipSchema
       hourlyYen: z.int(),
       dailyWageYen: z.int().nullable(),
     }),
+    dispute: disputeSchema.nullable().describe('The latest.'),
     expectedTaxYen: z
       .int()
       .nullable()
@@ -71,7 +73,8 @@ async function toEarnings(
 ) {
   const ids = shifts.map((shift) => shift.applicationId);
   const today = dayOf(now);
-  const [payslips, open, { paydayOfMonth }] = await Promise.all([
+  const [disputes, payslips, open, { paydayOfMonth }] = await Promise.all([
+    disputesOf(db, ids),
     readPayslips(db, ids),
     openEntries(db).where('workerId', '=', workerId).execute(),
     readAgency(db),
@@ -84,7 +87,9 @@ async function toEarnings(
       const taxLine = taxLines.find((line) => line.applicationId === payslip.applicationId);
       const payday =
         payslip.unpaidYen > 0 ? nextPayday(payslip.workDate, today, paydayOfMonth) : null;
-      return { ...payslip, expectedTaxYen: taxLine ? taxLine.taxYen : 0, payday };
+      const dispute =
+        disputes.findLast(({ applicationId }) => applicationId === payslip.applicationId) ?? null;
+      return { ...payslip, dispute, expectedTaxYen: taxLine ? taxLine.taxYen : 0, payday };
     });
   return attach(
     earnings,

@@ -4,6 +4,7 @@ import { refused } from '../../../platform/problem.ts';
 import { type Tx, write } from '../../../platform/write.ts';
 import { cancelBooking } from './cancel.ts';
 import { lockApplication } from './lock.ts';
+import { checkBooked } from './move.ts';
 
 const BATCH_SIZE = 200;
 
@@ -22,8 +23,7 @@ export async function recordAcceptance({ db }: Tx, id: string): Promise<void> {
 /** By the worker, or by staff who have their word. `version` is the one that they were shown. */
 export const acceptChange = (context: Context, applicationId: string, version: number) =>
   write(context, 'application.accept_change', async (tx) => {
-    const { status: currentStatus } = await lockApplication(tx, applicationId);
-    if (currentStatus !== 'confirmed') throw refused({ code: 'wrong_status', currentStatus });
+    checkBooked(await lockApplication(tx, applicationId));
     const later = tx.db
       .selectFrom('bookingTerms')
       .select('version')

@@ -1,13 +1,14 @@
 import { refusalToApply } from '@single-shift/rules';
 import type { Context, WorkerActor } from '../../../platform/context.ts';
-import { newId } from '../../../platform/ids.ts';
 import { refused } from '../../../platform/problem.ts';
 import { type Tx, write } from '../../../platform/write.ts';
-import { holdShift, scheduleAround } from '../../schedule/index.ts';
+import { scheduleAround } from '../../schedule/index.ts';
 import { lockWorker } from '../../workers/index.ts';
+import { confirmsItself } from '../crew/regulars.ts';
 import { takeSlot } from '../postings/slots.ts';
 import { readPublishedPosting } from '../postings/view.ts';
-import { expiryOf } from './expiry.ts';
+import { confirmLocked } from './confirm.ts';
+import { openApplication } from './open.ts';
 
 export async function apply(context: Context<WorkerActor>, postingId: string): Promise<string> {
   await turnAwayIfFull(context, postingId);
@@ -22,27 +23,11 @@ export async function apply(context: Context<WorkerActor>, postingId: string): P
     if (refusal) throw refused(refusal);
     if (await wasDeclined(tx, worker.id, postingId)) throw refused({ code: 'already_declined' });
 
-    const id = newId();
-    const { startsAt, endsAt } = posting;
-
-    await db
-      .insertInto('applications')
-      .values({
-        id,
-        workerId: worker.id,
-        postingId,
-        status: 'applied',
-        startsAt,
-        endsAt,
-        expiresAt: await expiryOf(tx, worker, posting, now),
-        createdAt: now,
-        updatedAt: now,
-      })
-      .execute();
-    await holdShift(tx, worker.id, posting);
+    const application = await openApplication(tx, worker, posting);
+    if (await confirmsItself(tx, worker, posting)) await confirmLocked(tx, application);
     // Last, because everyone else in a rush waits on the posting's row from here to the commit.
     await takeSlot(tx, posting);
-    return id;
+    return application.id;
   });
 }
 

@@ -8,6 +8,8 @@ export async function eraseApplications(tx: Tx, workerId: string): Promise<void>
   for (const { id } of await own.where('status', '=', 'applied').orderBy('postingId').execute()) {
     await moveApplication(tx, await lockApplication(tx, id), 'withdrawn', { cause: 'worker' });
   }
+  await tx.db.deleteFrom('regulars').where('workerId', '=', workerId).execute();
+  await tx.db.deleteFrom('messages').where('applicationId', 'in', own).execute();
   await tx.db.deleteFrom('dayNotices').where('applicationId', 'in', own).execute();
   await tx.db
     .updateTable('applications')

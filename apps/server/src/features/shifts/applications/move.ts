@@ -24,6 +24,10 @@ export function checkMove(application: LockedApplication, status: ApplicationSta
   throw refused({ code: 'wrong_status', currentStatus: application.status });
 }
 
+export function checkBooked({ status }: LockedApplication): void {
+  if (status !== 'confirmed') throw refused({ code: 'wrong_status', currentStatus: status });
+}
+
 /** Every move of status passes here, with what follows for the slot, the time and the inbox. */
 export async function moveApplication(
   tx: Tx,
@@ -51,7 +55,7 @@ export async function moveApplication(
   if (!TIME_HOLDING_STATUSES.includes(status)) await releaseTime(tx, workerId, postingId);
   if (!SLOT_TAKING_STATUSES.includes(status)) await freeSlot(tx, postingId);
 
-  if (actor.kind !== 'worker') {
+  if (actor.kind !== 'worker' || status === 'confirmed') {
     await notify(
       tx,
       workerId,

@@ -115,6 +115,7 @@ async function reissueTerms(tx: Tx, application: LockedApplication, posting: Pos
   );
   const version = await issueTerms(tx, application, posting);
   return {
+    reconfirmation: awaitsAcceptance ? null : application.reconfirmation,
     awaitsAcceptance,
     acceptedVersion: awaitsAcceptance ? application.acceptedVersion : version,
   };

@@ -7,15 +7,28 @@ import {
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../../platform/context.ts';
+import { attach } from '../../../platform/db/attach.ts';
 import { isAnyOf } from '../../../platform/db/expressions.ts';
-import { byInstant, newestFirst, pageQuery, readPage } from '../../../platform/db/page.ts';
+import {
+  byInstant,
+  newestFirst,
+  type Page,
+  pageQuery,
+  readPage,
+} from '../../../platform/db/page.ts';
 import type { Db } from '../../../platform/db/tables.ts';
 import { notFound } from '../../../platform/problem.ts';
 import { profileSchema } from '../../workers/index.ts';
+import { reliabilityOf, reliabilitySchema } from '../crew/reliability.ts';
 import { needsPhoneCall } from './unseen.ts';
 import { applicationSchema, selectApplications, toApplications } from './view.ts';
 
-const applicantSchema = profileSchema.extend({ completedCount: z.int(), noShowCount: z.int() });
+const applicantSchema = profileSchema.extend({
+  ...reliabilitySchema.shape,
+  venueCount: z.int().describe('Shifts completed at this venue.'),
+  isRegular: z.boolean(),
+  isTrained: z.boolean().describe('Has attended training in this category.'),
+});
 
 export const staffApplicationSchema = applicationSchema
   .extend({ worker: applicantSchema })
@@ -29,11 +42,9 @@ export const staffApplicationQuery = pageQuery.extend({
   toPhone: fields.flag
     .optional()
     .describe('Those who have not seen a change or cancellation, or not answered a change.'),
+  unanswered: fields.flag.optional().describe('Those asked to reconfirm who have not.'),
   ended: fields.flag.optional().describe('Whether the shift is over.'),
 });
-
-const countOf = (status: ApplicationStatus) =>
-  sql<number>`(select count(*) from applications past where past.worker_id = workers.id and past.status = ${status})`;
 
 // Keys inside JSON are not renamed on their way out, so each is named here as we want it.
 const PROFILE_COLUMNS = profileSchema
@@ -41,9 +52,16 @@ const PROFILE_COLUMNS = profileSchema
   .options.map((name) => sql`${sql.lit(name)}, ${sql.ref(`workers.${name}`)}`);
 
 const applicant = sql<z.output<typeof applicantSchema>>`(
-  select json_build_object(${sql.join(PROFILE_COLUMNS)},
-    'completedCount', ${countOf('completed')}, 'noShowCount', ${countOf('no_show')})
-  from workers where workers.id = applications.worker_id)`;
+  select ${reliabilityOf(sql.ref('workers.id'))} || jsonb_build_object(${sql.join(PROFILE_COLUMNS)},
+    'venueCount', (
+      select count(*) from applications past where past.worker_id = workers.id and past.status = 'completed'
+        and (select venue_id from postings where id = past.posting_id) = shift.venue_id),
+    'isRegular', exists (select from regulars where worker_id = workers.id and venue_id = shift.venue_id),
+    'isTrained', exists (
+      select from training_bookings seat join training_sessions on training_sessions.id = session_id
+      where seat.worker_id = workers.id and seat.status = 'attended' and category = shift.category))
+  from workers, postings shift
+  where workers.id = applications.worker_id and shift.id = applications.posting_id)`;
 
 const selectForStaff = (db: Db) => selectApplications(db).select(applicant.as('worker'));
 
@@ -62,6 +80,7 @@ export async function listStaffApplications(
     ended,
     booked,
     toPhone,
+    unanswered,
     ...request
   }: z.output<typeof staffApplicationQuery>,
 ) {
@@ -73,7 +92,11 @@ export async function listStaffApplications(
   if (ended !== undefined) applications = applications.where('endsAt', ended ? '<=' : '>', now);
 
   if (toPhone) applications = applications.where(needsPhoneCall(now));
-  const order = toPhone ? byInstant('applications', 'startsAt') : orderFor(status);
+  if (unanswered)
+    applications = applications
+      .where(sql<boolean>`status = 'confirmed' and reconfirmation = 'asked'`)
+      .where('startsAt', '>', now);
+  const order = toPhone || unanswered ? byInstant('applications', 'startsAt') : orderFor(status);
   const page = await readPage(applications, order, request);
   return { ...page, items: await toApplications(db, page.items) };
 }
@@ -87,3 +110,16 @@ export async function readStaffApplication(db: Db, id: string) {
   if (!application) throw notFound();
   return application;
 }
+
+export const withStaffApplications = async <Row extends { applicationId: string }>(
+  db: Db,
+  page: Page<Row>,
+) => ({
+  ...page,
+  items: await attach(
+    page.items,
+    'application',
+    (row) => row.applicationId,
+    (ids) => readStaffApplications(db, ids),
+  ),
+});

@@ -43,6 +43,11 @@ export const applicationSchema = z
       .int()
       .nullable()
       .describe('Set while the worker has not seen a change or cancellation.'),
+    reconfirmation: z.enum(['asked', 'coming']).nullable().describe('Asked on the day before.'),
+    clockedInAt: z.date().nullable(),
+    clockedOutAt: z.date().nullable(),
+    excused: z.boolean().describe('An absence that does not count against the worker.'),
+    unreadMessages: z.int().describe('From the office, that the worker has not read.'),
     changed: z.boolean(),
     changes: z
       .array(termChangeSchema.meta({ id: 'TermChange' }))
@@ -58,14 +63,20 @@ const checkedWorker = sql<CheckedWorker>`(
     'minorDocumentsChecked', minor_documents_checked, 'recheckNeeded', recheck_needed)
   from workers where workers.id = applications.worker_id)`;
 
+const unreadMessages = sql<number>`(
+  select count(*) from messages where application_id = applications.id and not from_worker and not read)`;
+
 export const selectApplications = (db: Db) =>
   db
     .selectFrom('applications')
+    .leftJoin('clockings', 'clockings.applicationId', 'applications.id')
     .selectAll('applications')
+    .select(['clockedInAt', 'clockedOutAt'])
     .select((row) => [
       approvedYenOf(row.ref('applications.id')).as('approvedYen'),
       conditionsOf(row.ref('applications.id')).as('conditions'),
       isUnseen.as('isUnseen'),
+      unreadMessages.as('unreadMessages'),
       checkedWorker.as('checked'),
       latestDayNoticeOf(row.ref('applications.id')).as('dayNotice'),
     ]);

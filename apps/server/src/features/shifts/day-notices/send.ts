@@ -4,6 +4,8 @@ import { newId } from '../../../platform/ids.ts';
 import { refused } from '../../../platform/problem.ts';
 import { write } from '../../../platform/write.ts';
 import { lockApplication } from '../applications/lock.ts';
+import { checkBooked } from '../applications/move.ts';
+import { addMessage } from '../messages/send.ts';
 
 /** Alerts the office, and changes no status: what happened is for a coordinator to record. */
 export const sendDayNotice = (
@@ -14,8 +16,7 @@ export const sendDayNotice = (
   write(context, 'day_notice.send', async (tx) => {
     const { db, now } = tx;
     const application = await lockApplication(tx, applicationId);
-    const { status: currentStatus } = application;
-    if (currentStatus !== 'confirmed') throw refused({ code: 'wrong_status', currentStatus });
+    checkBooked(application);
     if (!takesDayNotices(application, now)) throw refused({ code: 'not_shift_day' });
 
     await db
@@ -26,5 +27,10 @@ export const sendDayNotice = (
       .insertInto('dayNotices')
       .values({ id: newId(), applicationId, ...notice, seen: false, createdAt: now })
       .execute();
+    await addMessage(tx, application, {
+      kind: notice.kind,
+      minutes: notice.minutes,
+      body: notice.message ?? '',
+    });
     return applicationId;
   });

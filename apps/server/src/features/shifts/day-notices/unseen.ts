@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import type { Context } from '../../../platform/context.ts';
-import { attach } from '../../../platform/db/attach.ts';
 import { newestFirst, type PageRequest, readPage } from '../../../platform/db/page.ts';
 import type { Db } from '../../../platform/db/tables.ts';
 import { notFound } from '../../../platform/problem.ts';
 import { write } from '../../../platform/write.ts';
-import { readStaffApplications, staffApplicationSchema } from '../applications/staff-view.ts';
+import { staffApplicationSchema, withStaffApplications } from '../applications/staff-view.ts';
 import { dayNoticeSchema } from './latest.ts';
 
 export const staffDayNoticeSchema = dayNoticeSchema
@@ -18,13 +17,7 @@ export async function listUnseen(db: Db, request: PageRequest) {
     newestFirst('id'),
     request,
   );
-  const items = await attach(
-    page.items,
-    'application',
-    (notice) => notice.applicationId,
-    (ids) => readStaffApplications(db, ids),
-  );
-  return { ...page, items };
+  return withStaffApplications(db, page);
 }
 
 export const markSeen = (context: Context, id: string) =>

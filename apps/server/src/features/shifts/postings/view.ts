@@ -1,4 +1,5 @@
 import {
+  AUTO_CONFIRM_MODES,
   CATEGORIES,
   estimatedYen,
   POSTING_STATUSES,
@@ -36,6 +37,7 @@ export const postingSchema = termsSchema
     trainingRecommended: z.boolean(),
     adultsOnly: z.boolean(),
     featured: z.boolean(),
+    autoConfirm: z.enum(AUTO_CONFIRM_MODES),
   })
   .meta({ id: 'Posting' });
 

@@ -1,4 +1,5 @@
-import type { VenueInput } from '@single-shift/rules';
+import { venueEditForm } from '@single-shift/rules';
+import type { z } from 'zod';
 import type { Context } from '../../../platform/context.ts';
 import { notFound, refused } from '../../../platform/problem.ts';
 import { write } from '../../../platform/write.ts';
@@ -6,7 +7,11 @@ import { revisePostings } from '../applications/revise.ts';
 import { toVenueRow } from './venue-row.ts';
 
 /** A venue's name and address are terms of its bookings, so its workers hear of a change. */
-export const editVenue = (context: Context, id: string, venue: VenueInput) =>
+export const editVenue = (
+  context: Context,
+  id: string,
+  { version, ...venue }: z.output<typeof venueEditForm>,
+) =>
   write(context, 'venue.edit', async (tx) => {
     const postings = tx.db.selectFrom('postings').select('id').where('venueId', '=', id);
     const upcoming = await postings.where('startsAt', '>', tx.now).execute();
@@ -17,10 +22,12 @@ export const editVenue = (context: Context, id: string, venue: VenueInput) =>
       async () => {
         const before = await tx.db
           .selectFrom('venues')
-          .select(['prefecture', 'employerId'])
+          .select(['prefecture', 'employerId', 'version'])
           .where('id', '=', id)
           .forUpdate()
           .executeTakeFirstOrThrow(notFound);
+        if (version !== undefined && version !== before.version)
+          throw refused({ code: 'edited_elsewhere' });
         const row = await toVenueRow(tx, venue);
         // The minimum wage and the contract's other party hang on these two.
         const isAnotherVenue =
@@ -28,7 +35,11 @@ export const editVenue = (context: Context, id: string, venue: VenueInput) =>
         if (isAnotherVenue && (await postings.limit(1).executeTakeFirst())) {
           throw refused({ code: 'venue_in_use' });
         }
-        await tx.db.updateTable('venues').set(row).where('id', '=', id).execute();
+        await tx.db
+          .updateTable('venues')
+          .set({ ...row, version: before.version + 1 })
+          .where('id', '=', id)
+          .execute();
       },
     );
     return id;

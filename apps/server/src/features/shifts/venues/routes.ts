@@ -1,4 +1,4 @@
-import { fields, venueForm } from '@single-shift/rules';
+import { fields, venueEditForm, venueForm } from '@single-shift/rules';
 import { z } from 'zod';
 import { pageSchema } from '../../../platform/db/page.ts';
 import { idParams, route } from '../../../platform/http/route.ts';
@@ -53,7 +53,7 @@ export const venueRoutes = [
     summary: 'Edit a venue, telling its booked workers',
     access: 'coordinator',
     params: idParams,
-    body: venueForm,
+    body: venueEditForm,
     reply: venueSchema,
     handle: async (context, { params, body }) =>
       readVenue(context.db, await editVenue(context, params.id, body)),

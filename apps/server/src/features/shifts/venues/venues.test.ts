@@ -24,7 +24,7 @@ test.for([{ prefecture: '14' }, { employerName: '別の会社' }])(
   async (change, { app }) => {
     const venue = await app.addVenue();
     const save = (fields: object) =>
-      app.staff.put(`/staff/venues/${venue.id}`, { ...venue, ...fields });
+      app.staff.put(`/staff/venues/${venue.id}`, { ...venue, version: undefined, ...fields });
 
     expect((await save(change)).body).toMatchObject(change);
     await app.addPosting({ venueId: venue.id });

@@ -16,6 +16,7 @@ export const venueSchema = z
     lat: z.number(),
     lng: z.number(),
     nearestStation: z.string(),
+    version: z.int(),
   })
   .meta({ id: 'Venue' });
 

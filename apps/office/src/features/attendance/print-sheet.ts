@@ -1,0 +1,50 @@
+import type { StaffPosting } from '@single-shift/api-client';
+import { fullName, type Language } from '@single-shift/rules';
+import { dotted, fieldName, formatShiftTime, html, printablePage } from '@single-shift/words';
+import { printInBrowser } from '@single-shift/words/print';
+import { renderSVG } from 'uqr';
+import { clockCodeOf, wholeRoster } from '../../data/attendance.ts';
+
+const TEXT = {
+  how: {
+    ja: '着いたときと帰るときに、アプリの「当日の案内」からこのコードを読み取ってください。',
+    en: 'Scan or type this in the app, on your shift day card, when you arrive and when you leave.',
+  },
+  crew: { ja: '出勤簿（責任者用）', en: 'Roster, for the person in charge' },
+};
+
+const COLUMNS = ['name', 'kana', 'checkIn', 'checkOut', 'breakMinutes'];
+
+/** A page for the wall with the code, and one for the clipboard with the names. */
+export async function printSheet(posting: StaffPosting, language: Language): Promise<void> {
+  const [{ code }, lines] = await Promise.all([clockCodeOf(posting.id), wholeRoster(posting.id)]);
+  const crew = lines
+    .map((line) => line.application.worker)
+    .toSorted((a, b) => a.kana.localeCompare(b.kana, 'ja'));
+  const shift = dotted(formatShiftTime(posting, language), posting.venueName);
+  const body = html`<div style="text-align: center; font-size: 14pt">
+      <p>${shift}</p>
+      <div style="width: 120mm; margin: auto">${{ markup: renderSVG(code, { border: 4 }) }}</div>
+      <p style="font-size: 48pt; letter-spacing: 0.2em; margin: 0">${code}</p>
+      <p>${TEXT.how.ja}<br />${TEXT.how.en}</p>
+    </div>
+    <h2 style="break-before: page">${dotted(TEXT.crew[language], posting.title, shift)}</h2>
+    <table style="line-height: 2.2">
+      <thead>
+        <tr>
+          ${COLUMNS.map((column) => html`<th>${fieldName(column, language)}</th>`)}
+        </tr>
+      </thead>
+      ${crew.map(
+        (worker) =>
+          html`<tr>
+            <td>${fullName(worker)}</td>
+            <td>${worker.kana}</td>
+            <td></td>
+            <td></td>
+            <td></td>
+          </tr>`,
+      )}
+    </table>`;
+  printInBrowser(printablePage(posting.title, language, body));
+}
