@@ -7,11 +7,13 @@ import { useLocalState } from '../../data/local-state';
 import { useViewer } from '../../data/me';
 import { useSession } from '../../data/session';
 import { useIsReady } from '../../data/use-ready';
+import { keepShellOffline } from '../../device/offline-shell';
 import { Column } from '../../ui/layout';
 import { useTheme } from '../../ui/theme';
 import { SignedInUpkeep } from './signed-in-upkeep';
 
 void SplashScreen.preventAutoHideAsync();
+keepShellOffline();
 
 /** The screens that are open at each stage of the first run. */
 const STAGES = {
