@@ -3,8 +3,16 @@ import { bench } from './commands/bench.ts';
 import { cli } from './commands/cli.ts';
 import { format } from './commands/format.ts';
 import { testEverything } from './commands/test-everything.ts';
-import { testBrowser, testPhone, testServer, testStatic, testUnit } from './commands/test-part.ts';
+import {
+  testBrowser,
+  testInstalls,
+  testPhone,
+  testServer,
+  testStatic,
+  testUnit,
+} from './commands/test-part.ts';
 import { Failure } from './failure.ts';
+import { buildPackage } from './package/build-package.ts';
 import { interruption } from './process/interruption.ts';
 import { installDependencies } from './setup/dependencies.ts';
 import { buildWebApps } from './setup/web-builds.ts';
@@ -14,6 +22,7 @@ const EXIT_INTERRUPTED = 130;
 const commands: Record<string, (args: string[]) => Promise<void>> = {
   cli,
   build: buildWebApps,
+  package: buildPackage,
   bench,
   format,
   test: testEverything,
@@ -22,6 +31,7 @@ const commands: Record<string, (args: string[]) => Promise<void>> = {
   'test:server': testServer,
   'test:mobile': testPhone,
   'test:e2e': testBrowser,
+  'test:long': testInstalls,
 };
 
 const root = dirname(import.meta.dirname);

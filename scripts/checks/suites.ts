@@ -19,3 +19,14 @@ export function phoneSuite(args: string[] = []): Command {
 export function browserSuite(chromiumPath: string, args: string[] = []): Command {
   return { ...workspaceScript('e2e', 'test', args), env: { CHROMIUM_PATH: chromiumPath } };
 }
+
+export function installSuite(chromiumPath: string, args: string[] = []): Command {
+  return {
+    ...workspaceScript('e2e', 'test:installs', args),
+    env: {
+      CHROMIUM_PATH: chromiumPath,
+      // The Node that started npm, which may be too old for the program but must still install it.
+      INSTALLING_NODE: process.env.npm_node_execpath ?? process.execPath,
+    },
+  };
+}

@@ -1,6 +1,12 @@
 import { runChecks } from '../checks/run-checks.ts';
 import { staticChecks } from '../checks/static-checks.ts';
-import { browserSuite, phoneSuite, serverSuite, unitSuite } from '../checks/suites.ts';
+import {
+  browserSuite,
+  installSuite,
+  phoneSuite,
+  serverSuite,
+  unitSuite,
+} from '../checks/suites.ts';
 import { attach } from '../process/run.ts';
 import { prepareChromium } from '../setup/chromium.ts';
 import { startPostgres } from '../setup/postgres.ts';
@@ -27,4 +33,8 @@ export async function testBrowser(args: string[]): Promise<void> {
   const chromiumPath = await prepareChromium();
   await buildWebApps();
   await attach(browserSuite(chromiumPath, args));
+}
+
+export async function testInstalls(args: string[]): Promise<void> {
+  await attach(installSuite(await prepareChromium(), args));
 }

@@ -9,10 +9,17 @@ import type { OperationRequest } from './operations.ts';
 import { readPassword } from './read-password.ts';
 import { serve } from './serve.ts';
 
+const MAIN_SETTINGS = `
+Main settings (docs/running.md has them all):
+  PORT, HOST     where to listen (default: 3000, 127.0.0.1)
+  DATA_DIR       the data folder (default: data)
+  DATABASE_URL   a PostgreSQL server (default: a database embedded in DATA_DIR)`;
+
 const program = new Command('single-shift')
   .description('One-off hospitality shifts. Settings come from the environment.')
   .version(manifest.version)
   .option('--demo', "use the demo's data")
+  .addHelpText('after', MAIN_SETTINGS)
   .configureHelp({ showGlobalOptions: true });
 
 /** Reads the settings and moves into the data folder, which only its owner may read. */

@@ -1,0 +1,15 @@
+#!/usr/bin/env node
+// The installed program starts here, in a file that any Node can parse.
+import crypto from 'node:crypto';
+import manifest from '../../../../package.json' with { type: 'json' };
+
+// Of all that the server needs from Node, its password hash is the newest.
+if ('argon2' in crypto) {
+  await import('./main.ts');
+} else {
+  console.error(
+    `Single Shift needs Node ${manifest.engines.node}, and this is Node ${process.versions.node}. ` +
+      'Install a newer one (https://nodejs.org) and run the same command again.',
+  );
+  process.exitCode = 1;
+}
