@@ -12,6 +12,7 @@ const SERVER_FEATURES = [
   'training',
   'identity',
   'pay',
+  'month-end',
   'rates',
   'feedback',
   'points',

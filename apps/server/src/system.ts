@@ -4,6 +4,7 @@ import { attention } from './features/attention/index.ts';
 import { auth, findCaller } from './features/auth/index.ts';
 import { feedback } from './features/feedback/index.ts';
 import { identity } from './features/identity/index.ts';
+import { monthEnd } from './features/month-end/index.ts';
 import { notifications } from './features/notifications/index.ts';
 import { pay } from './features/pay/index.ts';
 import { points } from './features/points/index.ts';
@@ -34,6 +35,7 @@ export const FEATURES = [
   training,
   identity,
   pay,
+  monthEnd,
   rates,
   feedback,
   points,

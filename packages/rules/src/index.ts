@@ -17,6 +17,7 @@ export * from './forms/day-notices.ts';
 export * as fields from './forms/fields.ts';
 export * from './forms/input-error.ts';
 export * from './forms/lawful-work.ts';
+export * from './forms/month-end.ts';
 export * from './forms/payouts.ts';
 export * from './forms/points.ts';
 export * from './forms/posting.ts';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { nextPayday, paydayFor } from './payday.ts';
+import { nextPayday, paydayFor, transferDayFor } from './payday.ts';
 import { dailyTableEnd } from './withholding.ts';
 
 test.for([
@@ -41,3 +41,12 @@ test.for([
     expect(dailyTableEnd(days, day)).toBe(end);
   },
 );
+
+test.for([
+  ['2027-01-06', '2027-01-15'],
+  ['2027-01-14', '2027-01-15'],
+  ['2027-01-15', '2027-01-18'],
+  ['2027-01-16', '2027-01-19'],
+])("December's file made on %s is for %s", ([today, expected]) => {
+  expect(transferDayFor('2026-12-01', today, 15)).toBe(expected);
+});

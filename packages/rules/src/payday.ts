@@ -35,3 +35,13 @@ export function nextPayday(workDay: Day, today: Day, dayOfMonth: number): Day {
 /** Single transfers clear at any hour, so what matters is whether staff are still there to send. */
 export const expectedArrival = (now: Date, cutoff: TimeOfDay): Day =>
   addDays(dayOf(now), timeOf(now) < cutoff ? 0 : 1);
+
+/** The month's payday. Banks take a bulk file a business day ahead, so a late close pays on the next one. */
+export function transferDayFor(month: Day, today: Day, dayOfMonth: number): Day {
+  let earliest = today;
+  while (!isBankDay(earliest)) earliest = addDays(earliest, 1);
+  do earliest = addDays(earliest, 1);
+  while (!isBankDay(earliest));
+  const payday = paydayFor(month, dayOfMonth);
+  return payday > earliest ? payday : earliest;
+}

@@ -43,6 +43,12 @@ export type PayRefusal =
   | { code: 'payout_held'; hold: PayoutHold }
   | { code: 'wrong_payout_status'; currentStatus: PayoutStatus }
   | { code: 'sent_by_provider' }
+  | { code: 'month_closed' }
+  | { code: 'close_blocked' }
+  | { code: 'close_running' }
+  | { code: 'file_not_ready' }
+  | { code: 'file_partly_paid' }
+  | { code: 'before_transfer_day'; transferOn: Day }
   | { code: 'nothing_to_resolve' }
   | { code: 'earnings_in_other_payout' };
 

@@ -38,7 +38,7 @@ export type HeldTimeKind = (typeof HELD_TIME_KINDS)[number];
 export const PAYOUT_STATUSES = ['requested', 'processing', 'paid', 'failed'] as const;
 export type PayoutStatus = (typeof PAYOUT_STATUSES)[number];
 
-export const PAYOUT_KINDS = ['same_day', 'cash'] as const;
+export const PAYOUT_KINDS = ['same_day', 'cash', 'payday'] as const;
 export type PayoutKind = (typeof PAYOUT_KINDS)[number];
 
 /** What staff must see to before a payout can go on. */

@@ -10,6 +10,7 @@ export * from './html.ts';
 export * from './input-errors.ts';
 export * from './labels.ts';
 export * from './lawful-work.ts';
+export * from './month-end.ts';
 export * from './pay-labels.ts';
 export * from './prefectures.ts';
 export * from './refusals.ts';

@@ -53,6 +53,7 @@ export const PAY_STATUS_LABELS: Record<PayStatus, Bilingual> = {
 export const PAYOUT_KIND_LABELS: Record<PayoutKind, Bilingual> = {
   same_day: { ja: '日払い', en: 'Same-day pay' },
   cash: { ja: '現金払い', en: 'Cash' },
+  payday: { ja: '給料日の振込', en: 'Payday' },
 };
 
 export const PAYOUT_HOLD_LABELS: Record<PayoutHold, Bilingual> = {

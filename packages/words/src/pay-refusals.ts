@@ -1,6 +1,6 @@
 import type { PayRefusal, PointRefusal } from '@single-shift/rules';
 import type { Bilingual } from './bilingual.ts';
-import { formatYen } from './format.ts';
+import { formatDay, formatYen } from './format.ts';
 import { PAYOUT_HOLD_LABELS, PAYOUT_STATUS_LABELS, PHOTO_SIDE_LABELS } from './pay-labels.ts';
 import { wordPointRefusal } from './point-refusals.ts';
 
@@ -78,6 +78,33 @@ export function wordPayRefusal(refusal: PayRefusal | PointRefusal): Bilingual {
       return {
         ja: 'この支払いは振込サービスが送金します。',
         en: 'The payout provider sends this one.',
+      };
+    case 'month_closed':
+      return {
+        ja: 'この月は締め済みです。給与担当に再オープンを依頼してください。',
+        en: 'That month is closed. Ask payroll to reopen it.',
+      };
+    case 'close_blocked':
+      return {
+        ja: '月が終わり、勤怠がすべて承認され、振込元の口座が登録されると締められます。',
+        en: 'A month closes once it is over, all its hours are approved, and the paying account is entered.',
+      };
+    case 'close_running':
+      return { ja: '締め処理を実行中です。', en: 'A close is running.' };
+    case 'file_not_ready':
+      return {
+        ja: 'このファイルは作成中か、すでに処理済みです。',
+        en: 'This file is still being made, or is already settled or void.',
+      };
+    case 'file_partly_paid':
+      return {
+        ja: '支払済みの振込があるため、このファイルは無効にできません。',
+        en: 'A transfer in this file has been paid, so it cannot be voided.',
+      };
+    case 'before_transfer_day':
+      return {
+        ja: `振込日（${formatDay(refusal.transferOn, 'ja')}）より前には支払済みにできません。`,
+        en: `No money moves before ${formatDay(refusal.transferOn, 'en')}, so it cannot be marked paid yet.`,
       };
     case 'nothing_to_resolve':
       return {

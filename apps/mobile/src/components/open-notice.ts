@@ -29,6 +29,7 @@ function destinationOf(notification: Notification): Href {
     case 'identity_status':
       return '/identity';
     case 'bank_account_changed':
+    case 'bank_account_needed':
       return '/bank-account';
     case 'card_expiring':
       return '/hours';

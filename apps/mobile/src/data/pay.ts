@@ -58,3 +58,6 @@ export const useDispute = (id: string) =>
       return unwrap(api.POST('/applications/{id}/dispute', { params: { path: { id } }, body }));
     },
   });
+
+export const useStatements = () =>
+  useQuery({ queryKey: ['statements'], queryFn: () => unwrap(api.GET('/statements')) });

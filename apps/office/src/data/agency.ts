@@ -1,5 +1,5 @@
 import { unwrap } from '@single-shift/api-client';
-import type { AgencySettings } from '@single-shift/rules';
+import { type AgencySettings, MINUTE_MS } from '@single-shift/rules';
 import { useQuery } from '@tanstack/react-query';
 import { api } from './api.ts';
 import { LIVE, usePaged } from './use-paged.ts';
@@ -23,3 +23,10 @@ export const useAuditLog = () =>
   usePaged(['audit'], (cursor) =>
     api.GET('/staff/audit', { params: { query: { cursor, limit: 50 } } }),
   );
+
+export const useDashboard = () =>
+  useQuery({
+    queryKey: ['dashboard'],
+    queryFn: () => unwrap(api.GET('/staff/dashboard')),
+    staleTime: 5 * MINUTE_MS,
+  });

@@ -43,6 +43,8 @@ export const PAGES = {
   promotions: { ja: 'お知らせ配信', en: 'Promotions' },
   law: { ja: '法令', en: 'Compliance' },
   reports: { ja: '相談', en: 'Private reports' },
+  monthEnd: { ja: '月次締め', en: 'Month end' },
+  dashboard: { ja: '分析', en: 'Dashboard' },
   mail: { ja: 'メール', en: 'Mail' },
   staff: { ja: 'スタッフ', en: 'Staff' },
   audit: { ja: '操作履歴', en: 'Audit log' },

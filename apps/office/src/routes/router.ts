@@ -1,4 +1,4 @@
-import { APPLICATION_STATUSES, fields, type StaffRole } from '@single-shift/rules';
+import { APPLICATION_STATUSES, fields, type StaffRole, yearAndMonth } from '@single-shift/rules';
 import { createRootRoute, createRoute, createRouter } from '@tanstack/react-router';
 import { z } from 'zod';
 import { NotFound, PageFailure } from '../features/shell/dead-ends.tsx';
@@ -127,6 +127,18 @@ const pages = [
     path: '/reports',
     staticData: { role: 'admin' },
     component: lazy(() => import('../features/reports/reports-page.tsx'), 'ReportsPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/month-end',
+    staticData: { role: 'payroll' },
+    validateSearch: z.object({ month: optional(yearAndMonth) }),
+    component: lazy(() => import('../features/month-end/month-end-page.tsx'), 'MonthEndPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/dashboard',
+    component: lazy(() => import('../features/dashboard/dashboard-page.tsx'), 'DashboardPage'),
   }),
   createRoute({
     getParentRoute,

@@ -10,7 +10,7 @@ import { normaliseCode, normaliseKana } from '../typed-text.ts';
 import { blankable, textThat, typed } from './fields.ts';
 import { failing, type InputProblem } from './input-error.ts';
 
-const digits = (minimum: number, maximum = minimum) =>
+export const digits = (minimum: number, maximum = minimum) =>
   typed(
     normaliseCode,
     textThat((text) => new RegExp(`^\\d{${minimum},${maximum}}$`).test(text), {
@@ -22,13 +22,14 @@ const digits = (minimum: number, maximum = minimum) =>
 
 export const bankCode = digits(4);
 
-const holderKana = typed(
-  normaliseKana,
-  textThat((name) => toBankName(name) !== null, { code: 'not_bank_name' }, 100).refine(
-    (name) => (toBankName(name)?.length ?? 0) <= HOLDER_NAME_BYTES,
-    failing({ code: 'bank_name_too_long', maximum: HOLDER_NAME_BYTES }),
-  ),
-);
+export const bankName = (bytes: number) =>
+  typed(
+    normaliseKana,
+    textThat((name) => toBankName(name) !== null, { code: 'not_bank_name' }, 100).refine(
+      (name) => (toBankName(name)?.length ?? 0) <= bytes,
+      failing({ code: 'bank_name_too_long', maximum: bytes }),
+    ),
+  );
 
 const accountFields = z.object({
   bankCode,
@@ -41,7 +42,7 @@ const accountFields = z.object({
     ),
   ).describe('Japan Post only, in place of `branchCode` and `type`. `number` is then its own.'),
   number: digits(1, 8),
-  holderKana,
+  holderKana: bankName(HOLDER_NAME_BYTES),
   password: z.string().max(128).optional().describe('Needed to change a saved account.'),
 });
 

@@ -7,6 +7,7 @@ import { useEarnings, useEarningsSummary, usePayouts } from '../../data/pay';
 import { useRefreshOnChange } from '../../data/use-refresh-on-change';
 import { COMMON } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
+import { Button } from '../../ui/button';
 import { BanknoteIcon, WalletIcon } from '../../ui/icons';
 import { Placeholder } from '../../ui/placeholder';
 import { Segments } from '../../ui/segments';
@@ -14,6 +15,7 @@ import { EarningRow } from './earning-row';
 import { MonthChart } from './month-chart';
 import { OfferCard } from './offer-card';
 import { PayoutCard } from './payout-card';
+import { STATEMENTS } from './statements-screen';
 
 const LISTS = {
   shifts: { ja: 'シフト別', en: 'Shifts' },
@@ -50,7 +52,14 @@ export function EarningsScreen() {
     </>
   );
   return (
-    <Screen list title={t(COMMON.earnings)} source={summary}>
+    <Screen
+      list
+      title={t(COMMON.earnings)}
+      source={summary}
+      actions={
+        <Button kind="link" label={t(STATEMENTS)} onPress={() => router.push('/statements')} />
+      }
+    >
       {!header && <NoDataYet query={summary} />}
       {header && list === 'shifts' && (
         <PagedList

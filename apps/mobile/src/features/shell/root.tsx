@@ -37,6 +37,7 @@ const STAGES = {
     'quiz',
     'videos/[id]',
     'gift-codes',
+    'statements',
     'messages/[id]',
     'hours',
     'conditions/[id]',

@@ -2,7 +2,8 @@
   display: flex;
   align-items: center;
   gap: 10px;
-  min-height: 42px;
+  flex: none;
+  min-height: 44px;
   padding-inline: 12px;
   border-radius: 10px;
   color: #e6ecf8;
@@ -20,4 +21,11 @@
 
 .count {
   margin-left: auto;
+}
+
+/* A mouse needs less room than a thumb, and the whole list then fits a laptop's screen. */
+@media (pointer: fine) {
+  .link {
+    min-height: 32px;
+  }
 }

@@ -5,6 +5,7 @@ import { type Bilingual, dotted, STAFF_ROLE_LABELS } from '@single-shift/words';
 import { Link, type RegisteredRouter, useRouter } from '@tanstack/react-router';
 import {
   BuildingIcon,
+  ChartColumnIcon,
   ClipboardListIcon,
   ClockIcon,
   CoinsIcon,
@@ -12,6 +13,7 @@ import {
   HistoryIcon,
   IdCardIcon,
   KeyRoundIcon,
+  LandmarkIcon,
   LayoutDashboardIcon,
   type LucideIcon,
   MailIcon,
@@ -55,6 +57,8 @@ const ENTRIES: {
     counts: ['toApprove', 'disputes'],
   },
   { to: '/payouts', label: PAGES.payouts, icon: WalletIcon, counts: ['payouts'] },
+  { to: '/month-end', label: PAGES.monthEnd, icon: LandmarkIcon },
+  { to: '/dashboard', label: PAGES.dashboard, icon: ChartColumnIcon },
   { to: '/identity', label: PAGES.identity, icon: IdCardIcon, counts: ['identityChecks'] },
   { to: '/workers', label: PAGES.workers, icon: UsersIcon },
   { to: '/venues', label: PAGES.venues, icon: BuildingIcon },

@@ -6,6 +6,7 @@ import { write } from '../../platform/write.ts';
 import { askForPassword, eraseAccount, lockAccount } from '../auth/index.ts';
 import { eraseFeedback } from '../feedback/index.ts';
 import { eraseIdentity } from '../identity/index.ts';
+import { keepLedgerSex } from '../month-end/index.ts';
 import { eraseRecipient } from '../notifications/index.ts';
 import { forgetPayoutAccounts } from '../pay/index.ts';
 import { erasePoints } from '../points/index.ts';
@@ -51,6 +52,7 @@ export async function deleteAccount(
     await erasePoints(tx, workerId);
     await eraseFeedback(tx, workerId);
     await eraseDeclarations(tx, workerId);
+    await keepLedgerSex(tx, workerId);
     await eraseProfile(tx, workerId);
     await eraseAccount(tx, workerId);
     await eraseRecipient(tx, workerId, email);

@@ -2,7 +2,7 @@ import { sumOf } from '@single-shift/rules';
 import { type Expression, sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../platform/db/tables.ts';
-import { unpaidEntries, waitingPayouts } from '../pay/index.ts';
+import { unpaidEntries } from '../pay/index.ts';
 import { balanceOf } from '../points/index.ts';
 
 export const deletionPreviewSchema = z
@@ -32,7 +32,7 @@ export async function previewDeletion(db: Db, workerId: string) {
   const { confirmedShifts, pendingPayouts, pendingExchanges, ...losses } = await db
     .selectNoFrom([
       own('applications', sql`status = 'confirmed'`).as('confirmedShifts'),
-      own('payouts', waitingPayouts).as('pendingPayouts'),
+      own('payouts', sql`(settled_at is null or disputed)`).as('pendingPayouts'),
       own('exchanges', sql`status = 'pending'`).as('pendingExchanges'),
       own('exchanges', sql`status = 'fulfilled'`).as('giftCodes'),
       own('applications', sql`status = 'applied'`).as('openApplications'),

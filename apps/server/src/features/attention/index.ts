@@ -1,6 +1,7 @@
 import type { Feature } from '../../platform/feature.ts';
 import { route } from '../../platform/http/route.ts';
 import { attentionSchema, countAttention } from './counts.ts';
+import { dashboardSchema, readDashboard } from './dashboard.ts';
 
 export const attention: Feature = {
   name: 'attention',
@@ -12,6 +13,14 @@ export const attention: Feature = {
       access: 'staff',
       reply: attentionSchema,
       handle: countAttention,
+    }),
+    route({
+      method: 'GET',
+      url: '/staff/dashboard',
+      summary: 'Fill rate, time to fill, no-shows and time to pay, for eight weeks',
+      access: 'staff',
+      reply: dashboardSchema,
+      handle: readDashboard,
     }),
   ],
 };

@@ -5,12 +5,14 @@ import { workerDocumentRoutes } from './documents/worker-routes.ts';
 import { invariants } from './invariants.ts';
 
 export { approveAccount } from './bank/approve.ts';
+export { readingsOf } from './bank/directory.ts';
 export { saveBankAccount } from './bank/save.ts';
 export {
   bankAccountSchema,
   currentBankAccount,
   readBankAccounts,
   unsealBankAccount,
+  unsealed,
 } from './bank/view.ts';
 export { verifyIdentity } from './documents/review.ts';
 export { submitIdentity } from './documents/submit.ts';

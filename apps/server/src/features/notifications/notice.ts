@@ -29,7 +29,9 @@ export const payloadWith = <Shape extends z.ZodRawShape>(more: Shape) =>
     z
       .object({ type: z.literal('identity_status'), status: z.enum(['verified', 'rejected']) })
       .extend(more),
-    z.object({ type: z.enum(['bank_account_changed', 'password_changed']) }).extend(more),
+    z
+      .object({ type: z.enum(['bank_account_changed', 'bank_account_needed', 'password_changed']) })
+      .extend(more),
     z
       .object({
         type: z.literal('exchange_status'),

@@ -54,6 +54,11 @@ function titleOf(notice: Notice): Bilingual {
       return { ja: '振込先の口座が変更されました', en: 'Your bank account was changed' };
     case 'card_expiring':
       return { ja: '在留カードの期限が近づいています', en: 'Your residence card expires soon' };
+    case 'bank_account_needed':
+      return {
+        ja: '給与の振込先を登録してください',
+        en: 'Add a bank account, so that you can be paid',
+      };
     case 'password_changed':
       return { ja: 'パスワードが変更されました', en: 'Your password was changed' };
     case 'exchange_status':

@@ -12,12 +12,16 @@ import { workerPayoutRoutes } from './payouts/worker-routes.ts';
 export { approve } from './attendance/approve.ts';
 export { raiseToMinimum } from './attendance/raise-to-minimum.ts';
 export { earningSchema, listEarnings } from './earnings/list.ts';
+export { isInNoPayout, openEntries } from './earnings/open-entries.ts';
 export { forgetPayoutAccounts } from './payouts/erase.ts';
+export { fileWaiting, takeOutOfFile, waitsForFile } from './payouts/filing.ts';
 export { waitingPayouts } from './payouts/holds.ts';
-export { unpaidEntries } from './payouts/quote.ts';
+export { lockPayout } from './payouts/lock.ts';
+export { openPayout, openPayouts } from './payouts/open.ts';
+export { quoteEach, unpaidEntries } from './payouts/quote.ts';
 export { requestPayout } from './payouts/request.ts';
-export { settleByHand } from './payouts/settle.ts';
-export { listOwnPayouts, payoutSchema } from './payouts/view.ts';
+export { settle, settleByHand } from './payouts/settle.ts';
+export { listOwnPayouts, payoutSchema, readPayout } from './payouts/view.ts';
 export { dropTaxTable, listTaxTables, storeTaxTable } from './tax/tables.ts';
 
 export const pay: Feature = {

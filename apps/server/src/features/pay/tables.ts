@@ -52,6 +52,7 @@ declare module '../../platform/db/tables.ts' {
       workerId: string;
       workerName: string;
       bankAccountId: string | null;
+      bankFileId: string | null;
       amountYen: number;
       taxYen: number;
       feeYen: number;

@@ -29,6 +29,7 @@ declare module '../../platform/db/tables.ts' {
       startsAt: Date;
       filled: Generated<number>;
       overtakenByYen: number | null;
+      openedAt: Generated<Date>;
     };
     applications: {
       id: string;

@@ -69,3 +69,15 @@ export function namesOf({ bankCode, branchCode }: { bankCode: string; branchCode
   const bank = directory()[bankCode];
   return { bankName: bank?.name ?? null, branchName: bank?.branches[branchCode]?.name ?? null };
 }
+
+/** The bank's and the branch's, or blanks for codes that the list lacks. */
+export function readingsOf({
+  bankCode,
+  branchCode,
+}: {
+  bankCode: string;
+  branchCode: string;
+}): string[] {
+  const bank = directory()[bankCode];
+  return [bank?.kana ?? '', bank?.branches[branchCode]?.kana ?? ''];
+}

@@ -5,6 +5,7 @@ import type { Context } from '../../../platform/context.ts';
 import { isAnyOf } from '../../../platform/db/expressions.ts';
 import type { Db, Tables } from '../../../platform/db/tables.ts';
 import { notFound } from '../../../platform/problem.ts';
+import type { Vault } from '../../../platform/vault.ts';
 import { namesOf } from './directory.ts';
 
 export const bankAccountSchema = z
@@ -40,7 +41,10 @@ export const readBankAccounts = async (db: Db, ids: string[]) =>
   (await selectAccounts(db).where(isAnyOf('id', ids)).execute()).map(toBankAccount);
 
 /** With its whole number, which only a transfer needs. */
-export async function unsealBankAccount({ db, vault }: Context, id: string) {
-  const row = await selectAccounts(db).where('id', '=', id).executeTakeFirstOrThrow(notFound);
-  return { ...toBankAccount(row), number: vault.open(row.sealedNumber, id).toString() };
-}
+export const unsealed = (vault: Vault, row: Selectable<Tables['bankAccounts']>) => ({
+  ...toBankAccount(row),
+  number: vault.open(row.sealedNumber, row.id).toString(),
+});
+
+export const unsealBankAccount = async ({ db, vault }: Context, id: string) =>
+  unsealed(vault, await selectAccounts(db).where('id', '=', id).executeTakeFirstOrThrow(notFound));

@@ -5,6 +5,7 @@ import { concludeShift, lockApplication, type LockedApplication } from '../../sh
 import { trackEmployment } from '../tax/employment.ts';
 import { countHours } from './breaches.ts';
 import { checkTimes } from './check-times.ts';
+import { checkMonthIsOpen } from './month-lock.ts';
 import { priceHours } from './price.ts';
 
 /** Records the hours worked, completes the booking, and posts what they earn on its terms. */
@@ -14,6 +15,7 @@ export async function approveLocked(
   { extraYen, reason, sentHomeEarly, ...times }: Approval,
 ) {
   await concludeShift(tx, application, 'completed');
+  await checkMonthIsOpen(tx, application.posting.date);
   await checkTimes(tx, application, times);
 
   const { id: applicationId, worker, posting } = application;

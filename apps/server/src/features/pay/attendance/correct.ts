@@ -5,6 +5,7 @@ import { type Tx, write } from '../../../platform/write.ts';
 import { lockApplication, type LockedApplication } from '../../shifts/index.ts';
 import { countHours } from './breaches.ts';
 import { checkTimes } from './check-times.ts';
+import { checkMonthIsOpen } from './month-lock.ts';
 import { priceHours } from './price.ts';
 
 /** Re-enters a completed shift's times, and posts the difference. */
@@ -22,6 +23,7 @@ export async function correctLocked(
     .execute();
   if (entryCount !== undefined && entryCount !== entries.length)
     throw refused({ code: 'edited_elsewhere' });
+  await checkMonthIsOpen(tx, application.posting.date);
   await checkTimes(tx, application, times);
 
   const attendance = await tx.db

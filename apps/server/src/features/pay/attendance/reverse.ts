@@ -4,12 +4,14 @@ import { NO_PAY, postDifference } from '../../ledger/index.ts';
 import { lockApplication, reopenBooking } from '../../shifts/index.ts';
 import { trackEmployment } from '../tax/employment.ts';
 import { headingFor } from './heading.ts';
+import { checkMonthIsOpen } from './month-lock.ts';
 import { priceHours } from './price.ts';
 
 /** Takes back a wrong no-show, or an approval of someone who did not work, along with its pay. */
 export const reverse = (context: Context, applicationId: string, reason: string) =>
   write(context, 'attendance.reverse', async (tx) => {
     const application = await lockApplication(tx, applicationId);
+    await checkMonthIsOpen(tx, application.posting.date);
     await reopenBooking(tx, application, reason);
 
     const attendance = await tx.db

@@ -79,7 +79,7 @@ async function toEarnings(
     openEntries(db).where('workerId', '=', workerId).execute(),
     readAgency(db),
   ]);
-  const taxLines = await taxLinesFor(db, workerId, payableEntries(open), today);
+  const taxLines = await taxLinesFor(db, payableEntries(open), today);
 
   const earnings = payslips
     .toSorted((a, b) => ids.indexOf(a.applicationId) - ids.indexOf(b.applicationId))

@@ -20,7 +20,7 @@ export const entriesWithPayout = (db: Db) =>
     ])
     .orderBy('earningEntries.id');
 
-export const openEntries = (db: Db) =>
-  entriesWithPayout(db).where(
-    sql<boolean>`not exists (select from payout_items where entry_id = earning_entries.id and live)`,
-  );
+export const isInNoPayout = sql<boolean>`not exists (
+  select from payout_items where entry_id = earning_entries.id and live)`;
+
+export const openEntries = (db: Db) => entriesWithPayout(db).where(isInNoPayout);

@@ -15,8 +15,9 @@ export const holds = sql<PayoutHold[]>`array_remove(array[
   ) then 'dispute' end
 ], null)`;
 
-/** For a query over `payouts`: those that staff still have to do with. */
-export const waitingPayouts = sql<boolean>`(payouts.settled_at is null or payouts.disputed)`;
+/** For a query over `payouts`: those that staff still have to see to one by one. */
+export const waitingPayouts = sql<boolean>`(
+  payouts.settled_at is null and payouts.bank_file_id is null or payouts.disputed)`;
 
 /** While nobody knows whether a worker was paid, nothing more is sent to them. */
 export async function hasDispute(db: Db, workerId: string): Promise<boolean> {

@@ -1,32 +1,48 @@
 import { dayOf, type PayoutKind } from '@single-shift/rules';
+import type { Insertable } from 'kysely';
+import type { Db, Tables } from '../../../platform/db/tables.ts';
 import { newId } from '../../../platform/ids.ts';
 import type { Tx } from '../../../platform/write.ts';
 import { nameOnRecord } from '../../ledger/index.ts';
 import type { Worker } from '../../workers/index.ts';
 import type { Quote } from './quote.ts';
-
 interface Method {
   kind: PayoutKind;
   provider: string | null;
   bankAccountId: string | null;
+  /** A payout that is made straight into a bank file is under way from the start. */
+  bankFileId?: string;
+}
+
+/** A statement takes at most 65,535 values. */
+const ROWS_PER_INSERT = 2000;
+
+async function insertAll<Table extends keyof Tables>(
+  db: Db,
+  table: Table,
+  rows: Insertable<Tables[Table]>[],
+) {
+  for (let first = 0; first < rows.length; first += ROWS_PER_INSERT) {
+    await db
+      .insertInto(table)
+      .values(rows.slice(first, first + ROWS_PER_INSERT))
+      .execute();
+  }
 }
 
 /** Claims the quoted entries. The database refuses one that a live payout already holds. */
-export async function openPayout(
+export async function openPayouts(
   tx: Tx,
-  worker: Worker,
-  quoted: Quote,
-  method: Method,
-): Promise<string> {
-  const { entries, taxLines, amountYen, taxYen, feeYen, expectedOn } = quoted;
+  orders: { id: string; worker: Worker; quoted: Quote; method: Method }[],
+) {
   const { db, now } = tx;
-  const payoutId = newId();
-  await db
-    .insertInto('payouts')
-    .values({
-      id: payoutId,
+  const payouts: Insertable<Tables['payouts']>[] = [];
+  for (const { id, worker, quoted, method } of orders) {
+    const { amountYen, taxYen, feeYen, expectedOn } = quoted;
+    payouts.push({
+      id,
       ...method,
-      status: 'requested',
+      status: method.bankFileId ? 'processing' : 'requested',
       workerId: worker.id,
       workerName: await nameOnRecord(tx, worker),
       amountYen,
@@ -35,15 +51,30 @@ export async function openPayout(
       requestedAt: now,
       requestedOn: dayOf(now),
       expectedOn,
-    })
-    .execute();
-  await db
-    .insertInto('payoutItems')
-    .values(entries.map((entry) => ({ payoutId, entryId: entry.id })))
-    .execute();
-  await db
-    .insertInto('payoutTaxes')
-    .values(taxLines.map((line) => ({ payoutId, ...line })))
-    .execute();
-  return payoutId;
+    });
+  }
+  await insertAll(db, 'payouts', payouts);
+  await insertAll(
+    db,
+    'payoutItems',
+    orders.flatMap(({ id, quoted }) =>
+      quoted.entries.map((entry) => ({ payoutId: id, entryId: entry.id })),
+    ),
+  );
+  await insertAll(
+    db,
+    'payoutTaxes',
+    orders.flatMap(({ id, quoted }) => quoted.taxLines.map((line) => ({ payoutId: id, ...line }))),
+  );
+}
+
+export async function openPayout(
+  tx: Tx,
+  worker: Worker,
+  quoted: Quote,
+  method: Method,
+): Promise<string> {
+  const id = newId();
+  await openPayouts(tx, [{ id, worker, quoted, method }]);
+  return id;
 }

@@ -16,25 +16,36 @@ export const unpaidEntries = async (db: Db, workerId: string) =>
 
 type Entries = Awaited<ReturnType<typeof unpaidEntries>>;
 
+interface Terms {
+  expectedOn: Day;
+  feeYen: number;
+}
+
 export type Quote = Awaited<ReturnType<typeof quote>>;
 
-/** What paying these entries would come to. The preview and the payout both come from here. */
-export async function quote(
-  db: Db,
-  workerId: string,
-  entries: Entries,
-  { expectedOn, feeYen }: { expectedOn: Day; feeYen: number },
-) {
-  const taxLines = await taxLinesFor(db, workerId, entries, expectedOn);
-  const amountYen = sumOf(entries, (entry) => entry.amountYen);
-  const taxYen = sumOf(taxLines, (line) => line.taxYen ?? 0);
-  return {
-    entries,
-    taxLines,
-    expectedOn,
-    amountYen,
-    taxYen,
-    feeYen,
-    netYen: amountYen - taxYen - feeYen,
+/** What paying these entries would come to, for each of their workers. Previews and payouts both come from here. */
+export async function quoteEach(db: Db, allEntries: Entries, { expectedOn, feeYen }: Terms) {
+  const entriesOf = Map.groupBy(allEntries, (entry) => entry.workerId);
+  const taxLinesOf = Map.groupBy(
+    await taxLinesFor(db, allEntries, expectedOn),
+    (line) => line.workerId,
+  );
+  return (workerId: string) => {
+    const entries = entriesOf.get(workerId) ?? [];
+    const taxLines = (taxLinesOf.get(workerId) ?? []).map(({ workerId: _theirs, ...line }) => line);
+    const amountYen = sumOf(entries, (entry) => entry.amountYen);
+    const taxYen = sumOf(taxLines, (line) => line.taxYen ?? 0);
+    return {
+      entries,
+      taxLines,
+      expectedOn,
+      amountYen,
+      taxYen,
+      feeYen,
+      netYen: amountYen - taxYen - feeYen,
+    };
   };
 }
+
+export const quote = async (db: Db, workerId: string, entries: Entries, terms: Terms) =>
+  (await quoteEach(db, entries, terms))(workerId);

@@ -48,6 +48,7 @@ export const staffPayoutQuery = pageQuery.extend({
     .optional()
     .describe('True: those settled, latest first. False: those that wait, oldest first.'),
   workerId: fields.id.optional(),
+  bankFileId: fields.id.optional(),
 });
 
 const applicationIds = sql<string[]>`array(
@@ -114,8 +115,10 @@ function readStaffPage(
 
 export async function listStaffPayouts(
   db: Db,
-  { settled, workerId, ...request }: z.output<typeof staffPayoutQuery>,
+  { settled, workerId, bankFileId, ...request }: z.output<typeof staffPayoutQuery>,
 ) {
-  const payouts = workerId ? selectPayouts(db).where('workerId', '=', workerId) : selectPayouts(db);
+  let payouts = selectPayouts(db);
+  if (workerId) payouts = payouts.where('workerId', '=', workerId);
+  if (bankFileId) payouts = payouts.where('bankFileId', '=', bankFileId);
   return presentPage(db, await readStaffPage(payouts, settled, request));
 }

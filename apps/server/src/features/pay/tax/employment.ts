@@ -3,11 +3,11 @@ import { isAnyOf } from '../../../platform/db/expressions.ts';
 import type { Db } from '../../../platform/db/tables.ts';
 import type { Tx } from '../../../platform/write.ts';
 
-export const workDaysFor = (db: Db, workerId: string, employerIds: string[]) =>
+export const workDaysFor = (db: Db, workerIds: string[], employerIds: string[]) =>
   db
     .selectFrom('attendances')
-    .select(['employerId', 'workDate'])
-    .where('workerId', '=', workerId)
+    .select(['workerId', 'employerId', 'workDate'])
+    .where(isAnyOf('workerId', workerIds))
     .where(isAnyOf('employerId', employerIds))
     .orderBy('workDate')
     .execute();
@@ -22,7 +22,7 @@ export async function trackEmployment(
     .where((run) => run.and({ workerId, employerId }))
     .execute();
 
-  const days = (await workDaysFor(db, workerId, [employerId])).map((work) => work.workDate);
+  const days = (await workDaysFor(db, [workerId], [employerId])).map((work) => work.workDate);
   const lastWorkedOn = days.at(-1);
   if (!lastWorkedOn) return;
   await db

@@ -17,12 +17,19 @@ export interface TaxLine extends TaxUnit {
 }
 
 interface Entry extends TaxUnit {
+  workerId: string;
   applicationId: string;
   amountYen: number;
   transportYen: number;
 }
 
-const unitOf = ({ employerId, workDate }: TaxUnit): string => `${employerId} ${workDate}`;
+const jobOf = ({ workerId, employerId }: { workerId: string; employerId: string }): string =>
+  `${workerId} ${employerId}`;
+const unitOf = (unit: TaxUnit & { workerId: string }): string => `${jobOf(unit)} ${unit.workDate}`;
+
+const distinct = (entries: Entry[], field: 'workerId' | 'employerId' | 'workDate') => [
+  ...new Set(entries.map((entry) => entry[field])),
+];
 
 const bandsOn = (db: Db, day: Day) =>
   db
@@ -37,44 +44,36 @@ const bandsOn = (db: Db, day: Day) =>
     .orderBy('fromYen')
     .execute();
 
-const linesAlreadyPaid = (db: Db, workerId: string, entries: Entry[]) =>
+const linesAlreadyPaid = (db: Db, entries: Entry[]) =>
   db
     .selectFrom('payoutTaxes')
     .innerJoin('payouts', 'payouts.id', 'payoutId')
     .selectAll('payoutTaxes')
-    .where('workerId', '=', workerId)
+    .select('workerId')
+    .where(isAnyOf('workerId', distinct(entries, 'workerId')))
     .where('status', '<>', 'failed')
-    .where(
-      isAnyOf(
-        'workDate',
-        entries.map((entry) => entry.workDate),
-      ),
-    )
+    .where(isAnyOf('workDate', distinct(entries, 'workDate')))
     .execute();
 
 /** The tax on all that will then have been paid for each day, less what was withheld before. */
 export async function taxLinesFor(
   db: Db,
-  workerId: string,
   entries: Entry[],
   paidOn: Day,
-): Promise<TaxLine[]> {
+): Promise<(TaxLine & { workerId: string })[]> {
   if (entries.length === 0) return [];
   const [bands, paid, workDays] = await Promise.all([
     bandsOn(db, paidOn),
-    linesAlreadyPaid(db, workerId, entries),
-    workDaysFor(
-      db,
-      workerId,
-      entries.map((entry) => entry.employerId),
-    ),
+    linesAlreadyPaid(db, entries),
+    workDaysFor(db, distinct(entries, 'workerId'), distinct(entries, 'employerId')),
   ]);
   const paidByUnit = Map.groupBy(paid, unitOf);
-  const daysByEmployer = Map.groupBy(workDays, (work) => work.employerId);
+  const daysByJob = Map.groupBy(workDays, jobOf);
   const entriesByUnit = Map.groupBy(entries, unitOf);
   const lastOfEachUnit = new Map(entries.map((entry) => [unitOf(entry), entry]));
 
-  return [...lastOfEachUnit].map(([unit, { employerId, workDate, applicationId }]) => {
+  return [...lastOfEachUnit].map(([unit, last]) => {
+    const { workerId, employerId, workDate, applicationId } = last;
     const before = paidByUnit.get(unit) ?? [];
     const taxableYen = sumOf(
       entriesByUnit.get(unit) ?? [],
@@ -82,9 +81,9 @@ export async function taxLinesFor(
     );
     const dayTaxYen = dailyTaxYen(bands, taxableYen + sumOf(before, (line) => line.taxableYen));
 
-    const days = (daysByEmployer.get(employerId) ?? []).map((work) => work.workDate);
+    const days = (daysByJob.get(jobOf(last)) ?? []).map((work) => work.workDate);
     const tableApplies = bands.length > 0 && workDate < dailyTableEnd(days, workDate);
     const taxYen = tableApplies ? dayTaxYen - sumOf(before, (line) => line.taxYen ?? 0) : null;
-    return { employerId, workDate, applicationId, taxableYen, taxYen };
+    return { workerId, employerId, workDate, applicationId, taxableYen, taxYen };
   });
 }

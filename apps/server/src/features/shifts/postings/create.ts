@@ -15,7 +15,7 @@ export const createPosting = (
     checkDeadlineIsAhead(row, tx.now);
     await tx.db
       .insertInto('postings')
-      .values({ id, publication: draft ? 'draft' : 'open', ...row })
+      .values({ id, publication: draft ? 'draft' : 'open', openedAt: tx.now, ...row })
       .execute();
     return id;
   });

@@ -25,6 +25,8 @@ export const publishPosting = (context: Context, id: string) =>
     checkStartIsAhead(posting, tx.now);
     checkDeadlineIsAhead(posting, tx.now);
     await checkMinimumWage(tx, posting);
+    if (posting.publication === 'draft')
+      await tx.db.updateTable('postings').set({ openedAt: tx.now }).where('id', '=', id).execute();
     return setPublication(tx, id, 'open');
   });
 

@@ -1,0 +1,68 @@
+import { addDays, type Day, dayOf, instantAt, weekStartOf } from '@single-shift/rules';
+import { type Expression, sql } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../../platform/context.ts';
+
+const WEEKS_SHOWN = 8;
+
+export const dashboardSchema = z
+  .object({
+    weeks: z.array(
+      z.object({
+        firstDay: z.string().describe('A Sunday.'),
+        fillPercent: z
+          .number()
+          .nullable()
+          .describe('Of the slots on published shifts that have begun.'),
+        hoursToFill: z
+          .number()
+          .nullable()
+          .describe('The median from publication to the last slot, on full postings.'),
+        noShows: z.int(),
+        hoursToPay: z.number().nullable().describe('The median from check-out to a paid payout.'),
+      }),
+    ),
+  })
+  .meta({ id: 'Dashboard' });
+
+const medianHours = (interval: Expression<unknown>) =>
+  sql<
+    number | null
+  >`round((percentile_cont(0.5) within group (order by extract(epoch from ${interval})) / 3600)::numeric, 1)::float8`;
+
+function readWeek({ db, now }: Context, firstDay: Day) {
+  const [from, end] = [instantAt(firstDay), instantAt(addDays(firstDay, 7))];
+  const isInWeek = sql`postings.starts_at >= ${from} and postings.starts_at < ${end < now ? end : now} and publication <> 'draft'`;
+  return db
+    .selectNoFrom([
+      sql<
+        number | null
+      >`(select round(100.0 * sum(filled) / sum(slots), 1)::float8 from postings where ${isInWeek})`.as(
+        'fillPercent',
+      ),
+      sql<number | null>`(
+        select ${medianHours(sql`(select max(created_at) from applications where posting_id = postings.id) - opened_at`)}
+        from postings where ${isInWeek} and filled = slots)`.as('hoursToFill'),
+      sql<number>`(
+        select count(*) from applications
+        where status = 'no_show' and starts_at >= ${from} and starts_at < ${end})`.as('noShows'),
+      sql<number | null>`(
+        select ${medianHours(sql`(
+          select min(settled_at) from payout_taxes join payouts on payouts.id = payout_id
+          where application_id = attendances.application_id and status = 'paid') - check_out`)}
+        from attendances where work_date >= ${firstDay} and work_date < ${addDays(firstDay, 7)})`.as(
+        'hoursToPay',
+      ),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+/** By the week in which the shifts fell, the oldest first. */
+export async function readDashboard(context: Context) {
+  const weeks = [];
+  for (let back = WEEKS_SHOWN - 1; back >= 0; back--) {
+    const firstDay = addDays(weekStartOf(dayOf(context.now)), -7 * back);
+    weeks.push({ firstDay, ...(await readWeek(context, firstDay)) });
+  }
+  return { weeks };
+}
