@@ -15,6 +15,7 @@ const SERVER_FEATURES = [
   'month-end',
   'rates',
   'feedback',
+  'calendar',
   'points',
   'promotions',
   'account',
@@ -86,7 +87,7 @@ const packages: IForbiddenRuleType[] = [
   {
     name: 'words-imports-only-rules',
     from: { path: '^packages/words/src/', pathNot: TEST_CODE },
-    to: { pathNot: '^packages/(?:words|rules)/src/' },
+    to: { pathNot: ['^packages/(?:words|rules)/src/', library(['html-escaper'])] },
   },
 ];
 

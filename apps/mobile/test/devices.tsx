@@ -30,13 +30,20 @@ jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: async () => ({ granted: false }),
 }));
 
+const mockScheduled = [];
+
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   setNotificationHandler() {},
   setNotificationChannelAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getPermissionsAsync: async () => ({ granted: true }),
-  scheduleNotificationAsync: jest.fn(),
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  scheduleNotificationAsync: jest.fn(
+    async (request) => request.trigger?.date && mockScheduled.push(request),
+  ),
+  cancelAllScheduledNotificationsAsync: async () => mockScheduled.splice(0),
+  getAllScheduledNotificationsAsync: async () => mockScheduled,
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
   getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse() {},

@@ -9,6 +9,7 @@ import { launchCamera } from 'react-native-image-picker';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { api } from '../src/data/api';
 import { DataProvider } from '../src/data/data-provider';
+import { setSessionToken } from '../src/data/session';
 import { ClockSheet } from '../src/features/shift-day/clock-sheet';
 import { chooseLanguage } from '../src/i18n/language';
 import { launch, tap, type } from './phone';
@@ -210,4 +211,19 @@ test('the camera clocks in once however long the code stays in view', async () =
   expect(post.mock.calls.filter(([url]) => url.endsWith('/clock'))).toMatchObject([
     ['/applications/{id}/clock', { body: { direction: 'in', code: '123456' } }],
   ]);
+});
+
+test("a shift's reminder goes when it is cancelled, and all go at sign-out", async () => {
+  const scheduled = async () => (await Notifications.getAllScheduledNotificationsAsync()).length;
+  await launch('hanako', '/shifts?section=confirmed');
+  await screen.findAllByRole('button', { name: 'Cancel shift' });
+  await waitFor(async () => expect(await scheduled()).toBeGreaterThan(0));
+  const before = await scheduled();
+
+  await tap('Cancel shift');
+  await tap('Yes, cancel');
+  await waitFor(async () => expect(await scheduled()).toBe(before - 1));
+
+  await act(() => setSessionToken(null));
+  await waitFor(async () => expect(await scheduled()).toBe(0));
 });

@@ -2,6 +2,7 @@ import { account } from './features/account/index.ts';
 import { agency } from './features/agency/index.ts';
 import { attention } from './features/attention/index.ts';
 import { auth, findCaller } from './features/auth/index.ts';
+import { calendar } from './features/calendar/index.ts';
 import { feedback } from './features/feedback/index.ts';
 import { identity } from './features/identity/index.ts';
 import { monthEnd } from './features/month-end/index.ts';
@@ -38,6 +39,7 @@ export const FEATURES = [
   monthEnd,
   rates,
   feedback,
+  calendar,
   points,
   promotions,
   account,

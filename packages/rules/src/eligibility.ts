@@ -18,7 +18,7 @@ import {
   weekStartOf,
 } from './japan-time.ts';
 import type { PostingStatus } from './posting-status.ts';
-import type { ApplyRefusal, WorkRefusal } from './refusal.ts';
+import type { ApplyRefusal, Refusal, WorkRefusal } from './refusal.ts';
 import {
   nightMinutes,
   overlaps,
@@ -143,10 +143,13 @@ type Applicant<Posting> = Candidacy<Posting> & {
   worker: { suspendedUntil: Day | null; suspensionReason: string | null };
 };
 
+const holdOn = (posting: { id: string }, heldTimes: readonly HeldTime[]) =>
+  heldTimes.find((held) => held.subjectId === posting.id)?.kind;
+
 /** The reasons that hold even when staff book the worker past a deadline. */
 export function personalRefusal(candidacy: Applicant<Shift>, now: Date): ApplyRefusal | null {
   const { posting, heldTimes, worker } = candidacy;
-  if (heldTimes.some((held) => held.subjectId === posting.id)) return { code: 'already_applied' };
+  if (holdOn(posting, heldTimes) === 'shift') return { code: 'already_applied' };
   return suspensionRefusal(worker, now) ?? refusalToWork(candidacy);
 }
 
@@ -166,5 +169,16 @@ export function refusalToApply(
 ): ApplyRefusal | null {
   const personal = personalRefusal(candidacy, now);
   if (personal?.code === 'already_applied') return personal;
-  return availabilityRefusal(candidacy.posting, now) ?? personal;
+  const general = availabilityRefusal(candidacy.posting, now);
+  const hasOffer = holdOn(candidacy.posting, candidacy.heldTimes) === 'offer';
+  return general?.code === 'full' && hasOffer ? personal : (general ?? personal);
+}
+
+/** The waitlist is for those whom nothing but the lack of a slot keeps out. */
+export function refusalToWait(
+  candidacy: Applicant<Shift & Availability>,
+  now: Date,
+): Refusal | null {
+  const general = availabilityRefusal(candidacy.posting, now) ?? { code: 'not_full' };
+  return general.code === 'full' ? personalRefusal(candidacy, now) : general;
 }

@@ -43,5 +43,6 @@ export * from './terms.ts';
 export * from './training.ts';
 export * from './typed-text.ts';
 export * from './vocabulary.ts';
+export * from './waitlist.ts';
 export * from './withholding.ts';
 export * from './work-documents.ts';

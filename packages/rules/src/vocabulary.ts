@@ -32,7 +32,7 @@ export const PREFECTURES: readonly string[] = Array.from({ length: 47 }, (_, ind
   String(index + 1).padStart(2, '0'),
 );
 
-export const HELD_TIME_KINDS = ['shift', 'training'] as const;
+export const HELD_TIME_KINDS = ['shift', 'training', 'offer'] as const;
 export type HeldTimeKind = (typeof HELD_TIME_KINDS)[number];
 
 export const PAYOUT_STATUSES = ['requested', 'processing', 'paid', 'failed'] as const;

@@ -88,6 +88,12 @@ export function formatMonth(yearAndMonth: string, language: Language): string {
   return { ja: `${month}月`, en: monthName }[language];
 }
 
+/** `2027年1月`, `Jan 2027` */
+export const formatYearAndMonth = (month: string, language: Language): string => {
+  const [year, name] = [month.slice(0, 4), formatMonth(month, language)];
+  return { ja: `${year}年${name}`, en: `${name} ${year}` }[language];
+};
+
 /** `+¥350`, `−¥700` */
 export const formatYenChange = (yen: number): string => (yen < 0 ? '' : '+') + formatYen(yen);
 

@@ -80,6 +80,11 @@ function wording(refusal: Refusal): Bilingual {
       return { ja: '応募の締切を過ぎています。', en: 'The application deadline has passed.' };
     case 'full':
       return { ja: 'このシフトは満員です。', en: 'This shift is full.' };
+    case 'not_full':
+      return {
+        ja: '空きがあるので、そのまま応募できます。',
+        en: 'There is a free slot, so you can simply apply.',
+      };
     case 'profile_required':
       return { ja: '先にプロフィールを登録してください。', en: 'Complete your profile first.' };
     case 'already_declined':

@@ -9,6 +9,7 @@ function destinationOf(notification: Notification): Href {
       return notification.status === 'completed'
         ? `/earnings/${notification.applicationId}`
         : '/shifts?section=cancelled';
+    case 'offer':
     case 'posting_changed':
       return `/postings/${notification.postingId}`;
     case 'record_reversed':

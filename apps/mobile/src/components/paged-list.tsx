@@ -15,7 +15,7 @@ interface Props<Item> {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
   keyOf: (item: Item) => string;
   children: (item: Item) => ReactElement;
-  empty: ReactElement;
+  empty: ReactElement | null;
   header?: ReactNode;
 }
 

@@ -1,6 +1,7 @@
 import { newIdempotencyKey } from '@single-shift/api-client';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { setReminders } from '../device/reminders';
 import { secureStorage } from '../device/secure-storage';
 import { resetLocalState } from './local-state';
 import { queryClient } from './query-client';
@@ -22,5 +23,6 @@ export const useSession = create(
 export function setSessionToken(token: string | null): void {
   useSession.setState({ token, cacheId: newIdempotencyKey() });
   resetLocalState();
+  setReminders([]);
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'agency' });
 }

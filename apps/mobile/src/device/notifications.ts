@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 export type NotificationPermission = 'granted' | 'unasked' | 'blocked';
 
-const CHANNEL = 'shifts';
+export const CHANNEL = 'shifts';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({

@@ -44,3 +44,11 @@ export const cancelPosting = (id: string, body: Cancellation) =>
 
 export const cutHeadCount = (id: string, body: HeadCountCut) =>
   unwrap(api.POST('/staff/postings/{id}/cut', { ...byId(id), body }));
+
+export const useWaiters = (id: string) =>
+  usePaged(
+    ['waiters', id],
+    (cursor) =>
+      api.GET('/staff/postings/{id}/waitlist', { params: { path: { id }, query: { cursor } } }),
+    FRESH,
+  );

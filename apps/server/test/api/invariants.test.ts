@@ -14,6 +14,8 @@ const INVARIANTS = FEATURES.flatMap((feature) => feature.invariants ?? []);
 const DAMAGE = [
   'update recipients set last_sequence = last_sequence + 1',
   'update postings set filled = 0',
+  'update postings set in_line = 1',
+  "update held_times set kind = 'offer'",
   'delete from held_times',
   "update postings set starts_at = starts_at + interval '1 hour'",
   'delete from booking_terms',

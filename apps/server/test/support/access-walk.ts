@@ -10,6 +10,7 @@ import { PHOTO_FILE } from './samples.ts';
 const PUBLIC_API = new Set([
   'GET /health',
   'GET /agency',
+  'GET /calendar/:token/shifts.ics',
   'GET /videos/:id/file.mp4',
   'POST /auth/signup',
   'POST /auth/signin',

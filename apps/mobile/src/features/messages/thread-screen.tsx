@@ -1,4 +1,4 @@
-import { itemsOf, type Message } from '@single-shift/api-client';
+import type { Message } from '@single-shift/api-client';
 import { messageForm } from '@single-shift/rules';
 import {
   dotted,
@@ -17,6 +17,7 @@ import { WriteButton } from '../../components/write-button';
 import { useApplication } from '../../data/applications';
 import { useIsOnline } from '../../data/connection';
 import { useMarkThreadRead, useSendMessage, useThread } from '../../data/messages';
+import { itemsOf } from '../../data/paging';
 import { COMMON } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { MessageCircleIcon } from '../../ui/icons';

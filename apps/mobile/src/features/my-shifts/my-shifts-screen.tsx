@@ -4,15 +4,19 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { PagedList } from '../../components/paged-list';
 import { Screen } from '../../components/screen';
 import { useActiveApplications, useApplications } from '../../data/applications';
+import { useWaitlist } from '../../data/waitlist';
 import { COMMON } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { Button } from '../../ui/button';
-import { CalendarCheckIcon } from '../../ui/icons';
+import { Chip } from '../../ui/chip';
+import { CalendarCheckIcon, CalendarIcon } from '../../ui/icons';
 import { Column } from '../../ui/layout';
 import { Placeholder } from '../../ui/placeholder';
 import { Segments } from '../../ui/segments';
 import { space } from '../../ui/theme';
 import { ApplicationCard } from './application-card';
+import { CALENDAR } from './calendar-screen';
+import { Waiting } from './waiting';
 
 const EMPTY: Record<Section, Bilingual> = {
   applied: { ja: '応募中のシフトはありません', en: 'No applications are waiting' },
@@ -28,6 +32,8 @@ export function MyShiftsScreen() {
   const section = SECTIONS.find((each) => each === asked) ?? (hasBooking ? 'confirmed' : 'applied');
   const applications = useApplications(section);
 
+  const waitlist = useWaitlist().data?.items ?? [];
+  const header = section === 'applied' && waitlist.length > 0 && <Waiting entries={waitlist} />;
   const empty = (
     <Placeholder icon={CalendarCheckIcon} title={t(EMPTY[section])}>
       <Button
@@ -38,7 +44,15 @@ export function MyShiftsScreen() {
     </Placeholder>
   );
   return (
-    <Screen root list title={t(COMMON.myShifts)} source={applications}>
+    <Screen
+      root
+      list
+      title={t(COMMON.myShifts)}
+      source={applications}
+      actions={
+        <Chip icon={CalendarIcon} label={t(CALENDAR)} onPress={() => router.push('/calendar')} />
+      }
+    >
       <Column style={{ paddingHorizontal: space.lg }}>
         <Segments
           options={SECTIONS}
@@ -51,7 +65,8 @@ export function MyShiftsScreen() {
         key={section}
         query={applications}
         keyOf={(application) => application.id}
-        empty={empty}
+        header={header}
+        empty={header ? null : empty}
       >
         {(application) => <ApplicationCard application={application} />}
       </PagedList>

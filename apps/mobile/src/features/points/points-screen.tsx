@@ -1,4 +1,4 @@
-import { itemsOf, type PointEntry } from '@single-shift/api-client';
+import type { PointEntry } from '@single-shift/api-client';
 import {
   describeRefusal,
   dotted,
@@ -11,6 +11,7 @@ import { router } from 'expo-router';
 import { PagedList } from '../../components/paged-list';
 import { Screen } from '../../components/screen';
 import { useAgency } from '../../data/agency';
+import { itemsOf } from '../../data/paging';
 import { useExchanges, usePoints, usePointsToday } from '../../data/points';
 import { COMMON } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';

@@ -1,9 +1,11 @@
 import type { Posting } from '@single-shift/api-client';
-import { availabilityRefusal, refusalToApply } from '@single-shift/rules';
+import { availabilityRefusal, refusalToApply, refusalToWait } from '@single-shift/rules';
 import { describeRefusal, formatInstant } from '@single-shift/words';
+import { PlaceInLine } from '../../components/place-in-line';
 import { WriteButton } from '../../components/write-button';
 import { useNow } from '../../data/clock';
 import { useCandidate } from '../../data/schedule';
+import { useJoinLine, useWaitlist } from '../../data/waitlist';
 import { useLanguage } from '../../i18n/language';
 import { Callout } from '../../ui/callout';
 import { Text } from '../../ui/text';
@@ -13,6 +15,7 @@ const TEXT = {
     ja: `応募締切 ${time} · 履歴書・面接なし`,
     en: `Apply by ${time} · No résumé or interview`,
   }),
+  wait: { ja: 'キャンセル待ちをする', en: 'Join the waitlist' },
   apply: { ja: 'このシフトに応募する', en: 'Apply for this shift' },
 };
 
@@ -23,9 +26,13 @@ export function ApplyFooter({ posting, onApply }: { posting: Posting; onApply: (
   const refusal = candidate
     ? refusalToApply({ ...candidate, posting }, now)
     : availabilityRefusal(posting, now);
+  const entry = useWaitlist().data?.items.find(({ postingId }) => postingId === posting.id);
+  const join = useJoinLine(posting.id);
+  const mayWait = !entry && candidate && refusalToWait({ ...candidate, posting }, now) === null;
   return (
     <>
-      {refusal ? (
+      {entry && <PlaceInLine entry={entry} />}
+      {entry && (!refusal || refusal.code === 'full') ? null : refusal ? (
         <Callout tone="notice" text={describeRefusal(refusal, language)} />
       ) : (
         <Text size="small" quiet center>
@@ -33,6 +40,9 @@ export function ApplyFooter({ posting, onApply }: { posting: Posting; onApply: (
         </Text>
       )}
       <WriteButton label={t(TEXT.apply)} disabled={refusal !== null} onPress={onApply} />
+      {mayWait && (
+        <WriteButton kind="secondary" label={t(TEXT.wait)} write={join} onPress={join.mutate} />
+      )}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { itemsOf } from '@single-shift/api-client';
 import type { Day } from '@single-shift/rules';
 import { fieldName, prefectureName } from '@single-shift/words';
 import { useMemo, useState } from 'react';
@@ -8,6 +7,7 @@ import { PostingCard } from '../../components/posting-card';
 import { PrefectureSheet } from '../../components/prefecture-sheet';
 import { Screen } from '../../components/screen';
 import { changeFilters } from '../../data/local-state';
+import { itemsOf } from '../../data/paging';
 import { useFilters, useSearch } from '../../data/postings';
 import { canShowMap } from '../../device/pin-map';
 import { COMMON } from '../../i18n/common';

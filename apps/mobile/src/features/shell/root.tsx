@@ -37,6 +37,7 @@ const STAGES = {
     'quiz',
     'videos/[id]',
     'gift-codes',
+    'calendar',
     'statements',
     'messages/[id]',
     'hours',

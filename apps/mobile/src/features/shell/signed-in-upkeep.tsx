@@ -7,6 +7,7 @@ import { useFilters, useSearch } from '../../data/postings';
 import { useSchedule } from '../../data/schedule';
 import { useLanguage } from '../../i18n/language';
 import { usePushes } from './use-pushes';
+import { useReminders } from './use-reminders';
 
 /** Draws nothing. It keeps loaded, whichever screen is up, what must be there at once or offline. */
 export function SignedInUpkeep() {
@@ -16,6 +17,7 @@ export function SignedInUpkeep() {
   useSearch(useFilters());
   useTrackPosition(useViewer().data?.locationAllowed ?? false);
   usePushes();
+  useReminders();
 
   // Mail is written in the language that the server has on file.
   const { language } = useLanguage();

@@ -1,5 +1,5 @@
 import { addMonths, type Day, dayOf, monthStartOf } from '@single-shift/rules';
-import { formatMonth } from '@single-shift/words';
+import { formatYearAndMonth } from '@single-shift/words';
 import { useSearch } from '@tanstack/react-router';
 import { useNow } from '../../data/clock.ts';
 import { useMonth } from '../../data/month-end.ts';
@@ -25,7 +25,7 @@ export function MonthEndPage() {
   const { t, language } = useLanguage();
   const lastMonth = monthsFrom(dayOf(useNow()), -1);
   const { month = lastMonth } = useSearch({ from: '/month-end' });
-  const [year, name] = [month.slice(0, 4), formatMonth(month, language)];
+
   const actions = (
     <>
       <ButtonLink variant="subtle" to="/month-end" search={{ month: monthsFrom(month, -1) }}>
@@ -38,11 +38,7 @@ export function MonthEndPage() {
     </>
   );
   return (
-    <Page
-      title={t({ ja: `${year}年${name}`, en: `${name} ${year}` })}
-      above={t(PAGES.monthEnd)}
-      actions={actions}
-    >
+    <Page title={formatYearAndMonth(month, language)} above={t(PAGES.monthEnd)} actions={actions}>
       <QueryView query={useMonth(month)}>
         {(state) => (
           <>

@@ -23,6 +23,7 @@ import { QueryView } from '../../ui/query-view.tsx';
 import { Callout } from '../../ui/tag.tsx';
 import { PostingActions } from './posting-actions.tsx';
 import { FLAGS } from './posting-fields.tsx';
+import { WaitlistSection } from './waitlist-section.tsx';
 
 const TEXT = {
   confirmed: { ja: '確定', en: 'Confirmed' },
@@ -92,6 +93,7 @@ export function PostingPage() {
           >
             <ApplicationTable list={applications} about="posting" empty={t(TEXT.none)} />
           </Section>
+          <WaitlistSection postingId={id} />
           <Section title={t(TEXT.details)}>
             <PostingDetails posting={posting} />
           </Section>

@@ -4,6 +4,7 @@ import type { Job } from '../../platform/feature.ts';
 import { refused } from '../../platform/problem.ts';
 import { write } from '../../platform/write.ts';
 import { askForPassword, eraseAccount, lockAccount } from '../auth/index.ts';
+import { dropFeed } from '../calendar/index.ts';
 import { eraseFeedback } from '../feedback/index.ts';
 import { eraseIdentity } from '../identity/index.ts';
 import { keepLedgerSex } from '../month-end/index.ts';
@@ -50,6 +51,7 @@ export async function deleteAccount(
     await forgetPayoutAccounts(tx, workerId);
     await eraseIdentity(tx, workerId);
     await erasePoints(tx, workerId);
+    await dropFeed(tx, workerId);
     await eraseFeedback(tx, workerId);
     await eraseDeclarations(tx, workerId);
     await keepLedgerSex(tx, workerId);

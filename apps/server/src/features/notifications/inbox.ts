@@ -20,7 +20,7 @@ const MAX_PUSHES_AT_ONCE = 20;
 export const notificationSchema = payloadWith({
   id: z.string(),
   sequence: z.int().describe("Counts up from 1 in each worker's inbox, with no gaps."),
-  postingId: z.string().optional(),
+
   title: z.string(),
   body: z.string(),
   read: z.boolean(),

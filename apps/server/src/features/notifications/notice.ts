@@ -8,6 +8,7 @@ export const payloadWith = <Shape extends z.ZodRawShape>(more: Shape) =>
         type: z.literal('application_status'),
         applicationId: z.string(),
         status: z.enum(APPLICATION_STATUSES),
+        postingId: z.string().optional(),
       })
       .extend(more),
     z
@@ -21,9 +22,17 @@ export const payloadWith = <Shape extends z.ZodRawShape>(more: Shape) =>
           'dispute_refused',
         ]),
         applicationId: z.string(),
+        postingId: z.string().optional(),
       })
       .extend(more),
     z.object({ type: z.literal('suspension'), until: z.string().nullable() }).extend(more),
+    z
+      .object({
+        type: z.literal('offer'),
+        postingId: z.string(),
+        expiresAt: z.string().nullable().describe('Null once it has lapsed.'),
+      })
+      .extend(more),
     z.object({ type: z.literal('card_expiring'), expiresOn: z.string() }).extend(more),
     z.object({ type: z.literal('training_cancelled'), sessionId: z.string() }).extend(more),
     z
@@ -61,7 +70,6 @@ export const payloadSchema = payloadWith({});
 
 /** A payload with the facts, as they then stood, that word it in any language. */
 export type Notice = z.output<typeof payloadSchema> & {
-  postingId?: string;
   shift?: Pick<Terms, 'title' | 'venueName' | 'date' | 'startTime' | 'endTime'>;
   session?: { startsAt: string; place: string };
   receipt?: { amountYen: number; taxYen: number; feeYen: number; netYen: number };

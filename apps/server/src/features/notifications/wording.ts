@@ -40,6 +40,10 @@ function titleOf(notice: Notice): Bilingual {
             en: `You cannot apply until after ${formatFullDay(notice.until, 'en')}`,
           }
         : { ja: '応募を再開できます', en: 'You can apply again' };
+    case 'offer':
+      return notice.expiresAt
+        ? { ja: 'キャンセル待ちのシフトに空きが出ました', en: 'A slot has freed for you' }
+        : { ja: '確保していた枠の期限が過ぎました', en: 'Your offer has lapsed' };
     case 'record_reversed':
       return { ja: '勤務の記録が取り消されました', en: 'The record of your shift was taken back' };
     case 'pay_corrected':
@@ -82,6 +86,12 @@ function adviceFor(notice: Notice): Bilingual | undefined {
     return {
       ja: '新しい日時・場所で働けるか、開始までにお答えください。辞退しても不利益はありません。',
       en: 'Please accept the new time or place before the start, or leave at no cost.',
+    };
+  }
+  if (notice.type === 'offer' && notice.expiresAt) {
+    return {
+      ja: `${formatInstant(notice.expiresAt, 'ja')}までに応募してください。`,
+      en: `Apply by ${formatInstant(notice.expiresAt, 'en')} to take it.`,
     };
   }
   if (notice.type === 'card_expiring') {

@@ -18,10 +18,15 @@ async function hold({ db }: Tx, held: Tables['heldTimes']): Promise<void> {
     .execute();
 }
 
-export const holdShift = (tx: Tx, workerId: string, shift: ShiftTimes & { id: string }) =>
+export const holdShift = (
+  tx: Tx,
+  workerId: string,
+  shift: ShiftTimes & { id: string },
+  kind: 'shift' | 'offer' = 'shift',
+) =>
   hold(tx, {
     workerId,
-    kind: 'shift',
+    kind,
     subjectId: shift.id,
     date: shift.date,
     ...spanOf(shift),

@@ -13,6 +13,9 @@ import { cancelRoutes } from './postings/cancel-routes.ts';
 import { staffPostingRoutes } from './postings/staff-routes.ts';
 import { workerPostingRoutes } from './postings/worker-routes.ts';
 import { venueRoutes } from './venues/routes.ts';
+import { passOnLapsedOffers } from './waitlist/line.ts';
+import { offerJob } from './waitlist/offer.ts';
+import { waitlistRoutes } from './waitlist/routes.ts';
 
 export { recordAcceptance } from './applications/acceptance.ts';
 export { apply } from './applications/apply.ts';
@@ -59,9 +62,12 @@ export const shifts: Feature = {
     ...cancelRoutes,
     ...dayNoticeRoutes,
     ...crewRoutes,
+    ...waitlistRoutes,
     ...messageRoutes,
   ],
+  jobs: [offerJob],
   sweeps: [
+    { name: 'pass on lapsed offers', everySeconds: 5, run: passOnLapsedOffers },
     { name: 'expire applications', everySeconds: 5, run: expireUnanswered },
     { name: 'cancel unaccepted changes', everySeconds: 5, run: cancelUnaccepted },
     { name: 'ask to reconfirm', everySeconds: 30, run: askToReconfirm },

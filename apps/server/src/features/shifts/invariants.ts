@@ -5,11 +5,27 @@ import type { Invariant } from '../../platform/feature.ts';
 
 export const invariants: Invariant[] = [
   {
-    statement: "A posting's filled slots are its applications, and no more than its slots",
+    statement:
+      "A posting's filled slots are its applications and offers, and no more than its slots",
     violations: sql`
       select postings.id from postings
       left join applications on posting_id = postings.id and ${isAnyOf('status', SLOT_TAKING_STATUSES)}
-      group by postings.id having filled <> count(applications.id) or filled > slots`,
+      group by postings.id having filled > slots or filled <> count(applications.id) + kept_for_line + (
+        select count(offer_expires_at) from waitlist_entries where posting_id = postings.id)`,
+  },
+  {
+    statement: "A posting's line is as long as it says",
+    violations: sql`
+      select id from postings left join waitlist_entries on posting_id = id and offer_expires_at is null
+      group by id having in_line <> count(worker_id)`,
+  },
+  {
+    statement: 'A worker holds the time of exactly the offers made to them',
+    violations: sql`
+      select worker_id as id
+      from (select worker_id, posting_id as subject_id, sequence from waitlist_entries where offer_expires_at is not null) offers
+      full join (select * from held_times where kind = 'offer') held using (worker_id, subject_id)
+      where sequence is null or kind is null`,
   },
   {
     statement: "A worker's held time is exactly the time of their applications",

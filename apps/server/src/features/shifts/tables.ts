@@ -9,7 +9,7 @@ import type {
   Terms,
   VenueInput,
 } from '@single-shift/rules';
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 
 declare module '../../platform/db/tables.ts' {
   interface Tables {
@@ -29,6 +29,8 @@ declare module '../../platform/db/tables.ts' {
       startsAt: Date;
       filled: Generated<number>;
       overtakenByYen: number | null;
+      inLine: Generated<number>;
+      keptForLine: Generated<number>;
       openedAt: Generated<Date>;
     };
     applications: {
@@ -49,6 +51,12 @@ declare module '../../platform/db/tables.ts' {
       excused: Generated<boolean>;
       createdAt: Date;
       updatedAt: Date;
+    };
+    waitlistEntries: {
+      sequence: GeneratedAlways<number>;
+      postingId: string;
+      workerId: string;
+      offerExpiresAt: Date | null;
     };
     regulars: { workerId: string; venueId: string };
     messages: {

@@ -1,17 +1,11 @@
 import type { Day, LedgerSex } from '@single-shift/rules';
-import { type Expression, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Context } from '../../../platform/context.ts';
 import { newestFirst, type PageRequest, readPage } from '../../../platform/db/page.ts';
 import type { Db } from '../../../platform/db/tables.ts';
 import { type Tx, write } from '../../../platform/write.ts';
 import { lockWorker } from '../../workers/index.ts';
-import { isInMonth } from './queries.ts';
-
-/** For a query with a `worker_id`. Labour Standards Regulation, art. 54, makes the ledger state it. */
-export const ledgerSexOf = (workerId: Expression<string>) =>
-  sql<LedgerSex | null>`coalesce(
-    (select sex from ledger_sexes where ledger_sexes.worker_id = ${workerId}),
-    (select nullif(gender, 'other') from workers profile where profile.id = ${workerId}))`;
+import { isInMonth, ledgerSexOf } from './queries.ts';
 
 export const recordSex = (context: Context, workerId: string, sex: LedgerSex) =>
   write(context, 'worker.record_sex', async (tx) => {

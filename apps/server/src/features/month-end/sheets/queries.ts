@@ -1,8 +1,7 @@
-import { addMonths, type Day, instantAt, PAY_LINES } from '@single-shift/rules';
-import { sql } from 'kysely';
+import { addMonths, type Day, instantAt, type LedgerSex, PAY_LINES } from '@single-shift/rules';
+import { type Expression, sql } from 'kysely';
 import type { Db } from '../../../platform/db/tables.ts';
 import { LINE_TOTALS } from '../../ledger/index.ts';
-import { ledgerSexOf } from './ledger-sex.ts';
 
 export const isInMonth = (column: string, month: Day) =>
   sql<boolean>`${sql.ref(column)} >= ${month} and ${sql.ref(column)} < ${addMonths(month, 1)}`;
@@ -10,6 +9,12 @@ export const isInMonth = (column: string, month: Day) =>
 /** For a query over paid `payouts`. A file is marked paid after the day on which its money moved. */
 export const paidOn = sql<Day>`case when bank_file_id is null
   then (settled_at at time zone 'UTC' + interval '9 hours')::date else expected_on end`;
+
+/** Labour Standards Regulation, art. 54, makes the ledger state it. */
+export const ledgerSexOf = (workerId: Expression<string>) =>
+  sql<LedgerSex | null>`coalesce(
+    (select sex from ledger_sexes where ledger_sexes.worker_id = ${workerId}),
+    (select nullif(gender, 'other') from workers profile where profile.id = ${workerId}))`;
 
 const total = (column: string) => sql<number>`coalesce(sum(${sql.ref(column)}), 0)::bigint`;
 

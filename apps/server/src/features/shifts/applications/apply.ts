@@ -1,14 +1,16 @@
 import { refusalToApply } from '@single-shift/rules';
 import type { Context, WorkerActor } from '../../../platform/context.ts';
 import { refused } from '../../../platform/problem.ts';
-import { type Tx, write } from '../../../platform/write.ts';
+import { write } from '../../../platform/write.ts';
 import { scheduleAround } from '../../schedule/index.ts';
 import { lockWorker } from '../../workers/index.ts';
 import { confirmsItself } from '../crew/regulars.ts';
 import { takeSlot } from '../postings/slots.ts';
 import { readPublishedPosting } from '../postings/view.ts';
+import { takeOutOfLine } from '../waitlist/line.ts';
+import { offersOn } from '../waitlist/offer.ts';
 import { confirmLocked } from './confirm.ts';
-import { openApplication } from './open.ts';
+import { checkNotDeclined, openApplication } from './open.ts';
 
 export async function apply(context: Context<WorkerActor>, postingId: string): Promise<string> {
   await turnAwayIfFull(context, postingId);
@@ -21,25 +23,29 @@ export async function apply(context: Context<WorkerActor>, postingId: string): P
 
     const refusal = refusalToApply({ worker, posting, ...schedule }, now);
     if (refusal) throw refused(refusal);
-    if (await wasDeclined(tx, worker.id, postingId)) throw refused({ code: 'already_declined' });
+    await checkNotDeclined(tx, worker.id, postingId);
+    const hasOffer = await takeOutOfLine(tx, worker.id, postingId);
 
     const application = await openApplication(tx, worker, posting);
     if (await confirmsItself(tx, worker, posting)) await confirmLocked(tx, application);
     // Last, because everyone else in a rush waits on the posting's row from here to the commit.
-    await takeSlot(tx, posting);
+    if (!hasOffer) await takeSlot(tx, posting);
     return application.id;
   });
 }
 
 /**
  * Most of a rush arrives too late, and is answered without a transaction. Someone who has applied
- * before goes on, since their request may be a retry that must be replayed.
+ * before goes on, since their request may be a retry that must be replayed. So does someone with an offer.
  */
 async function turnAwayIfFull({ db, actor, now }: Context<WorkerActor>, postingId: string) {
   const ownApplication = db
     .selectFrom('applications')
     .select('id')
     .where((application) => application.and({ workerId: actor.id, postingId }));
+  const ownOffer = offersOn(db, [postingId])
+    .where('workerId', '=', actor.id)
+    .where('offerExpiresAt', '>', now);
   const full = await db
     .selectFrom('postings')
     .select('id')
@@ -47,14 +53,7 @@ async function turnAwayIfFull({ db, actor, now }: Context<WorkerActor>, postingI
     .where('deadline', '>', now)
     .whereRef('filled', '>=', 'slots')
     .where((posting) => posting.not(posting.exists(ownApplication)))
+    .where((posting) => posting.not(posting.exists(ownOffer)))
     .executeTakeFirst();
   if (full) throw refused({ code: 'full' });
 }
-
-/** A coordinator's no stands. After a withdrawal or an expiry the worker may try again. */
-const wasDeclined = ({ db }: Tx, workerId: string, postingId: string) =>
-  db
-    .selectFrom('applications')
-    .select('id')
-    .where((application) => application.and({ workerId, postingId, endCause: 'agency' }))
-    .executeTakeFirst();

@@ -9,7 +9,7 @@ import { refused } from '../../../platform/problem.ts';
 import type { Tx } from '../../../platform/write.ts';
 import { notify } from '../../notifications/index.ts';
 import { releaseTime } from '../../schedule/index.ts';
-import { freeSlot } from '../postings/slots.ts';
+import { freeSlot } from '../waitlist/offer.ts';
 import type { LockedApplication } from './lock.ts';
 import { noticeAbout } from './notice.ts';
 

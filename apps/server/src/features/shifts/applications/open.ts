@@ -1,4 +1,5 @@
 import { newId } from '../../../platform/ids.ts';
+import { refused } from '../../../platform/problem.ts';
 import type { Tx } from '../../../platform/write.ts';
 import { holdShift } from '../../schedule/index.ts';
 import type { Worker } from '../../workers/index.ts';
@@ -30,4 +31,17 @@ export async function openApplication(
     .executeTakeFirstOrThrow();
   await holdShift(tx, worker.id, posting);
   return { ...application, worker, posting };
+}
+
+/** A coordinator's no stands. After a withdrawal or an expiry the worker may try again. */
+export async function checkNotDeclined(
+  { db }: Tx,
+  workerId: string,
+  postingId: string,
+): Promise<void> {
+  const declined = db
+    .selectFrom('applications')
+    .select('id')
+    .where((application) => application.and({ workerId, postingId, endCause: 'agency' }));
+  if (await declined.executeTakeFirst()) throw refused({ code: 'already_declined' });
 }

@@ -14,6 +14,7 @@ import { notify } from '../../notifications/index.ts';
 import { holdShift, scheduleAround } from '../../schedule/index.ts';
 import { lockWorkers } from '../../workers/index.ts';
 import { type Posting, withPostings } from '../postings/view.ts';
+import { keepSlotsForLine, offersOn, recallOffers } from '../waitlist/offer.ts';
 import { expiryOf } from './expiry.ts';
 import type { LockedApplication } from './lock.ts';
 import { noticeAbout } from './notice.ts';
@@ -23,6 +24,7 @@ import { markUnseen } from './unseen.ts';
 /** Makes a change to postings, and carries it through to everyone who holds one of them. */
 export async function revisePostings(tx: Tx, postingIds: string[], change: () => Promise<void>) {
   const holders = await lockHolders(tx, postingIds);
+  await recallOffers(tx, postingIds);
   await change();
   await tx.db
     .updateTable('postings')
@@ -34,6 +36,7 @@ export async function revisePostings(tx: Tx, postingIds: string[], change: () =>
   for (const { application, posting } of await withPostings(tx.db, revised)) {
     await carryThrough(tx, application, posting);
   }
+  for (const id of postingIds) await keepSlotsForLine(tx, id);
 }
 
 /** Workers are locked before postings, so someone may apply in between. Then we start again. */
@@ -44,7 +47,10 @@ export async function lockHolders(tx: Tx, postingIds: string[]): Promise<LockedA
     .where(isAnyOf('postingId', postingIds))
     .where('status', 'in', ACTIVE_STATUSES);
 
-  const expected = await active.select('workerId').execute();
+  const expected = [
+    ...(await active.select('workerId').execute()),
+    ...(await offersOn(db, postingIds).execute()),
+  ];
   const locked = await lockWorkers(
     tx,
     expected.map((application) => application.workerId),

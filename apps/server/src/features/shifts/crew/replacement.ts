@@ -9,6 +9,7 @@ import { confirmLocked } from '../applications/confirm.ts';
 import { openApplication } from '../applications/open.ts';
 import { reviseWorker } from '../applications/revise-worker.ts';
 import { readPosting, readPublishedPosting } from '../postings/view.ts';
+import { takeOutOfLine } from '../waitlist/line.ts';
 
 /** Past the deadline or the start, and under every other check that an application meets. */
 export const bookReplacement = (
@@ -26,7 +27,9 @@ export const bookReplacement = (
     const refusal = personalRefusal({ worker, posting, ...schedule }, tx.now);
     if (refusal) throw refused(refusal);
 
+    const hasOffer = await takeOutOfLine(tx, workerId, postingId);
     const id = await confirmLocked(tx, await openApplication(tx, worker, posting));
+    if (hasOffer) return id;
     const taken = await tx.db
       .updateTable('postings')
       .set((row) => ({ filled: row('filled', '+', 1), slots: sql`greatest(slots, filled + 1)` }))

@@ -18,6 +18,7 @@ import type { LockedApplication } from '../applications/lock.ts';
 import { moveApplication } from '../applications/move.ts';
 import { lockHolders } from '../applications/revise.ts';
 import { minimumWageOn } from '../minimum-wages.ts';
+import { keepSlotsForLine, recallOffers } from '../waitlist/offer.ts';
 import { readPosting } from './view.ts';
 
 export const holderSchema = z
@@ -85,6 +86,7 @@ export const cancelPosting = (context: Context, id: string, cancellation: Cancel
     const holders = await lockHolders(tx, [id]);
     if ((await readPosting(tx.db, id)).status === 'draft') throw refused({ code: 'not_published' });
     await letGo(tx, holders, cancellation);
+    await recallOffers(tx, [id]);
     await tx.db
       .updateTable('postings')
       .set({ publication: 'closed' })
@@ -104,6 +106,7 @@ export const cutHeadCount = (
     );
     if (leaving.length < new Set(applicationIds).size) throw refused({ code: 'edited_elsewhere' });
     await letGo(tx, leaving, cancellation);
+    await recallOffers(tx, [id]);
 
     const { filled, version } = await readPosting(tx.db, id);
     if (slots < filled) throw refused({ code: 'slots_below_filled', filled });
@@ -112,5 +115,6 @@ export const cutHeadCount = (
       .set({ slots, version: version + 1 })
       .where('id', '=', id)
       .execute();
+    await keepSlotsForLine(tx, id);
     return id;
   });

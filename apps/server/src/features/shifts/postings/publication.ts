@@ -1,16 +1,10 @@
 import type { Publication } from '@single-shift/rules';
 import type { Context } from '../../../platform/context.ts';
-import { notFound, refused } from '../../../platform/problem.ts';
+import { refused } from '../../../platform/problem.ts';
 import { type Tx, write } from '../../../platform/write.ts';
+import { keepSlotsForLine, recallOffers } from '../waitlist/offer.ts';
 import { checkDeadlineIsAhead, checkMinimumWage, checkStartIsAhead } from './checks.ts';
-
-const lockPosting = ({ db }: Tx, id: string) =>
-  db
-    .selectFrom('postings')
-    .selectAll()
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(notFound);
+import { lockPosting } from './slots.ts';
 
 async function setPublication({ db }: Tx, id: string, publication: Publication): Promise<string> {
   await db.updateTable('postings').set({ publication }).where('id', '=', id).execute();
@@ -27,6 +21,7 @@ export const publishPosting = (context: Context, id: string) =>
     await checkMinimumWage(tx, posting);
     if (posting.publication === 'draft')
       await tx.db.updateTable('postings').set({ openedAt: tx.now }).where('id', '=', id).execute();
+    await keepSlotsForLine(tx, id);
     return setPublication(tx, id, 'open');
   });
 
@@ -35,6 +30,7 @@ export const closePosting = (context: Context, id: string) =>
   write(context, 'posting.close', async (tx) => {
     const posting = await lockPosting(tx, id);
     if (posting.publication !== 'open') throw refused({ code: 'not_published' });
+    await recallOffers(tx, [id]);
     return setPublication(tx, id, 'closed');
   });
 

@@ -1,5 +1,5 @@
 import { availabilityRefusal } from '@single-shift/rules';
-import { refused } from '../../../platform/problem.ts';
+import { notFound, refused } from '../../../platform/problem.ts';
 import { StaleRead, type Tx } from '../../../platform/write.ts';
 import { type Posting, readPosting } from './view.ts';
 
@@ -21,10 +21,26 @@ export async function takeSlot({ db, now }: Tx, { id, version }: Posting): Promi
   throw refusal ? refused(refusal) : new StaleRead();
 }
 
-export async function freeSlot({ db }: Tx, postingId: string): Promise<void> {
+export const lockPosting = ({ db }: Tx, id: string) =>
+  db
+    .selectFrom('postings')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(notFound);
+
+export async function adjustCounts(
+  { db }: Tx,
+  id: string,
+  { filled = 0, inLine = 0, keptForLine = 0 },
+): Promise<void> {
   await db
     .updateTable('postings')
-    .set((posting) => ({ filled: posting('filled', '-', 1) }))
-    .where('id', '=', postingId)
+    .set((posting) => ({
+      filled: posting('filled', '+', filled),
+      inLine: posting('inLine', '+', inLine),
+      keptForLine: posting('keptForLine', '+', keptForLine),
+    }))
+    .where('id', '=', id)
     .execute();
 }

@@ -1,4 +1,5 @@
 import { addDays, fields, instantAt } from '@single-shift/rules';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { byInstant, mapPage, pageQuery, readPage } from '../../../platform/db/page.ts';
 import type { Db } from '../../../platform/db/tables.ts';
@@ -13,7 +14,9 @@ export const staffPostingSchema = postingSchema
       .int()
       .nullable()
       .describe('A new minimum wage that exceeds its pay, and is paid instead.'),
-    waitingCount: z.int().describe('How many of `filled` still wait for an answer.'),
+    waitingCount: z
+      .int()
+      .describe('How many of `filled` wait for an answer, from staff or to an offer.'),
   })
   .meta({ id: 'StaffPosting' });
 
@@ -27,17 +30,11 @@ export const staffPostingQuery = pageQuery.extend({
   latestFirst: fields.flag.optional(),
 });
 
-const selectForStaff = (db: Db) =>
-  selectPostings(db).select((posting) =>
-    posting
-      .selectFrom('applications')
-      .select((applications) => applications.fn.countAll<number>().as('count'))
-      .whereRef('applications.postingId', '=', 'postings.id')
-      .where('applications.status', '=', 'applied')
-      .$asScalar()
-      .$notNull()
-      .as('waitingCount'),
-  );
+const waitingCount = sql<number>`kept_for_line
+  + (select count(*) from applications where posting_id = postings.id and status = 'applied')
+  + (select count(*) from waitlist_entries where posting_id = postings.id and offer_expires_at is not null)`;
+
+const selectForStaff = (db: Db) => selectPostings(db).select(waitingCount.as('waitingCount'));
 
 export const readStaffPosting = async (db: Db, id: string) =>
   toPosting(

@@ -1,0 +1,5 @@
+declare module '../../platform/db/tables.ts' {
+  interface Tables {
+    calendarFeeds: { workerId: string; tokenHash: string };
+  }
+}
