@@ -6,6 +6,7 @@ import { testEverything } from './commands/test-everything.ts';
 import {
   testBrowser,
   testInstalls,
+  testLong,
   testPhone,
   testServer,
   testStatic,
@@ -31,7 +32,8 @@ const commands: Record<string, (args: string[]) => Promise<void>> = {
   'test:server': testServer,
   'test:mobile': testPhone,
   'test:e2e': testBrowser,
-  'test:long': testInstalls,
+  'test:installs': testInstalls,
+  'test:long': testLong,
 };
 
 const root = dirname(import.meta.dirname);

@@ -25,6 +25,15 @@ export default defineConfig({
       apiTestsOn('embedded'),
       apiTestsOn('postgres'),
       { test: { ...shared, name: 'processes', include: ['test/{races,program}/*.test.ts'] } },
+      {
+        test: {
+          ...shared,
+          name: 'long',
+          include: ['test/long/*.test.ts'],
+          testTimeout: 3_600_000,
+          fileParallelism: false,
+        },
+      },
     ],
   },
 });

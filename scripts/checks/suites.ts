@@ -6,8 +6,9 @@ export function unitSuite(args: string[] = []): Command {
 }
 
 export function serverSuite(databaseUrl: string, args: string[] = []): Command {
+  const projects = args.some((arg) => arg.startsWith('--project')) ? [] : ['--project=!long'];
   return {
-    ...workspaceScript('apps/server', 'test', args),
+    ...workspaceScript('apps/server', 'test', [...projects, ...args]),
     env: { TEST_DATABASE_URL: databaseUrl },
   };
 }

@@ -38,3 +38,9 @@ export async function testBrowser(args: string[]): Promise<void> {
 export async function testInstalls(args: string[]): Promise<void> {
   await attach(installSuite(await prepareChromium(), args));
 }
+
+/** Arguments choose among the server's long tests. With none, the installs are tested too. */
+export async function testLong(args: string[]): Promise<void> {
+  await testServer(['--project=long', '--passWithNoTests', ...args]);
+  if (args.length === 0) await testInstalls([]);
+}

@@ -1,9 +1,10 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { chown, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { chown, mkdir, mkdtempDisposable, readFile, writeFile } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { Failure } from '../failure.ts';
 import { capture } from '../process/run.ts';
 import { withProgress } from '../progress.ts';
@@ -20,18 +21,25 @@ const SETTINGS = {
 export interface Postgres extends AsyncDisposable {
   /** Connects as the superuser. */
   url: string;
+  /** The folder of its programs, such as pgbench. */
+  programs: string;
 }
 
-/** Starts a throwaway PostgreSQL on loopback. Disposing of it stops it and deletes its data. */
+/** Starts PostgreSQL on loopback. Disposing of it stops it, and deletes the data of a test. */
 export async function startPostgres(purpose: keyof typeof SETTINGS): Promise<Postgres> {
   const { folder: programs, user } = await preparePostgresPrograms();
   await using cleanUp = new AsyncDisposableStack();
 
-  // Root's own temporary folder may be closed to the user who runs the server.
-  const folder = await mkdtemp(join(user ? '/tmp' : tmpdir(), 'single-shift-postgres-'));
-  cleanUp.defer(() => rm(folder, { recursive: true }));
-  const password = randomUUID();
-  await writeFile(join(folder, 'password'), password);
+  // Root's own folders may be closed to the user who runs the server.
+  const folder =
+    purpose === 'bench'
+      ? await keptFolder(user ? '/var/lib' : '.tools')
+      : cleanUp.use(
+          await mkdtempDisposable(join(user ? '/tmp' : tmpdir(), 'single-shift-postgres-')),
+        ).path;
+  const isNew = !existsSync(join(folder, 'data'));
+  if (isNew) await writeFile(join(folder, 'password'), randomUUID());
+  const password = await readFile(join(folder, 'password'), 'utf8');
   if (user) {
     for (const path of [folder, join(folder, 'password')]) await chown(path, user.uid, user.gid);
   }
@@ -55,18 +63,25 @@ export async function startPostgres(purpose: keyof typeof SETTINGS): Promise<Pos
   ];
   await withProgress('Start PostgreSQL', async () => {
     const access = ['--username=postgres', '--pwfile=password', '--auth=scram-sha-256'];
-    await run('initdb', ...access, '--encoding=UTF8', '--no-sync');
+    if (isNew) await run('initdb', ...access, '--encoding=UTF8', '--no-sync');
     const options = settings.map((setting) => `--options=-c ${setting}`);
     await run('pg_ctl', 'start', '--log=log', ...options).catch(async (cause: unknown) => {
       throw new Failure(await readFile(join(folder, 'log'), 'utf8'), { cause });
     });
   });
   cleanUp.defer(async () => {
-    await run('pg_ctl', 'stop', '--mode=immediate');
+    await run('pg_ctl', 'stop', purpose === 'bench' ? '--mode=fast' : '--mode=immediate');
   });
 
   const url = `postgres://postgres:${password}@${HOST}:${port}/postgres`;
-  return Object.assign(cleanUp.move(), { url });
+  return Object.assign(cleanUp.move(), { url, programs });
+}
+
+/** One for each checkout. The benchmark's data takes minutes to make. */
+async function keptFolder(parent: string): Promise<string> {
+  const folder = resolve(parent, `single-shift-bench-${hash('sha256', process.cwd()).slice(0, 8)}`);
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  return folder;
 }
 
 async function freePort(): Promise<number> {

@@ -52,6 +52,7 @@ export async function startServer(
 
   return {
     origin,
+    pid: child.pid,
     output,
     async setClockOffset(ms: number): Promise<void> {
       child.send(ms);
