@@ -9,6 +9,7 @@ import {
   MINUTE_MS,
   MINUTES_PER_DAY,
   minutesAfterMidnight,
+  timeOf,
   type TimeOfDay,
 } from './japan-time.ts';
 
@@ -37,6 +38,17 @@ export const paidMinutes = (shift: Omit<ShiftTimes, 'date'>): number =>
 export function spanOf(shift: Omit<ShiftTimes, 'breakMinutes'>): { startsAt: Date; endsAt: Date } {
   const startsAt = instantAt(shift.date, shift.startTime);
   return { startsAt, endsAt: addMs(startsAt, lengthMinutes(shift) * MINUTE_MS) };
+}
+
+export function isWithinADay(shift: Pick<ShiftTimes, 'startTime' | 'endTime'>): boolean {
+  const minutes = lengthMinutes(shift);
+  return minutes > 0 && minutes <= MINUTES_PER_DAY;
+}
+
+/** Moves a `25:00` start to the day it falls on, and gives both times as a clock shows them. */
+export function onTheClock(shift: Omit<ShiftTimes, 'breakMinutes'>) {
+  const { startsAt, endsAt } = spanOf(shift);
+  return { date: dayOf(startsAt), startTime: timeOf(startsAt), endTime: timeOf(endsAt) };
 }
 
 export const spanMinutes = (span: Span): number =>

@@ -50,6 +50,8 @@ const FIELD_NAMES: Record<string, Bilingual> = {
   dayContact: { ja: '当日の連絡先', en: 'Contact on the day' },
   dateFrom: { ja: '開始日', en: 'First day' },
   dateTo: { ja: '終了日', en: 'Last day' },
+  weeklyHours: { ja: '毎週の空き時間', en: 'Weekly free hours' },
+  busyBlocks: { ja: '予定', en: 'Busy times' },
   minHourlyYen: { ja: '最低時給', en: 'Minimum hourly pay' },
   reason: { ja: '理由', en: 'Reason' },
   cause: { ja: 'キャンセルの区分', en: 'Cause' },

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { hourlyYenOfDailyWage } from '../estimated-pay.ts';
-import { dayOf, MINUTES_PER_DAY, timeOf } from '../japan-time.ts';
-import { lengthMinutes, paidMinutes, requiredBreakMinutes, spanOf } from '../shift-time.ts';
+import {
+  isWithinADay,
+  onTheClock,
+  paidMinutes,
+  requiredBreakMinutes,
+  spanOf,
+} from '../shift-time.ts';
 import { CATEGORIES } from '../vocabulary.ts';
 import { AUTO_CONFIRM_MODES } from './crew.ts';
 import {
@@ -45,11 +50,10 @@ const postingFields = z.object({
 type PostingFields = z.output<typeof postingFields>;
 
 function checkAcrossFields(posting: PostingFields, context: z.RefinementCtx): void {
-  const length = lengthMinutes(posting);
   const workMinutes = paidMinutes(posting);
   const minimum = requiredBreakMinutes(workMinutes);
 
-  if (length <= 0 || length > MINUTES_PER_DAY) {
+  if (!isWithinADay(posting)) {
     context.addIssue(failing({ code: 'over_a_day' }, 'endTime'));
   } else if (workMinutes <= 0) {
     context.addIssue(failing({ code: 'break_too_long' }, 'breakMinutes'));
@@ -64,15 +68,13 @@ function checkAcrossFields(posting: PostingFields, context: z.RefinementCtx): vo
   }
 }
 
-/** Fills in what follows from the rest, and moves a `25:00` start to the day it falls on. */
+/** Fills in what follows from the rest. */
 function settle<Fields extends PostingFields>(posting: Fields) {
-  const { startsAt, endsAt } = spanOf(posting);
+  const { startsAt } = spanOf(posting);
   const { dailyWageYen } = posting;
   return {
     ...posting,
-    date: dayOf(startsAt),
-    startTime: timeOf(startsAt),
-    endTime: timeOf(endsAt),
+    ...onTheClock(posting),
     hourlyYen:
       dailyWageYen === null
         ? (posting.hourlyYen ?? 0)

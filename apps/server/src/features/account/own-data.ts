@@ -11,7 +11,7 @@ import {
 import { notificationSchema, readInbox } from '../notifications/index.ts';
 import { earningSchema, listEarnings, listOwnPayouts, payoutSchema } from '../pay/index.ts';
 import { exchangeSchema, listOwnExchanges, pointEntrySchema, readPoints } from '../points/index.ts';
-import { readScheduleOf, scheduleSchema } from '../schedule/index.ts';
+import { freeTimeSchema, readFreeTime, readScheduleOf, scheduleSchema } from '../schedule/index.ts';
 import {
   applicationSchema,
   listOwnApplications,
@@ -29,6 +29,7 @@ export const ownDataSchema = z
     feedback: ownFeedbackSchema,
     messages: z.array(messageSchema),
     schedule: scheduleSchema,
+    freeTime: freeTimeSchema,
     bankAccount: bankAccountSchema.nullable(),
     applications: z.array(applicationSchema),
     training: z.array(ownSessionSchema),
@@ -50,6 +51,7 @@ export async function readOwnData(context: Context<SignedIn<WorkerActor>>) {
     feedback: await readOwnFeedback(context),
     messages: await readAll((page) => listOwnMessages(context, page)),
     schedule: await readScheduleOf(context, actor.id),
+    freeTime: await readFreeTime(db, actor.id),
     bankAccount: await currentBankAccount(db, actor.id),
     applications: await readAll((page) => listOwnApplications(context, page)),
     training: await readAll((page) => listOwnSessions(context, { ...page, mine: true })),

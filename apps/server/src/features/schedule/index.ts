@@ -2,6 +2,7 @@ import type { Feature } from '../../platform/feature.ts';
 import { routes } from './routes.ts';
 
 export { eraseDeclarations } from './erase.ts';
+export { freeTimeSchema, readFreeTime, saveFreeTime } from './free-time.ts';
 export {
   heldTimesAround,
   holdShift,

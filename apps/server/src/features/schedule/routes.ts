@@ -1,8 +1,9 @@
-import { dayOf, HELD_TIME_KINDS } from '@single-shift/rules';
+import { dayOf, freeTimeForm, HELD_TIME_KINDS } from '@single-shift/rules';
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import { idParams, route } from '../../platform/http/route.ts';
 import { findProfile } from '../workers/index.ts';
+import { freeTimeSchema, readFreeTime, saveFreeTime } from './free-time.ts';
 import { scheduleFrom } from './read.ts';
 import { schoolHolidaySchema } from './school-holidays.ts';
 
@@ -40,6 +41,24 @@ export const routes = [
     access: 'worker',
     reply: scheduleSchema,
     handle: (context) => readScheduleOf(context, context.actor.id),
+  }),
+  route({
+    method: 'GET',
+    url: '/me/free-time',
+    summary: "The worker's weekly free hours and one-off busy blocks",
+    access: 'worker',
+    reply: freeTimeSchema,
+    handle: ({ db, actor }) => readFreeTime(db, actor.id),
+  }),
+  route({
+    method: 'PUT',
+    url: '/me/free-time',
+    summary: 'Replace the free time. Busy blocks that have ended are dropped.',
+    access: 'worker',
+    body: freeTimeForm,
+    reply: freeTimeSchema,
+    handle: async (context, { body }) =>
+      readFreeTime(context.db, await saveFreeTime(context, body)),
   }),
   route({
     method: 'GET',

@@ -1,9 +1,15 @@
-import type { Day, HeldTimeKind, SchoolHoliday, WorkOnDay } from '@single-shift/rules';
+import type { Day, FreeTime, HeldTimeKind, SchoolHoliday, WorkOnDay } from '@single-shift/rules';
+import type { JSONColumnType } from 'kysely';
 
 declare module '../../platform/db/tables.ts' {
   interface Tables {
     otherJobs: WorkOnDay & { workerId: string };
     schoolHolidays: SchoolHoliday & { id: string; workerId: string };
+    freeTimes: {
+      workerId: string;
+      weeklyHours: JSONColumnType<FreeTime['weeklyHours']>;
+      busyBlocks: JSONColumnType<FreeTime['busyBlocks']>;
+    };
     heldTimes: {
       workerId: string;
       kind: HeldTimeKind;
