@@ -163,7 +163,7 @@ export function PayslipScreen() {
             {earning.payday && (
               <Callout text={t(TEXT.payday(formatDay(earning.payday, language)))} />
             )}
-            <History earning={earning} />{' '}
+            <History earning={earning} />
             <Card>
               <Dispute earning={earning} />
               <MessagesLink applicationId={earning.applicationId} />

@@ -40,7 +40,8 @@ export function HomeScreen() {
     <>
       <NextShift />
       <AvailablePay />
-      <HourMeters day={dayOf(useNow())} onPress={() => router.push('/hours')} /> <LocationCard />
+      <HourMeters day={dayOf(useNow())} onPress={() => router.push('/hours')} />
+      <LocationCard />
       <Row spread>
         <Heading>{t(TEXT.featured)}</Heading>
         <Button kind="link" label={t(TEXT.all)} onPress={openSearch} />

@@ -74,8 +74,8 @@ export function ApplicationCard({ application }: { application: Application }) {
       <Reconfirm key={`reconfirm ${application.id}`} application={application} />
       {(application.unreadMessages > 0 || application.documentsNeeded.length > 0) && (
         <MessagesLink applicationId={application.id} unread={application.unreadMessages} />
-      )}{' '}
-      <DocumentsNote application={application} />{' '}
+      )}
+      <DocumentsNote application={application} />
       <Changes key={`changes ${application.id}`} application={application} />
       <LeaveShift key={application.id} application={application} />
     </Card>

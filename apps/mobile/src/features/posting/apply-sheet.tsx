@@ -70,7 +70,7 @@ export function ApplySheet({ posting, onClose }: { posting: Posting; onClose: ()
             isBooked ? undefined : t(TEXT.answerBy(formatInstant(apply.data.expiresAt, language)))
           }
         />
-        <DocumentsNote application={apply.data} />{' '}
+        <DocumentsNote application={apply.data} />
         {isFirstTime && (
           <Callout
             icon={GraduationCapIcon}

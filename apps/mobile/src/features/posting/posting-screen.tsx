@@ -43,7 +43,7 @@ function PostingDetails({ posting }: { posting: Posting }) {
         <Heading size="title">{posting.title}</Heading>
         <Text quiet>{dotted(posting.venueName, t(CATEGORY_LABELS[posting.category]))}</Text>
       </Column>
-      <PayCard posting={posting} />{' '}
+      <PayCard posting={posting} />
       <HourMeters day={posting.date} onPress={() => router.push('/hours')} />
       <Card>
         {Object.entries(details).map(([field, value]) => (

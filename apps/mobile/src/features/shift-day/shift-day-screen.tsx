@@ -60,7 +60,8 @@ function DayCard({ application }: { application: Application }) {
           onPress={() => router.navigate(`/postings/${posting.id}`)}
         />
         <MessagesLink applicationId={application.id} unread={application.unreadMessages} />
-        <ConditionsLink applicationId={application.id} /> <LeaveShift application={application} />
+        <ConditionsLink applicationId={application.id} />
+        <LeaveShift application={application} />
       </Card>
       {new Date(posting.startsAt) <= now && (
         <FeedbackCard applicationId={application.id} isWorked={new Date(posting.endsAt) <= now} />
