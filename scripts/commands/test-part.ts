@@ -10,6 +10,7 @@ import {
 import { attach } from '../process/run.ts';
 import { prepareChromium } from '../setup/chromium.ts';
 import { startPostgres } from '../setup/postgres.ts';
+import { startSeaweedFs } from '../setup/seaweedfs.ts';
 import { buildWebApps } from '../setup/web-builds.ts';
 
 export async function testStatic(paths: string[]): Promise<void> {
@@ -41,6 +42,8 @@ export async function testInstalls(args: string[]): Promise<void> {
 
 /** Arguments choose among the server's long tests. With none, the installs are tested too. */
 export async function testLong(args: string[]): Promise<void> {
+  await using store = await startSeaweedFs();
+  process.env.TEST_S3_URL = store.url;
   await testServer(['--project=long', '--passWithNoTests', ...args]);
   if (args.length === 0) await testInstalls([]);
 }

@@ -1,16 +1,13 @@
 import { hash, randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { chown, mkdir, mkdtempDisposable, readFile, writeFile } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { Failure } from '../failure.ts';
 import { capture } from '../process/run.ts';
 import { withProgress } from '../progress.ts';
+import { freePort, LOOPBACK } from './free-port.ts';
 import { preparePostgresPrograms } from './postgres-programs.ts';
-
-const HOST = '127.0.0.1';
 
 /** Tests trade durability for speed. The benchmark runs as a real installation would. */
 const SETTINGS = {
@@ -56,7 +53,7 @@ export async function startPostgres(purpose: keyof typeof SETTINGS): Promise<Pos
 
   const port = await freePort();
   const settings = [
-    `listen_addresses=${HOST}`,
+    `listen_addresses=${LOOPBACK}`,
     `port=${port}`,
     'unix_socket_directories=',
     ...SETTINGS[purpose],
@@ -73,7 +70,7 @@ export async function startPostgres(purpose: keyof typeof SETTINGS): Promise<Pos
     await run('pg_ctl', 'stop', purpose === 'bench' ? '--mode=fast' : '--mode=immediate');
   });
 
-  const url = `postgres://postgres:${password}@${HOST}:${port}/postgres`;
+  const url = `postgres://postgres:${password}@${LOOPBACK}:${port}/postgres`;
   return Object.assign(cleanUp.move(), { url, programs });
 }
 
@@ -82,10 +79,4 @@ async function keptFolder(parent: string): Promise<string> {
   const folder = resolve(parent, `single-shift-bench-${hash('sha256', process.cwd()).slice(0, 8)}`);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   return folder;
-}
-
-async function freePort(): Promise<number> {
-  await using server = createServer().listen(0, HOST);
-  await once(server, 'listening');
-  return (server.address() as AddressInfo).port;
 }

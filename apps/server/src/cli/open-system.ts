@@ -11,12 +11,16 @@ const clock = () => new Date();
 /** Chooses the database, unless one is given, and the adapters. */
 export async function openSystem(config: Config, given?: Connection): Promise<System> {
   const log = createLog(config.logLevel);
+  // The SDK takes time and memory to load, which an installation without a bucket is spared.
+  const bucket =
+    config.s3 && (await (await import('../adapters/s3-files.ts')).connectToS3(config.s3));
   const connection =
     given ??
     (config.databaseUrl
       ? await connectToPostgres(config.databaseUrl, log)
       : await openEmbedded(config.dataDir));
   const providers = localProviders(config, connection.db, clock);
+  if (bucket) providers.files = bucket;
   return assembleSystem(connection, { config, clock, log, providers }).catch(
     async (error: unknown) => {
       await connection.close();

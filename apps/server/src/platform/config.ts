@@ -14,6 +14,11 @@ const settings = z.object({
     .regex(/^postgres(ql)?:\/\//, 'expected an address that starts with postgres://')
     .optional(),
   DATA_KEY: z.string().min(32, 'expected at least 32 random characters').optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
+  S3_REGION: z.string().default('ap-northeast-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
   PAYOUT_PROVIDER: z.enum(['office', 'simulated']).optional(),
   PAYOUT_FEE_YEN: z.coerce.number().int().min(0).max(10_000).default(0),
   TRUSTED_PROXIES: z
@@ -34,6 +39,26 @@ export type Config = ReturnType<typeof readConfig>;
 /** Something that the operator must put right. It is printed without a stack. */
 export class OperatorError extends Error {}
 
+/** Half of these settings must not leave the files on one machine's disk unnoticed. */
+function s3From(data: z.output<typeof settings>) {
+  const needed = ['S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
+  if (!data.S3_ENDPOINT && !needed.some((name) => data[name])) return undefined;
+
+  function valueOf(name: (typeof needed)[number]): string {
+    if (data[name]) return data[name];
+    throw new OperatorError(`Bad setting ${name}: it is needed with the other S3_ settings`);
+  }
+  return {
+    bucket: valueOf('S3_BUCKET'),
+    endpoint: data.S3_ENDPOINT,
+    region: data.S3_REGION,
+    credentials: {
+      accessKeyId: valueOf('S3_ACCESS_KEY_ID'),
+      secretAccessKey: valueOf('S3_SECRET_ACCESS_KEY'),
+    },
+  };
+}
+
 export function readConfig(environment: NodeJS.ProcessEnv, { demo = false } = {}) {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const { data, error } = settings.safeParse(given);
@@ -50,6 +75,7 @@ export function readConfig(environment: NodeJS.ProcessEnv, { demo = false } = {}
     dataDir: path.resolve(data.DATA_DIR, demo ? 'demo' : ''),
     databaseUrl: demo ? undefined : data.DATABASE_URL,
     dataKey: data.DATA_KEY,
+    s3: demo ? undefined : s3From(data),
     payoutProvider: data.PAYOUT_PROVIDER ?? (demo ? 'simulated' : 'office'),
     payoutFeeYen: data.PAYOUT_FEE_YEN,
     trustedProxies: data.TRUSTED_PROXIES,
