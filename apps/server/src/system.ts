@@ -51,14 +51,15 @@ export type System = Awaited<ReturnType<typeof assembleSystem>>;
 /** Puts the features on a database, migrating it first. Nothing runs until it is asked to. */
 export async function assembleSystem(
   connection: Connection,
-  given: Omit<Services, 'db' | 'jobs' | 'vault' | 'scrub'>,
+  given: Omit<Services, 'db' | 'runPrepared' | 'jobs' | 'vault' | 'scrub'>,
 ) {
-  const { db, scrub } = connection;
+  const { db, runPrepared, scrub } = connection;
   await migrate(db);
   const vault = await openVault(db, given.config);
   const services: Services = {
     ...given,
     db,
+    runPrepared,
     vault,
     scrub,
     jobs: await openJobQueue(connection.jobOptions, given.log),

@@ -38,6 +38,7 @@ export * from './points.ts';
 export * from './posting-status.ts';
 export * from './promotions.ts';
 export * from './refusal.ts';
+export * from './search.ts';
 export * from './shift-time.ts';
 export * from './staff-roles.ts';
 export * from './sum.ts';

@@ -13,6 +13,7 @@ export type Clock = () => Date;
 export interface Services {
   config: Config;
   db: Db;
+  runPrepared: Connection['runPrepared'];
   jobs: JobQueue;
   clock: Clock;
   log: Log;

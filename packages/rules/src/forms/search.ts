@@ -1,7 +1,25 @@
 import { z } from 'zod';
+import { DAY_PARTS, SEARCH_ORDERS } from '../search.ts';
 import { CATEGORIES } from '../vocabulary.ts';
-import { day, decimal, flag, prefecture, requiredText, wholeNumber } from './fields.ts';
+import {
+  day,
+  decimal,
+  flag,
+  freeText,
+  id,
+  prefecture,
+  requiredText,
+  wholeNumber,
+} from './fields.ts';
 import { failing } from './input-error.ts';
+
+const latitude = decimal(z.number().min(-90).max(90));
+const longitude = decimal(z.number().min(-180).max(180));
+
+const GIVEN_TOGETHER = [
+  ['lat', 'lng'],
+  ['south', 'west', 'north', 'east'],
+] as const;
 
 /** As it comes in a query string. A flag that is false filters nothing. */
 export const searchQuery = z
@@ -16,16 +34,36 @@ export const searchQuery = z
     dailyPayOk: flag,
     featured: flag,
     eligibleOnly: flag.describe('Only what this worker could apply for now.'),
-    lat: decimal(z.number().min(-90).max(90)),
-    lng: decimal(z.number().min(-180).max(180)),
+    fitsFreeTime: flag.describe("Only what fits this worker's free time."),
+    timeOfDay: z.enum(DAY_PARTS).describe('By the start: from 05:00, 12:00, 17:00 and 21:00.'),
+    words: freeText(50).describe(
+      'Each must be in the title, or the name, station or area of the venue.',
+    ),
+    venueId: id,
+    order: z
+      .enum(SEARCH_ORDERS)
+      .describe(
+        'Soonest, best hourly pay or nearest first. The default is `distance` with a position, else `start`.',
+      ),
+    lat: latitude,
+    lng: longitude,
+    south: latitude,
+    west: longitude,
+    north: latitude,
+    east: longitude,
   })
   .partial()
-  .superRefine(({ dateFrom, dateTo, lat, lng }, context) => {
+  .superRefine((search, context) => {
+    const { dateFrom, dateTo } = search;
     if (dateFrom && dateTo && dateTo < dateFrom) {
       context.addIssue(failing({ code: 'before_range_start' }, 'dateTo'));
     }
-    if ((lat === undefined) !== (lng === undefined)) {
-      context.addIssue(failing({ code: 'required' }, lat === undefined ? 'lat' : 'lng'));
+    for (const names of GIVEN_TOGETHER) {
+      const missing = names.filter((name) => search[name] === undefined);
+      const isWanted =
+        missing.length < names.length || (names[0] === 'lat' && search.order === 'distance');
+      if (isWanted)
+        for (const name of missing) context.addIssue(failing({ code: 'required' }, name));
     }
   });
 export type SearchQuery = z.output<typeof searchQuery>;

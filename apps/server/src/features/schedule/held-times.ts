@@ -1,12 +1,5 @@
-import {
-  addDays,
-  type Day,
-  dayOf,
-  paidMinutes,
-  type ShiftTimes,
-  spanOf,
-} from '@single-shift/rules';
-import type { Db, Tables } from '../../platform/db/tables.ts';
+import { dayOf, paidMinutes, type ShiftTimes, spanOf } from '@single-shift/rules';
+import type { Tables } from '../../platform/db/tables.ts';
 import type { Tx } from '../../platform/write.ts';
 
 /** Holds the time, or moves an existing hold to it. The worker must be locked. */
@@ -68,15 +61,3 @@ export async function recountShift(
     .where((held) => held.and({ workerId, subjectId }))
     .execute();
 }
-
-export const selectHeldTimes = (db: Db, workerId: string, firstDay: Day, lastDay: Day) =>
-  db
-    .selectFrom('heldTimes')
-    .select(['kind', 'subjectId', 'date', 'startsAt', 'endsAt', 'paidMinutes'])
-    .where('workerId', '=', workerId)
-    .where((held) => held.between('date', firstDay, lastDay))
-    .orderBy('startsAt');
-
-/** All that could overlap something on that day. */
-export const heldTimesAround = (db: Db, workerId: string, day: Day) =>
-  selectHeldTimes(db, workerId, addDays(day, -1), addDays(day, 1)).execute();

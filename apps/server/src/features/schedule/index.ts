@@ -3,15 +3,9 @@ import { routes } from './routes.ts';
 
 export { eraseDeclarations } from './erase.ts';
 export { freeTimeSchema, readFreeTime, saveFreeTime } from './free-time.ts';
-export {
-  heldTimesAround,
-  holdShift,
-  holdTraining,
-  recountShift,
-  releaseTime,
-} from './held-times.ts';
+export { holdShift, holdTraining, recountShift, releaseTime } from './held-times.ts';
 export { storeOtherJob } from './other-jobs.ts';
-export { scheduleAround, scheduleFrom } from './read.ts';
+export { lookUpCommitments, scheduleAround, scheduleFrom } from './read.ts';
 export { readScheduleOf, scheduleSchema } from './routes.ts';
 export { dropSchoolHoliday, storeSchoolHoliday } from './school-holidays.ts';
 

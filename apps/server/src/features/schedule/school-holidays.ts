@@ -1,6 +1,5 @@
-import type { Day, SchoolHoliday } from '@single-shift/rules';
+import type { SchoolHoliday } from '@single-shift/rules';
 import { z } from 'zod';
-import type { Db } from '../../platform/db/tables.ts';
 import { newId } from '../../platform/ids.ts';
 import { notFound } from '../../platform/problem.ts';
 import type { Tx } from '../../platform/write.ts';
@@ -8,15 +7,6 @@ import type { Tx } from '../../platform/write.ts';
 export const schoolHolidaySchema = z
   .object({ id: z.string(), firstDay: z.string(), lastDay: z.string() })
   .meta({ id: 'SchoolHoliday' });
-
-export const schoolHolidaysFrom = (db: Db, workerId: string, day: Day) =>
-  db
-    .selectFrom('schoolHolidays')
-    .select(['id', 'firstDay', 'lastDay'])
-    .where('workerId', '=', workerId)
-    .where('lastDay', '>=', day)
-    .orderBy('firstDay')
-    .execute();
 
 /** The worker must be locked, here and below. */
 export async function storeSchoolHoliday({ db }: Tx, workerId: string, holiday: SchoolHoliday) {

@@ -11,7 +11,7 @@ import { invariants } from './invariants.ts';
 import { messageRoutes } from './messages/routes.ts';
 import { cancelRoutes } from './postings/cancel-routes.ts';
 import { staffPostingRoutes } from './postings/staff-routes.ts';
-import { workerPostingRoutes } from './postings/worker-routes.ts';
+import { searchRoutes } from './search/routes.ts';
 import { venueRoutes } from './venues/routes.ts';
 import { passOnLapsedOffers } from './waitlist/line.ts';
 import { offerJob } from './waitlist/offer.ts';
@@ -53,7 +53,7 @@ export { createVenue } from './venues/create.ts';
 export const shifts: Feature = {
   name: 'shifts',
   routes: [
-    ...workerPostingRoutes,
+    ...searchRoutes,
     ...workerApplicationRoutes,
     ...venueRoutes,
     ...staffPostingRoutes,

@@ -27,6 +27,8 @@ declare module '../../platform/db/tables.ts' {
       publication: Publication;
       prefecture: string;
       startsAt: Date;
+      endsAt: Date;
+      searchText: string;
       filled: Generated<number>;
       overtakenByYen: number | null;
       inLine: Generated<number>;

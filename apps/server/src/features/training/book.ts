@@ -2,7 +2,7 @@ import { dayOf, overlapRefusal } from '@single-shift/rules';
 import type { Context, WorkerActor } from '../../platform/context.ts';
 import { refused } from '../../platform/problem.ts';
 import { type Tx, write } from '../../platform/write.ts';
-import { heldTimesAround, holdTraining } from '../schedule/index.ts';
+import { holdTraining, scheduleAround } from '../schedule/index.ts';
 import { lockWorker } from '../workers/index.ts';
 import { bookingOf, giveUpSeat, takeSeat } from './seats.ts';
 import { readSession } from './view.ts';
@@ -20,7 +20,7 @@ export const bookTraining = (context: Context<WorkerActor>, sessionId: string) =
     if (await bookingOf(tx, sessionId, workerId)) throw refused({ code: 'already_booked' });
     const clash = overlapRefusal(
       session,
-      await heldTimesAround(tx.db, workerId, dayOf(session.startsAt)),
+      (await scheduleAround(tx.db, { id: workerId }, dayOf(session.startsAt))).heldTimes,
     );
     if (clash) throw refused(clash);
 

@@ -1,11 +1,13 @@
 import { CamelCasePlugin, type Dialect, Kysely } from 'kysely';
 import type { ConstructorOptions } from 'pg-boss';
 import type { Sweep } from '../feature.ts';
+import type { RunPrepared } from './prepared.ts';
 import type { Db, Tables } from './tables.ts';
 
 /** All that differs between the two databases. Past this point there is one code path. */
 export interface Connection {
   db: Db;
+  runPrepared: RunPrepared;
   jobOptions: ConstructorOptions;
   upkeep: Sweep[];
   /** Overwrites what deleted rows have left in the files of these tables, where the files are ours. */

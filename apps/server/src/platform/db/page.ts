@@ -29,10 +29,19 @@ export const KEY = {
   text: fields.freeText(300),
 };
 
+interface CursorKey<Row> {
+  type: z.ZodType;
+  of: (row: Row) => unknown;
+}
+
+export interface CursorKeys<Row> {
+  keys: CursorKey<Row>[];
+}
+
 /** A total order for a list. A page resumes after a row, so page 200 costs what page 1 does. */
 export interface Order<Row> {
   direction: 'asc' | 'desc';
-  keys: { column: Expression<unknown>; type: z.ZodType; of: (row: Row) => unknown }[];
+  keys: (CursorKey<Row> & { column: Expression<unknown> })[];
 }
 
 /** Ids sort by age. */
@@ -54,7 +63,7 @@ export const byInstant = <Column extends string>(
   ],
 });
 
-function readCursor<Row>(cursor: string, order: Order<Row>): unknown[] {
+export function readCursor<Row>(cursor: string, order: CursorKeys<Row>): unknown[] {
   try {
     const values = z
       .array(z.unknown())
@@ -87,7 +96,7 @@ export function limitToPage<DB, TB extends keyof DB, Selected, Row>(
 
 export function toPage<Row>(
   rows: Row[],
-  order: Order<NoInfer<Row>>,
+  order: CursorKeys<NoInfer<Row>>,
   { limit }: PageRequest,
 ): Page<Row> {
   const items = rows.slice(0, limit);
@@ -123,32 +132,4 @@ export async function readAll<Item>(
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
   return items;
-}
-
-const SIEVE_PAGE_SIZE = 100;
-const MOST_SIEVED_PAGES = 10;
-
-/**
- * A page of the rows that pass a test which SQL cannot make. After a thousand rows it gives what
- * it has, with a cursor, so that a test which little passes never holds a request up.
- */
-export async function sievePage<Row>(
-  read: (request: PageRequest) => Promise<Row[]>,
-  order: Order<NoInfer<Row>>,
-  request: PageRequest,
-  passes: (row: Row) => boolean,
-): Promise<Page<Row>> {
-  const passed: Row[] = [];
-  let { cursor } = request;
-  for (let turn = 0; turn < MOST_SIEVED_PAGES; turn++) {
-    const next = {
-      cursor,
-      limit: turn === 0 ? Math.min(2 * request.limit, SIEVE_PAGE_SIZE) : SIEVE_PAGE_SIZE,
-    };
-    const page = toPage(await read(next), order, next);
-    passed.push(...page.items.filter(passes));
-    if (passed.length > request.limit || !page.nextCursor) return toPage(passed, order, request);
-    cursor = page.nextCursor;
-  }
-  return { items: passed, nextCursor: cursor ?? null };
 }

@@ -13,6 +13,17 @@ type Caller<A extends Access> = A extends 'public'
     ? SignedIn<WorkerActor>
     : SignedIn<StaffActor>;
 
+/** A reply that is already JSON. Whatever wrote it must have kept to the route's schema. */
+export class WrittenJson {
+  readonly #text: string;
+  constructor(text: string) {
+    this.#text = text;
+  }
+  toString(): string {
+    return this.#text;
+  }
+}
+
 export interface Route<
   A extends Access = Access,
   Params extends z.ZodType = z.ZodType,
@@ -44,7 +55,7 @@ export interface Route<
       body: z.output<Body>;
       http: { request: FastifyRequest; reply: FastifyReply };
     },
-  ): Promise<z.input<Reply>>;
+  ): Promise<z.input<Reply> | WrittenJson>;
 }
 
 /** Ties a handler's types to its schemas. */

@@ -3,7 +3,7 @@ import type { Context } from '../../../platform/context.ts';
 import { refused } from '../../../platform/problem.ts';
 import { type Tx, write } from '../../../platform/write.ts';
 import { notify } from '../../notifications/index.ts';
-import { heldTimesAround, holdShift } from '../../schedule/index.ts';
+import { holdShift, scheduleAround } from '../../schedule/index.ts';
 import { type LockedApplication, lockApplication } from './lock.ts';
 import { checkMove, moveApplication } from './move.ts';
 import { noticeAbout } from './notice.ts';
@@ -32,7 +32,7 @@ export async function reopenBooking(tx: Tx, application: LockedApplication, reas
   if (!canReverse(status)) throw refused({ code: 'wrong_status', currentStatus: status });
 
   // A no-show gave up the time, and the worker may have booked something else in it.
-  const heldTimes = await heldTimesAround(tx.db, worker.id, posting.date);
+  const { heldTimes } = await scheduleAround(tx.db, worker, posting.date);
   const others = heldTimes.filter((held) => held.subjectId !== posting.id);
   const clash = overlapRefusal(posting, others);
   if (clash) throw refused(clash);

@@ -4,7 +4,6 @@ import {
   estimatedYen,
   POSTING_STATUSES,
   postingStatus,
-  spanOf,
   termsSchema,
 } from '@single-shift/rules';
 import type { InferResult } from 'kysely';
@@ -54,7 +53,6 @@ export type PostingRow = InferResult<ReturnType<typeof selectPostings>>[number];
 
 export const toPosting = <Row extends PostingRow>(row: Row) => ({
   ...row,
-  ...spanOf(row),
   status: postingStatus(row),
   estimatedYen: estimatedYen(row),
 });

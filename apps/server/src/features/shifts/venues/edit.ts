@@ -1,4 +1,5 @@
-import { venueEditForm } from '@single-shift/rules';
+import { searchTextOf, venueEditForm } from '@single-shift/rules';
+import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Context } from '../../../platform/context.ts';
 import { notFound, refused } from '../../../platform/problem.ts';
@@ -39,6 +40,12 @@ export const editVenue = (
           .updateTable('venues')
           .set({ ...row, version: before.version + 1 })
           .where('id', '=', id)
+          .execute();
+        await tx.db
+          .updateTable('postings')
+          .set({ searchText: sql`split_part(search_text, ' ', 1) || ${searchTextOf('', venue)}` })
+          .where('venueId', '=', id)
+          .where('startsAt', '>', tx.now)
           .execute();
       },
     );

@@ -3,12 +3,27 @@ import { type App, test as base } from '../../../../test/support/app.ts';
 import { allPages, ok } from '../../../../test/support/caller.ts';
 
 const TOKYO_STATION = 'lat=35.6812&lng=139.7671';
+const AROUND_GINZA = 'south=35.66&west=139.75&north=35.68&east=139.78';
 
 async function stock(app: App) {
   const omotesando = (await app.addVenue()).id;
-  const ginza = (await app.addVenue({ area: '銀座', lat: 35.6717, lng: 139.765 })).id;
+  const ginza = (
+    await app.addVenue({
+      name: 'Bistro こもれび',
+      area: '銀座',
+      nearestStation: '有楽町駅',
+      lat: 35.6717,
+      lng: 139.765,
+    })
+  ).id;
   const umeda = (
-    await app.addVenue({ prefecture: '27', area: '梅田', lat: 34.7025, lng: 135.4959 })
+    await app.addVenue({
+      prefecture: '27',
+      area: '梅田',
+      nearestStation: '大阪駅',
+      lat: 34.7025,
+      lng: 135.4959,
+    })
   ).id;
   const plain = { noExperienceOk: false, dailyPayOk: false, hourlyYen: 1300 };
   const add = (title: string, venueId: string, more: object) =>
@@ -58,6 +73,23 @@ test.for([
   ['lat=34.7&lng=135.5', ['midnight', 'late', 'day wage', 'full']],
   [`${TOKYO_STATION}&dailyPayOk=true`, ['late', 'midnight']],
   [`${TOKYO_STATION}&prefecture=13&area=表参道`, ['late']],
+  ['timeOfDay=morning', ['day wage', 'full']],
+  ['timeOfDay=night', ['late', 'midnight']],
+  ['timeOfDay=evening', []],
+  ['words=ｺﾓﾚﾋﾞ', ['day wage', 'full']],
+  ['words=ほてる', ['late', 'midnight']],
+  ['words=有楽町　ＦＵＬＬ', ['full']],
+  ['words=bistro late', []],
+  ['words=町楽有', []],
+  ['words=%25', []],
+  ['words=f_ll', []],
+  ['words=・', ['late', 'midnight', 'day wage', 'full']],
+  ['order=pay', ['day wage', 'midnight', 'late', 'full']],
+  ['order=pay&prefecture=13&minHourlyYen=1399', ['day wage', 'late']],
+  [`${TOKYO_STATION}&order=start`, ['late', 'midnight', 'day wage', 'full']],
+  [`${TOKYO_STATION}&words=白波`, ['late', 'midnight']],
+  [AROUND_GINZA, ['day wage', 'full']],
+  ['eligibleOnly=true', ['late', 'midnight', 'day wage']],
 ])('?%s finds %j, on pages of any size', async ([filter, titles], { app, worker }) => {
   app.setTime('2027-01-06T10:00+09:00');
   for (const limit of [1, 20]) {
@@ -70,6 +102,30 @@ test('distances are along the surface of the earth', async ({ worker }) => {
   const { items } = await ok(worker.get(`/postings?${TOKYO_STATION}`));
   // Worked out with the haversine formula.
   expect([items.at(0).distanceMeters, items.at(-1).distanceMeters]).toEqual([1073, 403_058]);
+});
+
+test('a result is exactly the posting as it is read alone', async ({ app, worker }) => {
+  app.setTime('2027-01-06T10:00+09:00');
+  const { items } = await ok(worker.get('/postings'));
+  expect(items).toHaveLength(4);
+  for (const item of items) expect(item).toEqual(await ok(worker.get(`/postings/${item.id}`)));
+});
+
+test('days and pins count what the same search lists', async ({ app, worker }) => {
+  app.setTime('2027-01-06T10:00+09:00');
+  const countsOf = async (filter: string) =>
+    (await ok(worker.get(`/postings/days?dateTo=2027-01-11&${filter}`))).items.map(
+      (day) => day.count,
+    );
+  expect(await countsOf('')).toEqual([0, 0, 1, 2, 1, 0]);
+  expect(await countsOf('dateFrom=2027-01-08&prefecture=13&eligibleOnly=true')).toEqual([
+    1, 1, 0, 0,
+  ]);
+  expect(await ok(worker.get(`/postings/pins?${AROUND_GINZA}`))).toMatchObject({
+    items: [{ venueName: 'Bistro こもれび', lat: 35.6717, count: 2, more: false, hourlyYen: 1500 }],
+    more: false,
+  });
+  expect((await ok(worker.get('/postings/pins?dailyPayOk=true'))).items).toHaveLength(2);
 });
 
 test("a prefecture's areas are listed once each", async ({ worker }) => {
@@ -86,6 +142,8 @@ test.for([
   ['minHourlyYen=lots', 'minHourlyYen'],
   ['dailyPayOk=maybe', 'dailyPayOk'],
   ['lat=35.6', 'lng'],
+  ['order=distance&lng=139', 'lat'],
+  ['south=35&west=139&north=36', 'east'],
   ['limit=101', 'limit'],
   ['cursor=forged', 'cursor'],
   [`cursor=${Buffer.from('["2027-01-09T01:00:00Z","1 or 1=1"]').toString('base64url')}`, 'cursor'],

@@ -1,0 +1,128 @@
+import type { SearchOrder } from '@single-shift/rules';
+import { type Expression, sql } from 'kysely';
+import { NIL as BEFORE_EVERY_ID } from 'uuid';
+import { type Placeholders, prepare } from '../../../platform/db/prepared.ts';
+import type { Db } from '../../../platform/db/tables.ts';
+import { selectPostings } from '../postings/view.ts';
+import { detailsJson, factsJson } from './card.ts';
+import {
+  FILTERS,
+  matchingVenues,
+  openPostings,
+  passesFilters,
+  perShape,
+  type Shape,
+  withinVenue,
+} from './filters.ts';
+
+// Every order is a list of ranked groups: the venues by distance, the wages from the top, or just
+// one. A walk takes each group's postings by their start, inside an index, until its page is full.
+
+const WALK = {
+  ...FILTERS,
+  lat: 'float8',
+  lng: 'float8',
+  afterRank: 'float8',
+  afterStart: 'timestamptz',
+  afterId: 'uuid',
+  rows: 'integer',
+} as const;
+type Asked = Placeholders<typeof WALK>;
+
+/** How far a short walk goes before it gives up. */
+const SHORT_WALK = { postings: 3000, venues: 60 };
+
+/** The straight line from a venue to a position, through a globe of radius 1. Null with no position. */
+export const chordTo = (lat: Expression<number>, lng: Expression<number>) =>
+  sql<number>`(venues.position <-> (select case when ${lat} is not null then globe_point(${lat}, ${lng}) end))`;
+
+/** Null is no limit. Hidden in a subquery, it makes the planner expect an early stop. */
+export const UNTIL_ENOUGH = sql<number>`(select null::integer)`;
+
+function groupsOf(db: Db, asked: Asked, order: SearchOrder, isShort: boolean) {
+  const firstRank = sql<number>`coalesce(${asked.afterRank}, '-infinity')`;
+  switch (order) {
+    case 'start':
+      return { groups: sql`(select 0::float8 as rank)`, isInGroup: sql<boolean>`true` };
+    case 'pay':
+      return {
+        // Hops from one wage to the next in the index, past the years of postings under each.
+        groups: sql`(
+          with recursive wages(yen) as (
+            select max(hourly_yen) from postings where publication = 'open'
+            union all
+            select (select max(hourly_yen) from postings where publication = 'open' and hourly_yen < yen)
+            from wages where yen > coalesce(${asked.minHourlyYen}, 0))
+          select yen, -yen::float8 as rank from wages where -yen >= ${firstRank}
+          order by rank limit ${UNTIL_ENOUGH})`,
+        isInGroup: sql<boolean>`hourly_yen = groups.yen`,
+      };
+    case 'distance': {
+      const chord = chordTo(asked.lat, asked.lng);
+      const venues = matchingVenues(db, asked)
+        .select(chord.as('rank'))
+        .where(chord, '>=', firstRank)
+        .orderBy('rank');
+      // With ties, so that venues in one building are all in or all out.
+      const nearest = isShort
+        ? venues.modifyEnd(sql`fetch first ${sql.lit(SHORT_WALK.venues)} rows with ties`)
+        : venues.limit(UNTIL_ENOUGH);
+      return { groups: sql`${nearest}`, isInGroup: sql<boolean>`venue_id = groups.id` };
+    }
+  }
+}
+
+function pageOfIds(db: Db, asked: Asked, order: SearchOrder, shape: Shape, isShort: boolean) {
+  const { groups, isInGroup } = groupsOf(db, asked, order, isShort);
+  const inGroup = order === 'distance' ? withinVenue(shape) : shape;
+  const resumes = sql`groups.rank = ${asked.afterRank}`;
+  const ahead = openPostings(db, asked, inGroup)
+    .selectAll()
+    .where(isInGroup)
+    .where(
+      sql<boolean>`(starts_at, id) > (
+        case when ${resumes} then ${asked.afterStart} else ${asked.from} end,
+        case when ${resumes} then ${asked.afterId} else ${sql.lit(BEFORE_EVERY_ID)} end)`,
+    )
+    .$if(isShort && order === 'start', (postings) =>
+      postings.orderBy('startsAt').orderBy('id').limit(sql.lit(SHORT_WALK.postings)),
+    );
+  const matches = db
+    .selectFrom(ahead.as('postings'))
+    .select(['startsAt', 'id'])
+    .where(passesFilters(db, asked, inGroup))
+    .orderBy('startsAt')
+    .orderBy('id')
+    .limit(asked.rows);
+  return sql<{ rank: number; startsAt: Date; id: string }>`(
+    select rank, matches.* from ${groups} groups cross join lateral ${matches} matches
+    order by 1, 2, 3 limit ${asked.rows})`;
+}
+
+const walkFor = (order: SearchOrder, isShort: boolean) =>
+  perShape((shape) =>
+    prepare(WALK, (db, asked) => {
+      const posting = selectPostings(db)
+        .select(chordTo(asked.lat, asked.lng).as('chord'))
+        .where('postings.id', '=', sql.ref<string>('page.id'))
+        // Keeps the planner from trading these look-ups for joins of whole tables.
+        .offset(sql.lit(0));
+      return db
+        .selectFrom(pageOfIds(db, asked, order, shape, isShort).as('page'))
+        .crossJoinLateral(posting.as('posting'))
+        .select(['page.rank', sql<number | null>`chord`.as('chord')])
+        .select([factsJson('posting').as('facts'), detailsJson('posting').as('details')])
+        .orderBy('page.rank')
+        .orderBy('page.startsAt')
+        .orderBy('page.id');
+    }),
+  );
+
+/** They may give too few, but what they give is the start of the right answer. */
+export const SHORT_WALKS = { start: walkFor('start', true), distance: walkFor('distance', true) };
+
+export const FULL_WALKS = {
+  start: walkFor('start', false),
+  pay: walkFor('pay', false),
+  distance: walkFor('distance', false),
+};

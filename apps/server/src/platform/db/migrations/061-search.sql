@@ -1,0 +1,41 @@
+alter table postings
+  add ends_at timestamptz,
+  -- The title, and the venue's name, station and area, without differences of width, case or kana.
+  add search_text text;
+
+create function pg_temp.fold(name text) returns text language sql
+  return regexp_replace(lower(translate(normalize(name, nfkc),
+    (select string_agg(chr(code), '') from generate_series(12353, 12438) code) || 'ゝゞ-‐‒–—―−',
+    (select string_agg(chr(code + 96), '') from generate_series(12353, 12438) code) || 'ヽヾーーーーーーー')),
+    '[\s・]', '', 'g');
+update postings set
+  ends_at = (date + end_time::time + case when end_time <= start_time then interval '1 day' else '0' end
+    - interval '9 hours') at time zone 'UTC',
+  search_text = concat_ws(' ', pg_temp.fold(title), pg_temp.fold(name), pg_temp.fold(nearest_station), pg_temp.fold(area))
+from venues where venues.id = venue_id;
+drop function pg_temp.fold;
+alter table postings alter ends_at set not null, alter search_text set not null;
+
+drop index postings_search, postings_search_by_prefecture, postings_search_by_wage, postings_by_venue;
+
+-- One for each order. Search filters inside them and reads the table only for the page that it
+-- returns. `filled` is in none, so taking a slot rewrites no index.
+create index postings_search on postings (starts_at, id)
+  include (deadline, ends_at, venue_id, hourly_yen, no_experience_ok, daily_pay_ok, featured, category, start_time)
+  where publication = 'open';
+create index postings_search_by_prefecture on postings (prefecture, starts_at, id)
+  include (deadline, ends_at, venue_id, hourly_yen, no_experience_ok, daily_pay_ok, featured, category, start_time)
+  where publication = 'open';
+create index postings_search_by_wage on postings (hourly_yen, starts_at, id)
+  include (deadline, ends_at, venue_id, no_experience_ok, daily_pay_ok, featured, category, start_time, prefecture)
+  where publication = 'open';
+create index postings_by_venue on postings (venue_id, starts_at, id)
+  include (deadline, ends_at, hourly_yen, no_experience_ok, daily_pay_ok, featured, category, start_time, publication);
+
+-- For a filter that few postings pass, which those above would be read to the end to find.
+create index postings_search_by_category on postings (category, starts_at) where publication = 'open';
+create index postings_search_by_hour on postings (left(start_time, 2), starts_at);
+create index postings_search_by_characters on postings using gin (string_to_array(search_text, null))
+  with (gin_pending_list_limit = 256);
+
+create index on venues (lat, lng);
