@@ -1,6 +1,16 @@
 import { inDays } from '../support/agency.ts';
 import { expect, test } from '../support/test.ts';
-import { fill, open, press, REASON, row, signIn, viaDialog, writePosting } from './steps.ts';
+import {
+  fill,
+  open,
+  passSignIn,
+  press,
+  REASON,
+  row,
+  signIn,
+  viaDialog,
+  writePosting,
+} from './steps.ts';
 
 test('a draft is refused by field, saved, published and closed', async ({ page, agency }) => {
   await agency.addVenue({ name: 'Draft Hall' });
@@ -59,8 +69,7 @@ test('leaving asks first, and an expired session loses nothing typed', async ({
   await open(page, 'Venues');
 
   await context.clearCookies();
-  await fill(page, { Email: staff.email, Password: staff.password });
-  await press(page, 'Sign in');
+  await passSignIn(page, staff);
 
   await expect(page.getByLabel('Title')).toHaveValue('Half typed');
 });

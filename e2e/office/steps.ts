@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { appCode } from '../../apps/server/test/support/app-code.ts';
 import { expect } from '../support/test.ts';
 
 type Scope = Page | Locator;
@@ -33,15 +34,44 @@ export async function viaDialog(
   await expect(dialog).toBeHidden();
 }
 
-export async function signIn(
-  page: Page,
-  { email, password }: { email: string; password: string },
-  path = '/',
-) {
-  await page.goto(`/office${path}`);
+/** A test may have moved the server's clock. */
+const serverTime = async (page: Page) =>
+  new Date((await page.request.get('/health')).headers().date);
+
+export async function finishSetup(page: Page) {
+  const secret = (await page.getByText(/^(\w{4} ){7}\w{4}$/).innerText()).replaceAll(' ', '');
+  const recoveryCodes = (await page.getByText(/^(\w{4}-){6}/).innerText()).split('\n');
+  await fill(page, { Code: appCode(secret, await serverTime(page)) });
+  await press(page, 'Finish setup');
+  await expect(page.getByRole('button', { name: 'Finish setup' })).toBeHidden();
+  return { secret, recoveryCodes };
+}
+
+type Account = { email: string; password: string };
+
+/** An app's code works once in its 30 seconds, so later sign-ins take a recovery code. */
+const recoveryCodesOf = new Map<string, string[]>();
+
+/** Goes through the sign-in form, and whichever second step it asks for. */
+export async function passSignIn(page: Page, { email, password }: Account) {
   await fill(page, { Email: email, Password: password });
   await press(page, 'Sign in');
-  await expect(page.getByRole('button', { name: 'Sign out' })).toBeAttached();
+  const code = page.getByLabel('Code', { exact: true });
+  const office = page.locator('nav:not([inert] *)');
+  await expect(code.or(office)).toBeAttached();
+
+  if (await page.getByRole('button', { name: 'Finish setup' }).isVisible()) {
+    recoveryCodesOf.set(email, (await finishSetup(page)).recoveryCodes);
+  } else if (await code.isVisible()) {
+    await code.fill(recoveryCodesOf.get(email)!.pop()!);
+    await press(page, 'Sign in');
+  }
+  await expect(office).toBeAttached();
+}
+
+export async function signIn(page: Page, account: Account, path = '/') {
+  await page.goto(`/office${path}`);
+  await passSignIn(page, account);
 }
 
 export async function addVenue(page: Page, name: string, prefecture: string) {

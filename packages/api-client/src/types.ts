@@ -49,6 +49,7 @@ export type Rates = Schemas['Rates'];
 export type Reliability = Schemas['Reliability'];
 export type RosterLine = Schemas['RosterLine'];
 export type SchoolHoliday = Schemas['SchoolHoliday'];
+export type AuthenticatorSetup = Schemas['AuthenticatorSetup'];
 export type Staff = Schemas['Staff'];
 export type StaffApplication = Schemas['StaffApplication'];
 export type StaffExchange = Schemas['StaffExchange'];

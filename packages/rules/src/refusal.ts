@@ -100,6 +100,7 @@ export type Refusal =
   | { code: 'already_booked' }
   | { code: 'not_booked' }
   | { code: 'email_taken' }
+  | { code: 'setup_expired' }
   | { code: 'last_admin' }
   | ({ code: 'deletion_blocked' } & Ties);
 
@@ -111,6 +112,8 @@ export type Fault =
   | { code: 'range_not_satisfiable' }
   | { code: 'unauthenticated' }
   | { code: 'invalid_credentials' }
+  | { code: 'code_required' }
+  | { code: 'authenticator_required' }
   | { code: 'forbidden' }
   | { code: 'cross_site_request' }
   | { code: 'not_found' }

@@ -27,6 +27,13 @@ function wording(fault: Fault): Bilingual {
         ja: 'メールアドレスかパスワードが違います。',
         en: 'The email or the password is wrong.',
       };
+    case 'code_required':
+      return {
+        ja: '認証アプリのコードか、リカバリーコードを入力してください。',
+        en: 'Enter the code from your authenticator app, or a recovery code.',
+      };
+    case 'authenticator_required':
+      return { ja: '先に認証アプリを設定してください。', en: 'Set up an authenticator app first.' };
     case 'forbidden':
       return { ja: 'この操作を行う権限がありません。', en: 'Your account may not do this.' };
     case 'cross_site_request':

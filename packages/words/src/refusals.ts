@@ -214,6 +214,11 @@ function wording(refusal: Refusal): Bilingual {
         ja: 'このメールアドレスはすでに登録されています。',
         en: 'This email already has an account.',
       };
+    case 'setup_expired':
+      return {
+        ja: 'この設定は有効期限が切れました。最初からやり直してください。',
+        en: 'This setup has expired. Start it again.',
+      };
     case 'last_admin':
       return { ja: '管理者は少なくとも1人必要です。', en: 'At least one admin must remain.' };
     case 'deletion_blocked': {

@@ -21,3 +21,6 @@ export const disableStaff = (id: string) =>
 
 export const enableStaff = (id: string) =>
   unwrap(api.POST('/staff/accounts/{id}/enable', byId(id)));
+
+export const resetAuthenticator = (id: string) =>
+  unwrap(api.POST('/staff/accounts/{id}/reset-authenticator', byId(id)));

@@ -47,6 +47,7 @@ export const PAGES = {
   dashboard: { ja: '分析', en: 'Dashboard' },
   mail: { ja: 'メール', en: 'Mail' },
   staff: { ja: 'スタッフ', en: 'Staff' },
+  account: { ja: '自分のアカウント', en: 'My account' },
   audit: { ja: '操作履歴', en: 'Audit log' },
   settings: { ja: '設定', en: 'Settings' },
 };

@@ -153,6 +153,11 @@ const pages = [
   }),
   createRoute({
     getParentRoute,
+    path: '/account',
+    component: lazy(() => import('../features/settings/account-page.tsx'), 'AccountPage'),
+  }),
+  createRoute({
+    getParentRoute,
     path: '/audit',
     staticData: { role: 'admin' },
     component: lazy(() => import('../features/settings/audit-page.tsx'), 'AuditPage'),

@@ -52,9 +52,9 @@ program
   .description('run the whole system for real use')
   .action(() => serve(enterDataFolder(), realEdition));
 
-program
-  .command('staff')
-  .description('manage staff accounts')
+const staff = program.command('staff').description('manage staff accounts');
+
+staff
   .command('add')
   .description('add a staff account; the password comes from a prompt or standard input')
   .requiredOption('--email <email>')
@@ -67,6 +67,12 @@ program
       password: await readPassword(),
     }),
   );
+
+staff
+  .command('reset-totp')
+  .description("remove an account's authenticator and recovery codes, as when its phone is lost")
+  .requiredOption('--email <email>')
+  .action((options: object) => run('staff reset-totp', options));
 
 program
   .command('token')

@@ -1,6 +1,11 @@
 import { apiTokenForm, inputErrorOf, staffAccountForm } from '@single-shift/rules';
 import { z } from 'zod';
-import { addApiToken, addStaff } from '../features/auth/index.ts';
+import {
+  addApiToken,
+  addStaff,
+  readStaffByEmail,
+  resetAuthenticator,
+} from '../features/auth/index.ts';
 import { contextFor } from '../platform/context.ts';
 import { invalidInput, Problem } from '../platform/problem.ts';
 import type { System } from '../system.ts';
@@ -8,6 +13,7 @@ import type { System } from '../system.ts';
 /** What the operator can ask for. It is plain data, so that it can cross the control socket. */
 const operationSchema = z.discriminatedUnion('command', [
   staffAccountForm.extend({ command: z.literal('staff add') }),
+  staffAccountForm.pick({ email: true }).extend({ command: z.literal('staff reset-totp') }),
   apiTokenForm.extend({ command: z.literal('token add') }),
   z.object({ command: z.literal('check') }),
 ]);
@@ -34,6 +40,11 @@ async function dispatch(system: System, request: unknown): Promise<Outcome> {
       const { name, email, password, role } = operation;
       await addStaff(context, { name, email, password, role });
       return { ok: true, output: `Added ${email} as ${role}.` };
+    }
+    case 'staff reset-totp': {
+      const { id, email } = await readStaffByEmail(context.db, operation.email);
+      await resetAuthenticator(context, id);
+      return { ok: true, output: `Signed ${email} out, and removed their authenticator.` };
     }
     case 'token add':
       return {

@@ -78,6 +78,8 @@ export function readConfig(environment: NodeJS.ProcessEnv, { demo = false } = {}
     s3: demo ? undefined : s3From(data),
     payoutProvider: data.PAYOUT_PROVIDER ?? (demo ? 'simulated' : 'office'),
     payoutFeeYen: data.PAYOUT_FEE_YEN,
+    // Every role either sees ID photos or moves money.
+    requiresAuthenticator: !demo,
     trustedProxies: data.TRUSTED_PROXIES,
     mapTiles: { url: data.MAP_TILE_URL, credit: data.MAP_TILE_CREDIT },
     logLevel: data.LOG_LEVEL,

@@ -5,6 +5,8 @@ const FAULT_STATUSES: Record<Fault['code'], number> = {
   malformed_request: 400,
   unauthenticated: 401,
   invalid_credentials: 401,
+  code_required: 401,
+  authenticator_required: 401,
   forbidden: 403,
   cross_site_request: 403,
   not_found: 404,

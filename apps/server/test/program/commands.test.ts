@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { bearer, callerAt, ok } from '../support/caller.ts';
 import { install } from '../support/installation.ts';
 import { PASSWORD } from '../support/samples.ts';
+import { setUpAuthenticator } from '../support/staff.ts';
 
 const ADD_ADMIN = 'staff add --email Boss@example.com --role admin';
 
@@ -27,11 +28,13 @@ test.for(['embedded', 'postgres'] as const)(
       name: 'Rota',
       role: 'coordinator',
     });
-    expect(
-      await ok(
-        visitor.post('/staff/auth/signin', { email: 'boss@example.com', password: PASSWORD }),
-      ),
-    ).toMatchObject({ role: 'admin' });
+    const boss = { email: 'boss@example.com', password: PASSWORD };
+    const { cookie } = await setUpAuthenticator(visitor, boss);
+    expect(await ok(visitor.get('/staff/me', { cookie }))).toMatchObject({ role: 'admin' });
+    await installation.run('staff reset-totp --email Boss@example.com');
+    expect((await visitor.post('/staff/auth/signin', boss)).body.code).toBe(
+      'authenticator_required',
+    );
     expect(await installation.run('check')).toMatchObject({ code: 0 });
     expect(await server.stop('SIGINT')).toBe(0);
   },

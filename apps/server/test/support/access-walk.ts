@@ -17,6 +17,8 @@ const PUBLIC_API = new Set([
   'POST /auth/reset-request',
   'POST /auth/reset',
   'POST /staff/auth/signin',
+  'POST /staff/auth/authenticator',
+  'POST /staff/auth/authenticator/confirm',
 ]);
 const PUBLIC_PAGES = /^GET \/($|openapi\.json$|(docs|app|office)(\/|$))/;
 

@@ -8,16 +8,20 @@ export const RESET_CODE_DIGITS = 8;
 
 const newPassword = z.string().min(MINIMUM_PASSWORD_LENGTH).max(128);
 
+const code = typed(normaliseCode, z.string().min(1).max(32));
+
 export const signUpForm = z.object({ email, password: newPassword });
 
 export const signInForm = z.object({ email, password: z.string().min(1).max(128) });
 
 export const resetRequestForm = z.object({ email });
 
-export const resetForm = z.object({
-  email,
-  code: typed(normaliseCode, z.string().min(1).max(32)),
-  password: newPassword,
+export const resetForm = z.object({ email, code, password: newPassword });
+
+export const codeForm = z.object({ code });
+
+export const staffSignInForm = signInForm.extend({
+  code: typed(normaliseCode, z.string().max(32)).optional(),
 });
 
 export const staffRoleForm = z.object({ role: z.enum(STAFF_ROLES) });

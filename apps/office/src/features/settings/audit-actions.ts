@@ -3,6 +3,11 @@ import type { Bilingual } from '@single-shift/words';
 export const ACTION_LABELS: Partial<Record<string, Bilingual>> = {
   'agency.update': { ja: '設定を変更', en: 'Changed the settings' },
   'session.start': { ja: 'ログイン', en: 'Signed in' },
+  'session.recover': { ja: 'リカバリーコードでログイン', en: 'Signed in with a recovery code' },
+  'authenticator.start': { ja: '2段階認証の設定を開始', en: 'Began setting up two-step sign-in' },
+  'authenticator.confirm': { ja: '2段階認証を設定してログイン', en: 'Set up two-step sign-in' },
+  'authenticator.reset': { ja: '2段階認証をリセット', en: 'Reset two-step sign-in' },
+  'staff.change_password': { ja: '自分のパスワードを変更', en: 'Changed their own password' },
   'session.end': { ja: 'ログアウト', en: 'Signed out' },
   'staff.add': { ja: 'スタッフを追加', en: 'Added staff' },
   'staff.change_role': { ja: 'スタッフの権限を変更', en: 'Changed a role' },

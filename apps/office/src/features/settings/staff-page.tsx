@@ -12,6 +12,7 @@ import {
   changeRole,
   disableStaff,
   enableStaff,
+  resetAuthenticator,
   setPassword,
   useStaffAccounts,
 } from '../../data/staff.ts';
@@ -23,6 +24,7 @@ import { SelectField, TextField } from '../../ui/inputs.tsx';
 import { Page, Section, TwoLines } from '../../ui/page.tsx';
 import { PagedTable } from '../../ui/paged-table.tsx';
 import { Tag } from '../../ui/tag.tsx';
+import { TWO_STEP, TwoStepTag } from './two-step-tag.tsx';
 
 const TEXT = {
   add: { ja: 'スタッフを追加', en: 'Add staff' },
@@ -31,6 +33,11 @@ const TEXT = {
   disabled: { ja: '無効', en: 'Disabled' },
   role: { ja: '権限を変更', en: 'Change role' },
   password: { ja: 'パスワードを設定', en: 'Set password' },
+  reset: { ja: '2段階認証をリセット', en: 'Reset two-step' },
+  resetNote: {
+    ja: '依頼が本人からであることを、対面か折り返しの電話で確かめてください。本人はログアウトされ、次のログインで認証アプリを設定し直します。',
+    en: 'Make sure that they asked for this, in person or by calling them back. They are signed out, and set up an authenticator app at their next sign-in.',
+  },
   disable: { ja: '無効にする', en: 'Disable' },
   disableNote: {
     ja: 'すぐにログアウトされます。APIトークンは元に戻せません。',
@@ -51,7 +58,8 @@ const PasswordField = () => (
   <TextField name="password" type="password" autoComplete="new-password" />
 );
 
-function StaffActions({ staff: { id, name, role, email, disabled } }: { staff: Staff }) {
+function StaffActions({ staff }: { staff: Staff }) {
+  const { id, name, role, email, disabled, recoveryCodesLeft } = staff;
   const { t } = useLanguage();
   const dialog = { title: name, action: t(COMMON.save) };
   if (disabled) {
@@ -67,6 +75,11 @@ function StaffActions({ staff: { id, name, role, email, disabled } }: { staff: S
   }
   return (
     <Group gap={6}>
+      {recoveryCodesLeft !== null && (
+        <ConfirmDialog label={t(TEXT.reset)} title={name} run={() => resetAuthenticator(id)}>
+          <Text>{t(TEXT.resetNote)}</Text>
+        </ConfirmDialog>
+      )}
       {email && (
         <FormDialog
           {...dialog}
@@ -135,6 +148,11 @@ export function StaffPage() {
                   {t(disabled ? TEXT.disabled : TEXT.active)}
                 </Tag>
               ),
+            },
+            {
+              header: t(TWO_STEP),
+              cell: ({ email, recoveryCodesLeft }) =>
+                email && <TwoStepTag isOn={recoveryCodesLeft !== null} />,
             },
             {
               header: t(COMMON.actions),

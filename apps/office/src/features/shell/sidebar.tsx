@@ -6,6 +6,7 @@ import { Link, type RegisteredRouter, useRouter } from '@tanstack/react-router';
 import {
   BuildingIcon,
   ChartColumnIcon,
+  CircleUserIcon,
   ClipboardListIcon,
   ClockIcon,
   CoinsIcon,
@@ -71,6 +72,7 @@ const ENTRIES: {
   { to: '/staff', label: PAGES.staff, icon: KeyRoundIcon },
   { to: '/audit', label: PAGES.audit, icon: HistoryIcon },
   { to: '/settings', label: PAGES.settings, icon: SettingsIcon },
+  { to: '/account', label: PAGES.account, icon: CircleUserIcon },
 ];
 
 export function Sidebar({ staff, onNavigate }: { staff: Staff; onNavigate: () => void }) {

@@ -9,6 +9,7 @@ import {
   changeRole,
   disableStaff,
   enableStaff,
+  resetAuthenticator,
   setStaffPassword,
 } from './staff-accounts.ts';
 import { listStaff, readStaff, staffSchema } from './staff-view.ts';
@@ -55,6 +56,13 @@ export const adminRoutes = [
     body: staffPasswordForm,
     handle: async (context, { params, body }) =>
       readStaff(context.db, await setStaffPassword(context, params.id, body.password)),
+  }),
+  route({
+    ...staffAction,
+    url: '/staff/accounts/:id/reset-authenticator',
+    summary: "Remove an account's authenticator and recovery codes, ending its sessions",
+    handle: async (context, { params }) =>
+      readStaff(context.db, await resetAuthenticator(context, params.id)),
   }),
   route({
     ...staffAction,

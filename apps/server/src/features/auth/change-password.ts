@@ -1,11 +1,14 @@
 import { passwordChangeForm } from '@single-shift/rules';
 import type { z } from 'zod';
-import type { Context, SignedIn, WorkerActor } from '../../platform/context.ts';
+import type { Context, SignedIn, StaffActor, WorkerActor } from '../../platform/context.ts';
 import { hashPassword } from '../../platform/secrets.ts';
 import { write } from '../../platform/write.ts';
 import { notify } from '../notifications/index.ts';
 import { lockAccount } from './accounts.ts';
-import { askForPassword } from './sign-in.ts';
+import { endOtherSessions } from './sessions.ts';
+import { askForPassword, wrongPassword } from './sign-in.ts';
+import { staffWithPassword } from './staff-sign-in.ts';
+import { readStaff } from './staff-view.ts';
 
 /** Every other phone is signed out, and the worker is told in case it was not them. */
 export async function changePassword(
@@ -20,12 +23,32 @@ export async function changePassword(
     await lockAccount(tx, workerId);
     await tx.db.updateTable('accounts').set({ passwordHash }).where('id', '=', workerId).execute();
     await tx.db.deleteFrom('resetCodes').where('workerId', '=', workerId).execute();
-    await tx.db
-      .deleteFrom('sessions')
-      .where('workerId', '=', workerId)
-      .where('id', '<>', sessionId)
-      .execute();
+    await endOtherSessions(tx, { workerId }, sessionId);
     await notify(tx, workerId, { type: 'password_changed' }, { alsoByMail: true });
     return workerId;
+  });
+}
+
+export async function changeStaffPassword(
+  context: Context<SignedIn<StaffActor>>,
+  { password, newPassword }: z.output<typeof passwordChangeForm>,
+  address: string,
+) {
+  const { id: staffId, sessionId } = context.actor;
+  const { email } = await readStaff(context.db, staffId);
+  const staff = email && (await staffWithPassword(context, { email, password }, address));
+  if (!staff) throw wrongPassword();
+
+  const passwordHash = await hashPassword(newPassword);
+  return write(context, 'staff.change_password', async (tx) => {
+    // A password that an admin has set since the check must stand.
+    await tx.db
+      .updateTable('staff')
+      .set({ passwordHash })
+      .where((row) => row.and(staff))
+      .returning('id')
+      .executeTakeFirstOrThrow(wrongPassword);
+    await endOtherSessions(tx, { staffId }, sessionId);
+    return staffId;
   });
 }

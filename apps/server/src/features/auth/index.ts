@@ -10,8 +10,8 @@ export { eraseAccount, findAccount, lockAccount, readAccount } from './accounts.
 export { findCaller } from './sessions.ts';
 export { askForPassword } from './sign-in.ts';
 export { signUp } from './sign-up.ts';
-export { addApiToken, addStaff } from './staff-accounts.ts';
-export { hasAdmin } from './staff-view.ts';
+export { addApiToken, addStaff, resetAuthenticator } from './staff-accounts.ts';
+export { hasAdmin, readStaffByEmail } from './staff-view.ts';
 export { limitRequests } from './throttle.ts';
 
 export const auth: Feature = {

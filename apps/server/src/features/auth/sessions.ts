@@ -36,6 +36,14 @@ export async function endSessions({ db }: Tx, owner: Owner): Promise<void> {
     .execute();
 }
 
+export async function endOtherSessions({ db }: Tx, owner: Owner, keptId: string): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where((session) => session.and(owner))
+    .where('id', '<>', keptId)
+    .execute();
+}
+
 export const signOut = (context: Context<SignedIn<WorkerActor | StaffActor>>) =>
   write(context, 'session.end', async ({ db }) => {
     await db.deleteFrom('sessions').where('id', '=', context.actor.sessionId).execute();

@@ -3,7 +3,7 @@ import { failed, invalidField } from '../../platform/problem.ts';
 import { verifyPassword } from '../../platform/secrets.ts';
 import { write } from '../../platform/write.ts';
 import { findAccount, readAccount } from './accounts.ts';
-import { startStaffSession, startWorkerSession } from './sessions.ts';
+import { startWorkerSession } from './sessions.ts';
 import { type Guess, throttled } from './throttle.ts';
 
 export interface Credentials {
@@ -11,9 +11,11 @@ export interface Credentials {
   password: string;
 }
 
-const wrongCredentials = () => failed({ code: 'invalid_credentials' });
+export const wrongCredentials = () => failed({ code: 'invalid_credentials' });
 
-const withPassword = <Account extends { passwordHash: string | null }>(
+export const wrongPassword = () => invalidField('password', { code: 'wrong_password' });
+
+export const withPassword = <Account extends { passwordHash: string | null }>(
   context: Context,
   guess: Guess,
   password: string,
@@ -39,9 +41,7 @@ export async function askForPassword(
   address: string,
 ) {
   const { email } = await readAccount(context.db, context.actor.id);
-  if (!(await workerWithPassword(context, { email, password }, address))) {
-    throw invalidField('password', { code: 'wrong_password' });
-  }
+  if (!(await workerWithPassword(context, { email, password }, address))) throw wrongPassword();
 }
 
 export async function signInWorker(context: Context, credentials: Credentials, address: string) {
@@ -61,30 +61,4 @@ export async function signInWorker(context: Context, credentials: Credentials, a
     return account.id;
   });
   return { token };
-}
-
-export async function signInStaff(
-  context: Context,
-  { email, password }: Credentials,
-  address: string,
-) {
-  const staff = await withPassword(
-    context,
-    { purpose: 'staff sign-in', email, address },
-    password,
-    await context.db
-      .selectFrom('staff')
-      .select(['id', 'role', 'passwordHash'])
-      .where((row) => row.and({ email, disabled: false }))
-      .executeTakeFirst(),
-  );
-  if (!staff) throw wrongCredentials();
-
-  const { id, role } = staff;
-  let token = '';
-  await write({ ...context, actor: { kind: 'staff', id, role } }, 'session.start', async (tx) => {
-    token = await startStaffSession(tx, id);
-    return id;
-  });
-  return { staffId: id, token };
 }

@@ -2,15 +2,21 @@ import { expect } from 'vitest';
 import { type App, test } from '../../../test/support/app.ts';
 import { callerAt, ok } from '../../../test/support/caller.ts';
 import { PASSWORD, uniqueEmail, VENUE } from '../../../test/support/samples.ts';
+import { setUpAuthenticator } from '../../../test/support/staff.ts';
 
 async function signedInStaff(app: App, role = 'coordinator') {
   const credentials = { email: uniqueEmail(), password: PASSWORD };
   const { id } = await ok(
     app.staff.post('/staff/accounts', { name: '小林 恵', role, ...credentials }),
   );
-  const signIn = (headers = {}) => app.visitor.post('/staff/auth/signin', credentials, headers);
-  const setCookie = (await signIn()).headers.get('set-cookie') ?? '';
-  const browser = callerAt(app.origin, { cookie: setCookie.replace(/;.*/, '') });
+  const { cookie, setCookie, recoveryCodes } = await setUpAuthenticator(
+    app.visitor,
+    credentials,
+    app.now(),
+  );
+  const signIn = (headers = {}) =>
+    app.visitor.post('/staff/auth/signin', { ...credentials, code: recoveryCodes.pop() }, headers);
+  const browser = callerAt(app.origin, { cookie });
   const manage = (action: string, body = {}) =>
     app.staff.post(`/staff/accounts/${id}/${action}`, body);
   return { id, signIn, setCookie, browser, manage };
@@ -20,9 +26,11 @@ test('the cookie is out of reach of scripts, and lasts 12 hours', async ({ app }
   const { setCookie, browser, signIn } = await signedInStaff(app);
 
   expect(setCookie).toMatch(/Path=\/staff; HttpOnly; SameSite=Strict/);
-  expect((await signIn({ 'x-forwarded-proto': 'https' })).headers.get('set-cookie')).toContain(
-    'Secure',
-  );
+  const overTls = { 'x-forwarded-proto': 'https' };
+  const cookie = (await signIn(overTls)).headers.get('set-cookie');
+  expect(cookie).toMatch(/^__Host-.* Path=\/; HttpOnly; Secure; SameSite=Strict/);
+  expect((await app.visitor.get('/staff/me', { ...overTls, cookie })).status).toBe(200);
+  expect((await browser.get('/staff/me', overTls)).status).toBe(401);
   expect(await ok(browser.get('/staff/me'))).toMatchObject({
     name: '小林 恵',
     role: 'coordinator',

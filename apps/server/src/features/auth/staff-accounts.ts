@@ -7,6 +7,7 @@ import { newId } from '../../platform/ids.ts';
 import { notFound, refused } from '../../platform/problem.ts';
 import { hashPassword } from '../../platform/secrets.ts';
 import { type Tx, write } from '../../platform/write.ts';
+import { removeAuthenticators } from './authenticators.ts';
 import { endSessions, startApiSession } from './sessions.ts';
 import { activeAdmins } from './staff-view.ts';
 
@@ -85,3 +86,18 @@ export async function setStaffPassword(context: Context, id: string, password: s
     return id;
   });
 }
+
+/** For a lost phone. Whoever next gives the password sets up a new authenticator. */
+export const resetAuthenticator = (context: Context, id: string) =>
+  write(context, 'authenticator.reset', async (tx) => {
+    await tx.db
+      .selectFrom('staff')
+      .select('id')
+      .where('id', '=', id)
+      .where('email', 'is not', null)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(notFound);
+    await removeAuthenticators(tx, { staffId: id });
+    await endSessions(tx, { staffId: id });
+    return id;
+  });

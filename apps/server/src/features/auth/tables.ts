@@ -29,6 +29,15 @@ declare module '../../platform/db/tables.ts' {
       createdAt: Date;
       expiresAt: Date | null;
     };
+    authenticators: {
+      id: string;
+      staffId: string;
+      sealedSecret: Uint8Array;
+      recoveryCodeHashes: string[];
+      confirmed: Generated<boolean>;
+      lastStep: number | null;
+      createdAt: Date;
+    };
     resetCodes: { workerId: string; codeHash: string; expiresAt: Date };
     attemptCounts: { key: string; attempts: number; resetsAt: Date };
   }

@@ -1,4 +1,4 @@
-import { addMs, MINUTE_MS } from '@single-shift/rules';
+import { addMs, DAY_MS, MINUTE_MS } from '@single-shift/rules';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import { failed } from '../../platform/problem.ts';
@@ -13,11 +13,14 @@ const TRIES_FROM_ALL_ADDRESSES = 50;
 const SUSPECT_ADDRESS_FAILURES = 100;
 const TRIES_FROM_SUSPECT_ADDRESS = 3;
 
-const keyOf = (...parts: string[]): string => digest(JSON.stringify(parts));
+const CODE_TRIES = 5;
+const CODE_TRIES_IN_A_DAY = 20;
+
+const keyOf = (...parts: unknown[]): string => digest(JSON.stringify(parts));
 
 /** Not part of any write: an attempt must still count when its request is refused. */
-function countAttempt({ db, now }: Context, key: string) {
-  const resetsAt = addMs(now, WINDOW_MS);
+function countAttempt({ db, now }: Context, key: string, windowMs = WINDOW_MS) {
+  const resetsAt = addMs(now, windowMs);
   const isRunning = sql`attempt_counts.resets_at > ${now}`;
   return db
     .insertInto('attemptCounts')
@@ -32,8 +35,8 @@ function countAttempt({ db, now }: Context, key: string) {
     .executeTakeFirstOrThrow();
 }
 
-async function spendTry(context: Context, key: string, allowed: number): Promise<void> {
-  const { attempts, resetsAt } = await countAttempt(context, key);
+async function spendTry(context: Context, key: string, allowed: number, windowMs?: number) {
+  const { attempts, resetsAt } = await countAttempt(context, key, windowMs);
   if (attempts <= allowed) return;
   const retryAfterSeconds = Math.ceil((resetsAt.getTime() - context.now.getTime()) / 1000);
   throw failed({ code: 'too_many_attempts', retryAfterSeconds });
@@ -80,6 +83,23 @@ export async function throttled<Found>(
   if (found) await forgiveGuesses(context, guess);
   else await countAttempt(context, keyOf(guess.address));
   return found;
+}
+
+/**
+ * Six digits allow few guesses. Only someone with the password can use them up, so the count goes
+ * with the password, and a new one lets its owner back in.
+ */
+export async function throttledCode<Result>(
+  context: Context,
+  { passwordHash }: { passwordHash: string | null },
+  attempt: () => Promise<Result>,
+): Promise<Result> {
+  const [lately, today] = [keyOf('codes', passwordHash), keyOf('codes in a day', passwordHash)];
+  await spendTry(context, lately, CODE_TRIES);
+  await spendTry(context, today, CODE_TRIES_IN_A_DAY, DAY_MS);
+  const result = await attempt();
+  await context.db.deleteFrom('attemptCounts').where('key', 'in', [lately, today]).execute();
+  return result;
 }
 
 export const forgetOldAttempts = ({ db, now }: Context) =>

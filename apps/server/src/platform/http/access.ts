@@ -3,8 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Actor, Context, SignedIn, StaffActor, WorkerActor } from '../context.ts';
 import { failed } from '../problem.ts';
 import type { Access } from './route.ts';
-
-export const STAFF_COOKIE = 'single_shift_staff';
+import { staffCookie } from './staff-cookie.ts';
 
 export type FindCaller = (
   context: Context,
@@ -25,7 +24,7 @@ export function refuseCrossSite({ method, headers, host }: FastifyRequest): void
 function tokenOf(request: FastifyRequest): string | undefined {
   const bearer = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (bearer) return bearer;
-  const cookie = request.cookies[STAFF_COOKIE];
+  const cookie = request.cookies[staffCookie(request).name];
   if (cookie) refuseCrossSite(request);
   return cookie;
 }

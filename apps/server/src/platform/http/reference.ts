@@ -3,8 +3,8 @@ import swaggerUi from '@fastify/swagger-ui';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import manifest from '../../../../../package.json' with { type: 'json' };
-import { STAFF_COOKIE } from './access.ts';
 import type { Access } from './route.ts';
+import { STAFF_COOKIE } from './staff-cookie.ts';
 
 export function securityFor(access: Access): Record<string, string[]>[] {
   if (access === 'public') return [];

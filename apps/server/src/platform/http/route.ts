@@ -24,6 +24,11 @@ export class WrittenJson {
   }
 }
 
+export interface HttpCall {
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
 export interface Route<
   A extends Access = Access,
   Params extends z.ZodType = z.ZodType,
@@ -53,7 +58,7 @@ export interface Route<
       params: z.output<Params>;
       query: z.output<Query>;
       body: z.output<Body>;
-      http: { request: FastifyRequest; reply: FastifyReply };
+      http: HttpCall;
     },
   ): Promise<z.input<Reply> | WrittenJson>;
 }
