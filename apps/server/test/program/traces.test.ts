@@ -3,7 +3,7 @@ import path from 'node:path';
 import { expect, test } from 'vitest';
 import { ok } from '../support/caller.ts';
 import { install } from '../support/installation.ts';
-import { addPayableWorker } from '../support/pay.ts';
+import { addPayableWorker, approveAsPlanned, requestPayout, settle } from '../support/pay.ts';
 import { BANK_ACCOUNT, PASSWORD } from '../support/samples.ts';
 
 function filesHolding(folder, texts) {
@@ -25,9 +25,13 @@ test("no byte of a deleted worker's details, or of anyone's position, stays in t
   const booking = await worker.book(await agency.addPosting());
   await ok(worker.post(`/applications/${booking.id}/cancel`));
   await ok(worker.get('/postings?lat=35.123456&lng=139.654321'));
+  const worked = await worker.book(await agency.addPosting());
+  await server.setClockOffset(Date.parse(worked.posting.endsAt) - Date.now());
+  await approveAsPlanned(agency, worked);
+  await ok(settle(agency, await ok(requestPayout(worker)), 'paid'));
   await expect
     .poll(async () => (await ok(agency.staff.get('/staff/outbox'))).items)
-    .toHaveLength(2);
+    .toHaveLength(4);
   // A start samples every table for the planner, which is one more place for a copy.
   await server.stop();
   const restarted = await installation.start();

@@ -6,13 +6,14 @@ import { test } from '../../../test/support/app.ts';
 import { ok } from '../../../test/support/caller.ts';
 import {
   addPayableWorker,
+  hoursOn,
   requestPayout,
   settle,
   submitId,
   work,
 } from '../../../test/support/pay.ts';
 import { exchange, givePoints } from '../../../test/support/points.ts';
-import { PASSWORD, PROFILE, TRAINING } from '../../../test/support/samples.ts';
+import { BANK_ACCOUNT, PASSWORD, PROFILE, TRAINING } from '../../../test/support/samples.ts';
 
 const leave = (worker, password = PASSWORD) => worker.delete('/me', { password });
 
@@ -69,6 +70,9 @@ test('deletion frees slots and seats, and leaves only the wage records', async (
   const worker = await addPayableWorker(app, { holderKana: profile.kana }, profile);
   const worked = await work(app, worker, { date: '2027-01-04' });
   await ok(settle(app, await ok(requestPayout(worker)), 'paid'));
+  const claim = { ...hoursOn('2027-01-04', '10:00', '16:00'), reason: `連絡先は${profile.phone}` };
+  await ok(worker.post(`/applications/${worked.id}/dispute`, claim));
+  await ok(worker.post(`/applications/${worked.id}/messages`, { body: BANK_ACCOUNT.number }));
   const { postingId } = await ok(worker.apply(await app.addPosting()));
   const session = await ok(
     app.staff.post('/staff/training', { ...TRAINING, startsAt: '2027-01-08T10:00' }),
@@ -81,7 +85,13 @@ test('deletion frees slots and seats, and leaves only the wage records', async (
   expect((await worker.get('/me')).status).toBe(401);
   expect((await ok(app.staff.get(`/staff/postings/${postingId}`))).filled).toBe(0);
   expect((await ok(app.staff.get(`/staff/training/${session.id}`))).booked).toBe(0);
-  for (const detail of [worker.email, profile.phone, profile.kana, profile.birthDate]) {
+  for (const detail of [
+    worker.email,
+    profile.phone,
+    profile.kana,
+    profile.birthDate,
+    BANK_ACCOUNT.number,
+  ]) {
     expect(await tablesHolding(app.db, detail)).toEqual([]);
   }
   expect(await tablesHolding(app.db, '消去')).toEqual([

@@ -9,7 +9,7 @@ import { eraseFeedback } from '../feedback/index.ts';
 import { eraseIdentity } from '../identity/index.ts';
 import { keepLedgerSex } from '../month-end/index.ts';
 import { eraseRecipient } from '../notifications/index.ts';
-import { forgetPayoutAccounts } from '../pay/index.ts';
+import { eraseDisputeWords, forgetPayoutAccounts } from '../pay/index.ts';
 import { erasePoints } from '../points/index.ts';
 import { eraseDeclarations } from '../schedule/index.ts';
 import { eraseApplications } from '../shifts/index.ts';
@@ -27,6 +27,7 @@ const PERSONAL_TABLES = [
   'device_tokens',
   'day_notices',
   'messages',
+  'hour_disputes',
   'bank_accounts',
 ];
 
@@ -48,6 +49,7 @@ export async function deleteAccount(
 
     await eraseApplications(tx, workerId);
     await giveUpComingSeats(tx, workerId);
+    await eraseDisputeWords(tx, workerId);
     await forgetPayoutAccounts(tx, workerId);
     await eraseIdentity(tx, workerId);
     await erasePoints(tx, workerId);

@@ -16,7 +16,9 @@ import {
   applicationSchema,
   listOwnApplications,
   listOwnMessages,
+  listOwnPlaces,
   messageSchema,
+  ownPlaceSchema,
 } from '../shifts/index.ts';
 import { listOwnSessions, ownSessionSchema } from '../training/index.ts';
 import { meSchema, readMe } from './me.ts';
@@ -32,6 +34,7 @@ export const ownDataSchema = z
     freeTime: freeTimeSchema,
     bankAccount: bankAccountSchema.nullable(),
     applications: z.array(applicationSchema),
+    waitlist: z.array(ownPlaceSchema),
     training: z.array(ownSessionSchema),
     earnings: z.array(earningSchema),
     payouts: z.array(payoutSchema),
@@ -54,6 +57,7 @@ export async function readOwnData(context: Context<SignedIn<WorkerActor>>) {
     freeTime: await readFreeTime(db, actor.id),
     bankAccount: await currentBankAccount(db, actor.id),
     applications: await readAll((page) => listOwnApplications(context, page)),
+    waitlist: await listOwnPlaces(context),
     training: await readAll((page) => listOwnSessions(context, { ...page, mine: true })),
     earnings: await readAll((page) => listEarnings(context, actor.id, page)),
     payouts: await readAll((page) => listOwnPayouts(context, page)),

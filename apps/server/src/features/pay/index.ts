@@ -11,6 +11,7 @@ import { workerPayoutRoutes } from './payouts/worker-routes.ts';
 
 export { approve } from './attendance/approve.ts';
 export { raiseToMinimum } from './attendance/raise-to-minimum.ts';
+export { eraseDisputeWords } from './disputes/erase.ts';
 export { earningSchema, listEarnings } from './earnings/list.ts';
 export { isInNoPayout, openEntries } from './earnings/open-entries.ts';
 export { forgetPayoutAccounts } from './payouts/erase.ts';

@@ -19,6 +19,7 @@ import { waitlistRoutes } from './waitlist/routes.ts';
 
 export { recordAcceptance } from './applications/acceptance.ts';
 export { apply } from './applications/apply.ts';
+export { cancelAsAgency } from './applications/cancel.ts';
 export { concludeShift, reopenBooking } from './applications/conclude.ts';
 export { confirm } from './applications/confirm.ts';
 export { decline } from './applications/decline.ts';
@@ -49,6 +50,8 @@ export { createPosting } from './postings/create.ts';
 export { editPosting } from './postings/edit.ts';
 export { readPublishedPosting } from './postings/view.ts';
 export { createVenue } from './venues/create.ts';
+export { joinLine } from './waitlist/line.ts';
+export { listOwnPlaces, ownPlaceSchema } from './waitlist/view.ts';
 
 export const shifts: Feature = {
   name: 'shifts',
