@@ -88,8 +88,17 @@ describe('under 18', () => {
     ]);
   });
 
-  test('a 15-year-old waits for April', () => {
-    expect(verdict({ ...ADULT, birthDate: '2011-12-01' }, shift(16))).toBe('too_young');
+  test.for([
+    ['2012-04-01', '2027-03-31', '15:00', 'too_young'],
+    ['2012-04-01', '2027-04-01', '15:00', 'allowed'],
+    ['2012-04-02', '2028-03-31', '15:00', 'too_young'],
+    ['2012-04-02', '2028-04-01', '15:00', 'allowed'],
+    ['2012-02-29', '2030-02-28', '23:00', 'minor_night_work'],
+    ['2012-02-29', '2030-03-01', '23:00', 'allowed'],
+    // The birthday comes at midnight, and the shift belongs to the day before.
+    ['2009-01-17', '2027-01-16', '01:00', 'minor_night_work'],
+  ] as const)('born on %s, a shift on %s until %s is %s', ([birthDate, date, end, expected]) => {
+    expect(verdict({ ...ADULT, birthDate }, shift(16, '14:00', end, { date }))).toBe(expected);
   });
 });
 
@@ -99,4 +108,11 @@ test("a visa's 28 hours hold over any 7 days, across a weekend", () => {
   expect(verdict(ON_VISA, shift(20, '10:00', '14:01'), held)).toBe('visa_hours');
   expect(verdict(ON_VISA, shift(12, '10:00', '14:01'), held)).toBe('visa_hours');
   expect(verdict(ON_VISA, eightHours(21), held)).toBe('allowed');
+});
+
+test('a shift that crosses midnight counts whole toward the day on which it starts', () => {
+  const held = [shift(13, '22:00', '06:00'), eightHours(16), eightHours(18)];
+  expect(verdict(ON_VISA, shift(19, '22:00', '02:00'), held)).toBe('allowed');
+  expect(verdict(ON_VISA, shift(19, '22:00', '02:01'), held)).toBe('visa_hours');
+  expect(verdict(ON_VISA, eightHours(20), held)).toBe('allowed');
 });

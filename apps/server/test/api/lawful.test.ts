@@ -22,6 +22,14 @@ const PEOPLE = [
   {},
 ];
 
+/** On both sides of Tokyo's minimum, for shifts of 4 and of 8 hours. */
+const WAGES = [
+  { hourlyYen: 1279 },
+  { hourlyYen: 1280 },
+  { dailyWageYen: 5120 },
+  { dailyWageYen: 10_240 },
+];
+
 const day = fc.integer({ min: 0, max: 13 }).map((offset) => addDays('2027-03-28', offset));
 const times = fc
   .record({
@@ -103,6 +111,7 @@ test(
         ...POSTING,
         venueId,
         ...given.times,
+        ...WAGES[which % 16],
       });
       const applied = posted.status === 201 ? await worker.apply(posted.body) : posted;
       if (applied.status === 201) worker.applications.push(applied.body);
@@ -114,7 +123,7 @@ test(
       const { status, body } = await take(next);
       expect(status).toBeLessThan(500);
       if (status >= 300) {
-        refusals.add(body.code).add(body.reason?.code);
+        refusals.add(body.code).add(body.reason?.code).add(body.errors?.[0].code);
         continue;
       }
       const worker = workers[next.who];
@@ -127,6 +136,8 @@ test(
     // The run proves something only if it pressed against each limit.
     expect([...refusals]).toEqual(
       expect.arrayContaining([
+        'below_minimum_wage',
+        'break_too_short',
         'too_young',
         'adults_only',
         'minor_night_work',
@@ -147,9 +158,15 @@ test(
 test('the inspector does find an offence', () => {
   const night = {
     status: 'confirmed',
-    posting: { ...POSTING, date: '2027-01-09', startTime: '18:00', endTime: '22:01' },
+    posting: {
+      ...POSTING,
+      date: '2027-01-09',
+      startTime: '18:00',
+      endTime: '22:01',
+      dailyWageYen: 5120,
+    },
   };
   expect(
     offences({ ...PROFILE, ...MINOR }, [night], { otherJobs: [], schoolHolidays: [] }),
-  ).toEqual(['night on 2027-01-09', 'no papers on 2027-01-09']);
+  ).toEqual(['under the minimum on 2027-01-09', 'night on 2027-01-09', 'no papers on 2027-01-09']);
 });

@@ -1,5 +1,6 @@
 // A labour inspector, written from the statutes. It shares no code with the product's rules.
 
+const TOKYO_MINIMUM_YEN = 1280;
 const DAY = 86_400_000;
 const dayNumber = (date) => Date.parse(date) / DAY;
 const minutes = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
@@ -60,6 +61,9 @@ export function offences(worker, applications, { otherJobs, schoolHolidays }) {
           shift.from < other.from + other.length,
       ),
       break: shift.breakMinutes < (shift.work > 480 ? 60 : shift.work > 360 ? 45 : 0),
+      'under the minimum':
+        (shift.dailyWageYen ?? (shift.hourlyYen * shift.work) / 60) <
+        (TOKYO_MINIMUM_YEN * shift.work) / 60,
       'too young': birthday(worker.birthDate, 15) > lastApril,
       'no day off':
         new Set(

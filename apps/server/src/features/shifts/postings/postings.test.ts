@@ -49,6 +49,13 @@ test.for([
   expect((await ok(app.staff.get(`/staff/postings?venueId=${venue.id}`))).items).toEqual([]);
 });
 
+test.for([{ hourlyYen: 1280 }, { dailyWageYen: 6400 }, { endTime: '16:00' }])(
+  '%o is just enough',
+  async (fields, { app }) => {
+    expect(await app.addPosting(fields)).toMatchObject({ status: 'open', ...fields });
+  },
+);
+
 test('the minimum wage is the one in force on the day of the shift', async ({ app }) => {
   app.setTime('2026-09-01T09:00+09:00');
   const posting = await app.addPosting({ date: '2026-09-30', hourlyYen: 1226 });
