@@ -56,6 +56,9 @@ export const SECTION_STATUSES: Record<Section, readonly ApplicationStatus[]> = {
 /** Why the agency cancelled a booking. Only the employer's own reasons leave pay owing. */
 export const CANCELLATION_CAUSES = ['employer', 'worker_absence', 'disaster'] as const;
 
+/** Why a posting is cancelled or cut, which is never the doing of those who hold it. */
+export const POSTING_CANCELLATION_CAUSES = ['employer', 'disaster'] as const;
+
 /** Why an application ended without work. */
 export const END_CAUSES = ['worker', 'agency', 'expired', ...CANCELLATION_CAUSES] as const;
 export type EndCause = (typeof END_CAUSES)[number];

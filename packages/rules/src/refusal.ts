@@ -69,6 +69,7 @@ export type Refusal =
   | PointRefusal
   | { code: 'profile_required' }
   | { code: 'already_declined' }
+  | { code: 'already_compensated' }
   | { code: 'not_full' }
   | { code: 'wrong_status'; currentStatus: ApplicationStatus }
   | { code: 'application_expired' }

@@ -39,6 +39,7 @@ export const changesBetween = (before: Terms, after: Terms): TermChange[] =>
 export const lowersPay = (booked: Terms, next: Terms): boolean =>
   next.hourlyYen < booked.hourlyYen ||
   next.transportYen < booked.transportYen ||
+  (booked.dailyPayOk && !next.dailyPayOk) ||
   (next.dailyWageYen ?? 0) < (booked.dailyWageYen ?? 0);
 
 const WHEN_AND_WHERE: TermChange['field'][] = [

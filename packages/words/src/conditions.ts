@@ -64,13 +64,15 @@ export function conditionRows(conditions: Conditions): [label: Bilingual, value:
     [{ ja: '就業の場所', en: 'Place' }, asTyped(`${terms.venueName}\n${terms.address}`)],
     [{ ja: '業務の内容', en: 'Duties' }, asTyped(duties)],
     [
-      { ja: '場所・業務の変更の範囲', en: 'Scope of change' },
-      { ja: '変更なし', en: 'Neither the place nor the duties will change.' },
+      { ja: '変更の範囲', en: 'Scope of change' },
+      { ja: '就業の場所・業務とも変更なし。', en: 'Neither the place nor the duties will change.' },
     ],
     [{ ja: '始業・終業', en: 'Hours' }, inBoth((language) => formatHours(terms, language))],
     [
       { ja: '休憩', en: 'Break' },
-      inBoth((language) => formatDuration(terms.breakMinutes, language)),
+      terms.breakMinutes === 0
+        ? { ja: 'なし', en: 'None' }
+        : inBoth((language) => formatDuration(terms.breakMinutes, language)),
     ],
     [
       { ja: '所定時間外労働', en: 'Overtime' },
@@ -83,7 +85,7 @@ export function conditionRows(conditions: Conditions): [label: Bilingual, value:
       { ja: '休日・休暇', en: 'Days off and leave' },
       {
         ja: '勤務日以外は休日。1日限りのため年次有給休暇はない。',
-        en: 'Every other day is off. One day earns no paid leave.',
+        en: 'All days but this one are off. A single day earns no paid leave.',
       },
     ],
     [{ ja: '賃金', en: 'Wage' }, wage(terms)],

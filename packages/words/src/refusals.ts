@@ -92,6 +92,11 @@ function wording(refusal: Refusal): Bilingual {
         ja: 'このシフトへの応募は見送りになっています。',
         en: 'Your application for this shift was declined.',
       };
+    case 'already_compensated':
+      return {
+        ja: 'このシフトはキャンセルになり休業手当が出ているため、もう一度は入れません。',
+        en: 'This shift was cancelled with compensation, so the same person cannot take it again.',
+      };
     case 'wrong_status': {
       const status = APPLICATION_STATUS_LABELS[refusal.currentStatus];
       return {
@@ -131,8 +136,8 @@ function wording(refusal: Refusal): Bilingual {
       };
     case 'pay_below_booked':
       return {
-        ja: '応募者がいるため、時給・日給・交通費は下げられません。',
-        en: 'Pay and transport cannot be lowered while workers hold this shift.',
+        ja: '応募者がいるため、時給・日給・交通費の引き下げや、日払いの取りやめはできません。',
+        en: 'Pay and transport cannot be lowered, nor same-day pay taken away, while workers hold this shift.',
       };
     case 'edited_elsewhere':
       return {
@@ -146,8 +151,8 @@ function wording(refusal: Refusal): Bilingual {
       };
     case 'change_not_accepted':
       return {
-        ja: '本人が変更に同意していないため、無断欠勤にはできません。',
-        en: 'The worker never accepted the change, so this is not a no-show.',
+        ja: '本人が変更に同意していないため、欠勤にはできません。勤務先都合のキャンセルになります。',
+        en: "The worker never accepted the change, so this is no absence. It counts as the employer's cancellation.",
       };
     case 'cost_changed':
       return {

@@ -18,8 +18,13 @@ const TEXT = {
   free: { ja: '休業手当は発生しません。', en: 'No compensation is owed.' },
 };
 
+interface Props {
+  leaving: Holder[];
+  causes?: readonly Cancellation['cause'][];
+}
+
 /** The cause, the reason, and what letting these people go costs. The server refuses any other cost. */
-export function CancellationFields({ leaving }: { leaving: Holder[] }) {
+export function CancellationFields({ leaving, causes = CANCELLATION_CAUSES }: Props) {
   const { t } = useLanguage();
   const { setValue } = useFormContext<Cancellation>();
   const isOwed = useWatch<Cancellation, 'cause'>({ name: 'cause' }) === 'employer';
@@ -28,11 +33,7 @@ export function CancellationFields({ leaving }: { leaving: Holder[] }) {
   useEffect(() => setValue('costYen', costYen), [costYen, setValue]);
   return (
     <>
-      <SelectField
-        name="cause"
-        options={CANCELLATION_CAUSES}
-        labelOf={(cause) => t(END_CAUSE_LABELS[cause])}
-      />
+      <SelectField name="cause" options={causes} labelOf={(cause) => t(END_CAUSE_LABELS[cause])} />
       <LongTextField name="reason" label={t(COMMON.reasonForWorker)} />
       <Callout tone={costYen > 0 ? 'notice' : 'plain'}>
         {t(costYen > 0 ? TEXT.owed(owed.length, formatYen(costYen)) : TEXT.free)}

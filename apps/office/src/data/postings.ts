@@ -1,5 +1,5 @@
 import { unwrap } from '@single-shift/api-client';
-import type { Cancellation, HeadCountCut, PostingInput } from '@single-shift/rules';
+import type { PostingCancellation, HeadCountCut, PostingInput } from '@single-shift/rules';
 import { useQuery } from '@tanstack/react-query';
 import { api, asJson, byId, once, type QueryOf } from './api.ts';
 import { FRESH, usePaged } from './use-paged.ts';
@@ -39,7 +39,7 @@ export const useHolders = (id: string) =>
     gcTime: 0,
   });
 
-export const cancelPosting = (id: string, body: Cancellation) =>
+export const cancelPosting = (id: string, body: PostingCancellation) =>
   unwrap(api.POST('/staff/postings/{id}/cancel', { ...byId(id), body }));
 
 export const cutHeadCount = (id: string, body: HeadCountCut) =>

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CANCELLATION_CAUSES } from '../application-status.ts';
+import { CANCELLATION_CAUSES, POSTING_CANCELLATION_CAUSES } from '../application-status.ts';
 import { addDays, MINUTES_PER_DAY } from '../japan-time.ts';
 import { readNumber } from '../typed-text.ts';
 import { blankable, day, id, prefecture, requiredText, typed, wholeNumber } from './fields.ts';
@@ -54,7 +54,12 @@ export const agencyCancellationForm = z.object({
 });
 export type Cancellation = z.output<typeof agencyCancellationForm>;
 
-export const headCountForm = agencyCancellationForm.extend({
+export const postingCancellationForm = agencyCancellationForm.extend({
+  cause: z.enum(POSTING_CANCELLATION_CAUSES).default('employer'),
+});
+export type PostingCancellation = z.output<typeof postingCancellationForm>;
+
+export const headCountForm = postingCancellationForm.extend({
   slots: wholeNumber(1, 1000),
   applicationIds: z.array(id).max(1000).describe('Those who lose their place.'),
 });

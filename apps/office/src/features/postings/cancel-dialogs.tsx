@@ -1,6 +1,11 @@
 import { Checkbox, Stack, Text } from '@mantine/core';
 import type { Holder, StaffPosting } from '@single-shift/api-client';
-import { agencyCancellationForm, type HeadCountCut, headCountForm } from '@single-shift/rules';
+import {
+  type HeadCountCut,
+  headCountForm,
+  POSTING_CANCELLATION_CAUSES,
+  postingCancellationForm,
+} from '@single-shift/rules';
 import { APPLICATION_STATUS_LABELS, dotted } from '@single-shift/words';
 import { useEffect, useEffectEvent } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -17,8 +22,8 @@ import { NumberField } from '../../ui/inputs.tsx';
 const TEXT = {
   cancel: { ja: '求人を中止', en: 'Cancel posting' },
   cancelNote: (count: number) => ({
-    ja: `募集を終了し、応募・確定している${count}名全員に中止を通知します。`,
-    en: `This closes the posting, and tells all ${count} who hold it.`,
+    ja: `募集を終了し、応募・確定している${count}名全員に中止を通知します。元には戻せません。`,
+    en: `This closes the posting, and tells everyone who holds it (${count}). It cannot be undone.`,
   }),
   cut: { ja: '人数を減らす', en: 'Cut head count' },
   who: {
@@ -61,6 +66,7 @@ function CutFields({ holders }: { holders: Holder[] }) {
         </Stack>
       </Checkbox.Group>
       <CancellationFields
+        causes={POSTING_CANCELLATION_CAUSES}
         leaving={holders.filter((holder) => chosen.includes(holder.applicationId))}
       />
     </>
@@ -74,7 +80,7 @@ export function CancelDialogs({ posting: { id, slots } }: { posting: StaffPostin
       <FormDialog
         label={t(TEXT.cancel)}
         button={PLAIN}
-        schema={agencyCancellationForm}
+        schema={postingCancellationForm}
         defaults={CANCELLATION_DEFAULTS}
         send={(values) => cancelPosting(id, values)}
       >
@@ -82,7 +88,7 @@ export function CancelDialogs({ posting: { id, slots } }: { posting: StaffPostin
           {(holders) => (
             <>
               <Text>{t(TEXT.cancelNote(holders.length))}</Text>
-              <CancellationFields leaving={holders} />
+              <CancellationFields causes={POSTING_CANCELLATION_CAUSES} leaving={holders} />
             </>
           )}
         </Holders>

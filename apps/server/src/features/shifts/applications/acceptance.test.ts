@@ -68,6 +68,33 @@ test('leaving inside 24 hours is owed the pay that was agreed, not the shorter s
   });
 });
 
+test('someone who was compensated cannot also be paid for working the shift', async ({ app }) => {
+  const { worker, act, postingId } = await changedBooking(app);
+  await ok(act('cancel'));
+
+  const replies = [
+    await worker.apply({ id: postingId }),
+    await app.staff.post(`/staff/postings/${postingId}/replacement`, {
+      workerId: worker.id,
+      consented: true,
+    }),
+  ];
+
+  expect(replies.map(({ body }) => body.code)).toEqual([
+    'already_compensated',
+    'already_compensated',
+  ]);
+});
+
+test('turning a change down by phone cannot be recorded as an absence', async ({ app }) => {
+  const { id } = await changedBooking(app);
+  const { body } = await app.staff.post(`/staff/applications/${id}/cancel`, {
+    cause: 'worker_absence',
+    reason: '新しい時間は都合がつかない',
+  });
+  expect(body.code).toBe('change_not_accepted');
+});
+
 test('no answer by the start is a cancellation, never a no-show', async ({ app }) => {
   const { id, read } = await changedBooking(app);
   app.setTime('2027-01-09T11:59+09:00');

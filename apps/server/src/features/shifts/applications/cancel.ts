@@ -73,16 +73,21 @@ export const cancelAsWorker = (context: Context<WorkerActor>, applicationId: str
     return applicationId;
   });
 
+/** What a worker tells the office counts as it would have in the app. */
+function causeOfAbsence({ awaitsAcceptance, startsAt }: LockedApplication, now: Date) {
+  if (awaitsAcceptance) throw refused({ code: 'change_not_accepted' });
+  return workerMayCancel(startsAt, now) ? 'worker' : 'worker_absence';
+}
+
 export const cancelAsAgency = (
   context: Context,
   applicationId: string,
   cancellation: Cancellation,
 ) =>
   write(context, 'application.cancel', async (tx) => {
-    const { cause, reason } = cancellation;
-    checkCost(
-      cancellation,
-      await cancelBooking(tx, await lockApplication(tx, applicationId), { cause, reason }),
-    );
+    const application = await lockApplication(tx, applicationId);
+    const { cause: given, reason } = cancellation;
+    const cause = given === 'worker_absence' ? causeOfAbsence(application, tx.now) : given;
+    checkCost(cancellation, await cancelBooking(tx, application, { cause, reason }));
     return applicationId;
   });

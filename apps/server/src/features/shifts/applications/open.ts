@@ -33,15 +33,22 @@ export async function openApplication(
   return { ...application, worker, posting };
 }
 
-/** A coordinator's no stands. After a withdrawal or an expiry the worker may try again. */
+/**
+ * A coordinator's no stands, and nobody is both compensated and paid for one shift. After a
+ * withdrawal or an expiry the worker may try again.
+ */
 export async function checkNotDeclined(
-  { db }: Tx,
+  { db, actor }: Tx,
   workerId: string,
   postingId: string,
 ): Promise<void> {
-  const declined = db
+  const earlier = await db
     .selectFrom('applications')
-    .select('id')
-    .where((application) => application.and({ workerId, postingId, endCause: 'agency' }));
-  if (await declined.executeTakeFirst()) throw refused({ code: 'already_declined' });
+    .select(['status', 'endCause'])
+    .where((application) => application.and({ workerId, postingId }))
+    .execute();
+  if (earlier.some(({ status, endCause }) => status === 'cancelled' && endCause === 'employer'))
+    throw refused({ code: 'already_compensated' });
+  if (actor.kind === 'worker' && earlier.some(({ endCause }) => endCause === 'agency'))
+    throw refused({ code: 'already_declined' });
 }

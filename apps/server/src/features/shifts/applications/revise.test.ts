@@ -76,14 +76,16 @@ test("an edit may not make a minor's booking unlawful", async ({ app }) => {
   });
 });
 
-test.for([{ hourlyYen: 1399 }, { transportYen: 499 }, { dailyWageYen: 6900 }])(
-  'pay never falls below what was booked: %o',
-  async (change, { app }) => {
-    const posting = await app.addPosting({ transportYen: 500 });
-    await (await app.addWorker()).book(posting);
-    expect((await app.editPosting(posting.id, change)).body.code).toBe('pay_below_booked');
-  },
-);
+test.for([
+  { hourlyYen: 1399 },
+  { transportYen: 499 },
+  { dailyWageYen: 6900 },
+  { dailyPayOk: false },
+])('pay never falls below what was booked: %o', async (change, { app }) => {
+  const posting = await app.addPosting({ transportYen: 500 });
+  await (await app.addWorker()).book(posting);
+  expect((await app.editPosting(posting.id, change)).body.code).toBe('pay_below_booked');
+});
 
 test("a venue's new address reaches its booked workers", async ({ app }) => {
   const [worker, venue] = [await app.addWorker(), await app.addVenue()];

@@ -6,7 +6,7 @@ import { StaleRead, write } from '../../../platform/write.ts';
 import { scheduleAround } from '../../schedule/index.ts';
 import { lockWorker, storeDocuments } from '../../workers/index.ts';
 import { confirmLocked } from '../applications/confirm.ts';
-import { openApplication } from '../applications/open.ts';
+import { checkNotDeclined, openApplication } from '../applications/open.ts';
 import { reviseWorker } from '../applications/revise-worker.ts';
 import { readPosting, readPublishedPosting } from '../postings/view.ts';
 import { takeOutOfLine } from '../waitlist/line.ts';
@@ -26,6 +26,7 @@ export const bookReplacement = (
     const schedule = await scheduleAround(tx.db, worker, posting.date);
     const refusal = personalRefusal({ worker, posting, ...schedule }, tx.now);
     if (refusal) throw refused(refusal);
+    await checkNotDeclined(tx, workerId, postingId);
 
     const hasOffer = await takeOutOfLine(tx, workerId, postingId);
     const id = await confirmLocked(tx, await openApplication(tx, worker, posting));

@@ -1,4 +1,4 @@
-import { agencyCancellationForm, headCountForm } from '@single-shift/rules';
+import { headCountForm, postingCancellationForm } from '@single-shift/rules';
 import { pageSchema } from '../../../platform/db/page.ts';
 import { idParams, route } from '../../../platform/http/route.ts';
 import { cancelPosting, cutHeadCount, holderSchema, listHolders } from './cancel.ts';
@@ -28,7 +28,7 @@ export const cancelRoutes = [
     ...cancellation,
     url: '/staff/postings/:id/cancel',
     summary: 'Close a posting, and cancel or decline everyone on it',
-    body: agencyCancellationForm,
+    body: postingCancellationForm,
     handle: async (context, { params, body }) =>
       readStaffPosting(context.db, await cancelPosting(context, params.id, body)),
   }),

@@ -48,12 +48,35 @@ test('a cancelled posting costs what was shown, and is paid and taxed like any e
   expect(await ok(requestPayout(first))).toMatchObject({ amountYen: 12_000, taxYen: 72 });
 });
 
-test.for(['disaster', 'worker_absence'])(
-  'a cancellation for %s owes nothing',
-  async (cause, { app }) => {
-    const { first, act } = await crewOfThree(app);
-    await ok(act('cancel', { cause, costYen: 0 }));
-    expect(await earningsOf(first)).toEqual([]);
+test('a disaster owes nothing, and a whole crew cannot be called absent', async ({ app }) => {
+  const { first, ids, act } = await crewOfThree(app);
+  for (const action of ['cancel', 'cut']) {
+    const { body } = await act(action, { cause: 'worker_absence', slots: 1, applicationIds: ids });
+    expect(body.errors).toMatchObject([{ field: 'cause' }]);
+  }
+  await ok(act('cancel', { cause: 'disaster', costYen: 0 }));
+  expect(await earningsOf(first)).toEqual([]);
+});
+
+test.for([
+  ['10:00', 0],
+  ['10:01', 1],
+])(
+  'calling off by phone at %s the day before owes nothing, and counts as %i absences',
+  async ([time, absenceCount], { app }) => {
+    const worker = await app.addWorker();
+    const { id } = await worker.book(await app.addPosting());
+    app.setTime(`2027-01-08T${time}+09:00`);
+
+    await ok(
+      app.staff.post(`/staff/applications/${id}/cancel`, {
+        cause: 'worker_absence',
+        reason: '電話',
+      }),
+    );
+
+    expect(await earningsOf(worker)).toEqual([]);
+    expect(await ok(worker.get('/me/reliability'))).toMatchObject({ absenceCount });
   },
 );
 
