@@ -152,3 +152,31 @@ test('a first-timer is offered training on applying, and books and cancels it', 
 
   await expect(text(page, '2 of 2 seats left')).toBeVisible();
 });
+
+test('applying inside 24 hours says first that it cannot be cancelled', async ({
+  page,
+  agency,
+}) => {
+  const { id } = await agency.addPosting(startingIn(20));
+  await signIn(page, await agency.addWorker());
+  await page.goto(`/app/postings/${id}`);
+  await button(page, 'Apply for this shift').click();
+  await expect(text(page, 'you cannot cancel in the app')).toBeVisible();
+});
+
+test('a long thread opens at its newest message, which is the lowest', async ({ page, agency }) => {
+  const worker = await agency.addWorker();
+  const { id } = await worker.book((await agency.addPosting()).id);
+  for (let turn = 1; turn <= 12; turn++) {
+    await agency.api.POST('/staff/applications/{id}/messages', {
+      params: { path: { id } },
+      body: { body: `Note ${turn}.` },
+    });
+  }
+  await signIn(page, worker);
+  await page.goto(`/app/messages/${id}`);
+
+  await expect(text(page, 'Note 12.')).toBeInViewport();
+  const topOf = async (words) => (await text(page, words).boundingBox()).y;
+  expect(await topOf('Note 12.')).toBeGreaterThan(await topOf('Note 11.'));
+});

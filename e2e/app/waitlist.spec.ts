@@ -41,3 +41,24 @@ test('a full shift is waited for, offered and taken, and then stands in the cale
   await expect(button(page, 'Make a link')).toBeVisible();
   expect((await request.get(address)).status()).toBe(404);
 });
+
+test('an offer leads My shifts whichever section is open, and is not passed on by one slip', async ({
+  page,
+  agency,
+}) => {
+  const posting = await agency.addPosting({ slots: 1 });
+  const [holder, worker] = [await agency.addWorker(), await agency.addWorker()];
+  const { id } = await holder.apply(posting.id);
+  await worker.api.POST('/postings/{id}/waitlist', { params: { path: { id: posting.id } } });
+  await holder.api.POST('/applications/{id}/withdraw', { params: { path: { id } } });
+  const places = async () => (await worker.api.GET('/waitlist')).data.items;
+  await expect.poll(places).toMatchObject([{ place: 0 }]);
+  await signIn(page, worker);
+  await page.goto('/app/shifts?section=confirmed');
+
+  await expect(button(page, 'See it and apply')).toBeVisible();
+  await button(page, 'Pass it on').click();
+  expect(await places()).toHaveLength(1);
+  await button(page, 'Yes, give it up').click();
+  await expect.poll(places).toEqual([]);
+});

@@ -63,6 +63,7 @@ test('a student on a visa declares another job, and a school holiday lifts the l
   await app.signIn(phone, student);
 
   await app.card(phone, '16 h of 28 h used').click();
+  await expect(phone.getByRole('checkbox', { checked: true })).toBeInViewport({ ratio: 1 });
   await app.button(phone, /^Enter other jobs/).click();
   await app.choose(phone, '8');
   await app.button(phone, 'Save').click();

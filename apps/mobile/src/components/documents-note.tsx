@@ -10,6 +10,11 @@ const WILL_ASK = {
   en: 'Before it confirms, the agency will ask to see:',
 };
 
+const HOW = {
+  ja: '原本を用意してください。見せ方は、メッセージで事務局に相談できます。',
+  en: 'Have the originals ready. You can message the agency about how to show them.',
+};
+
 export function DocumentsNote({ application: { documentsNeeded } }: { application: Application }) {
   const { t } = useLanguage();
   if (documentsNeeded.length === 0) return null;
@@ -20,6 +25,7 @@ export function DocumentsNote({ application: { documentsNeeded } }: { applicatio
           {t(WORK_DOCUMENT_LABELS[document])}
         </Text>
       ))}
+      <Text size="small">{t(HOW)}</Text>
     </Callout>
   );
 }

@@ -17,11 +17,13 @@ interface Props<Item> {
   children: (item: Item) => ReactElement;
   empty: ReactElement | null;
   header?: ReactNode;
+  /** The first item is at the bottom, as in a conversation. */
+  inverted?: boolean;
 }
 
 const Gap = () => <View style={{ height: space.md }} />;
 
-export function PagedList<Item>({ query, keyOf, children, empty, header }: Props<Item>) {
+export function PagedList<Item>({ query, keyOf, children, empty, header, inverted }: Props<Item>) {
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const [isPulled, setIsPulled] = useState(false);
@@ -43,6 +45,7 @@ export function PagedList<Item>({ query, keyOf, children, empty, header }: Props
   return (
     <FlashList
       data={itemsOf(query.data)}
+      inverted={inverted}
       keyExtractor={keyOf}
       renderItem={({ item }) => children(item)}
       ItemSeparatorComponent={Gap}

@@ -1,6 +1,12 @@
 import { router, useFocusEffect, useIsFocused } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { refreshStale } from '../data/query-client';
 import { COMMON } from '../i18n/common';
@@ -14,6 +20,9 @@ import { type Freshness, OfflineBanner } from './offline-banner';
 
 /** A page opened from a link has nothing behind it. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+/** Five Japanese letters. With less room than that, the actions move under the title. */
+const LEAST_TITLE_WIDTH = 112;
 
 interface Props {
   title?: string;
@@ -33,6 +42,7 @@ export function Screen({ title, children, root, actions, footer, list, source }:
   const { colors } = useTheme();
   const { t } = useLanguage();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   // Screens stay mounted behind one another. Screen readers and a browser's Tab key must not
   // reach those behind, and coming back to one must ask the server again.
   const whileBehind = useIsFocused() ? {} : { 'aria-hidden': true, inert: true };
@@ -46,8 +56,18 @@ export function Screen({ title, children, root, actions, footer, list, source }:
     >
       <Row style={[styles.header, !root && { paddingLeft: space.xs }]}>
         {!root && <IconButton label={t(COMMON.back)} icon={ChevronLeftIcon} onPress={goBack} />}
-        <Column fill>{title ? <Heading size="title">{title}</Heading> : null}</Column>
-        {actions}
+        <Row fill wrap style={styles.actions}>
+          {title ? (
+            <Heading size="title" style={{ flexGrow: 1, flexBasis: LEAST_TITLE_WIDTH * fontScale }}>
+              {title}
+            </Heading>
+          ) : null}
+          {actions ? (
+            <Row wrap style={styles.actions}>
+              {actions}
+            </Row>
+          ) : null}
+        </Row>
       </Row>
       <OfflineBanner source={source} />
       {list ? (
@@ -83,6 +103,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  actions: { justifyContent: 'flex-end', maxWidth: '100%' },
   content: { ...COLUMN, flexGrow: 1, gap: space.md, paddingHorizontal: space.lg },
   footer: { ...COLUMN, paddingHorizontal: space.lg, paddingVertical: space.md },
 });

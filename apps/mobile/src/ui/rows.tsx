@@ -63,7 +63,7 @@ export function IconLine({
 }) {
   const { colors } = useTheme();
   return (
-    <Row>
+    <Row style={{ maxWidth: '100%' }}>
       <Glyph color={color ?? colors.text} size={18} style={{ flexShrink: 0 }} />
       {children}
     </Row>

@@ -2,6 +2,11 @@
   overflow-wrap: anywhere;
 }
 
+/* Japanese may break anywhere, so a wide neighbour would squeeze a name to a letter a line. */
+.table td:has(a) {
+  min-width: 8.5rem;
+}
+
 .table .figure {
   text-align: right;
   white-space: nowrap;

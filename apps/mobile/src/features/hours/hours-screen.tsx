@@ -11,6 +11,7 @@ import { useMe } from '../../data/me';
 import { useSchedule } from '../../data/schedule';
 import { COMMON } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
+import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Detail, LinkRow } from '../../ui/rows';
 import { Text } from '../../ui/text';
@@ -20,9 +21,13 @@ const TEXT = {
   otherJobs: { ja: 'ほかの仕事', en: 'Other jobs' },
   why: {
     ja: '法律の上限は、すべての仕事の合計です。ほかで働く時間を入れておくと、上限を超えるシフトを避けられます。',
-    en: 'The law adds up all your jobs. Enter your hours elsewhere, and no shift here will take you over.',
+    en: 'The law adds up all your jobs. Tell us the hours that you work at other places, and no shift here will take you over the limit.',
   },
   declare: (day: string) => ({ ja: `${day}のほかの仕事を入力`, en: `Enter other jobs for ${day}` }),
+  past: {
+    ja: `過去${LIMIT_REACH_DAYS}日分も入力する`,
+    en: `Enter the last ${LIMIT_REACH_DAYS} days too`,
+  },
   holiday: { ja: '学校の長期休暇', en: 'School holiday' },
 };
 
@@ -32,6 +37,7 @@ export function HoursScreen() {
   const [query, me] = [useSchedule(), useMe().data];
   const [day, setDay] = useState(today);
   const [editedDay, setEditedDay] = useState<Day>();
+  const [showsPast, setShowsPast] = useState(false);
   const otherJobs = query.data?.otherJobs ?? [];
   const footer = query.data && (
     <WriteButton
@@ -43,7 +49,7 @@ export function HoursScreen() {
     <Screen title={t(COMMON.hours)} source={query} footer={footer}>
       <DateStrip
         label={t(COMMON.hours)}
-        daysBack={LIMIT_REACH_DAYS}
+        daysBack={showsPast ? LIMIT_REACH_DAYS : 0}
         from={day}
         to={day}
         onPress={setDay}
@@ -77,6 +83,9 @@ export function HoursScreen() {
                 <Text bold>{formatDuration(paidMinutes, language)}</Text>
               </LinkRow>
             ))}
+            {!showsPast && (
+              <Button kind="link" label={t(TEXT.past)} onPress={() => setShowsPast(true)} />
+            )}
           </Card>
         )}
       </QueryView>

@@ -91,7 +91,8 @@ export function ThreadScreen() {
   const { mutate: markRead } = useMarkThreadRead(id);
   const [isOnline, isInSight] = [useIsOnline(), useIsFocused()];
   const [draft, setDraft] = useState(0);
-  const unreadId = itemsOf(thread.data).find((message) => !message.fromWorker && !message.read)?.id;
+  const messages = itemsOf(thread.data);
+  const unreadId = messages.find((message) => !message.fromWorker && !message.read)?.id;
   useEffect(() => {
     if (unreadId && isOnline && isInSight) markRead(unreadId);
   }, [unreadId, isOnline, isInSight, markRead]);
@@ -103,12 +104,15 @@ export function ThreadScreen() {
       source={thread}
       footer={<Composer key={draft} applicationId={id} onSent={() => setDraft(draft + 1)} />}
     >
+      {posting && (
+        <Text size="small" quiet style={{ paddingHorizontal: space.lg }}>
+          {dotted(formatShiftTime(posting, language), posting.title)}
+        </Text>
+      )}
       <PagedList
+        inverted={messages.length > 0}
         query={thread}
         keyOf={(message) => message.id}
-        header={
-          posting && <Text quiet>{dotted(formatShiftTime(posting, language), posting.title)}</Text>
-        }
         empty={<Placeholder icon={MessageCircleIcon} title={t(TEXT.none)} body={t(TEXT.ask)} />}
       >
         {(message) => <Bubble message={message} />}

@@ -1,5 +1,5 @@
 import { addMonths, dayOf, monthStartOf } from '@single-shift/rules';
-import { formatYearAndMonth } from '@single-shift/words';
+import { formatDay, formatYearAndMonth } from '@single-shift/words';
 import { useState } from 'react';
 import { QueryView } from '../../components/query-view';
 import { Screen } from '../../components/screen';
@@ -48,6 +48,7 @@ export function CalendarScreen() {
       <Text size="small" quiet center aria-hidden>
         {t(TEXT.key)}
       </Text>
+      <Heading size="body">{formatDay(day, language)}</Heading>
       <QueryView query={query}>
         {() =>
           onDay.length === 0 ? (

@@ -16,7 +16,7 @@ import { Segments } from '../../ui/segments';
 import { space } from '../../ui/theme';
 import { ApplicationCard } from './application-card';
 import { CALENDAR } from './calendar-screen';
-import { Waiting } from './waiting';
+import { WaitingCard } from './waiting';
 
 const EMPTY: Record<Section, Bilingual> = {
   applied: { ja: '応募中のシフトはありません', en: 'No applications are waiting' },
@@ -33,7 +33,14 @@ export function MyShiftsScreen() {
   const applications = useApplications(section);
 
   const waitlist = useWaitlist().data?.items ?? [];
-  const header = section === 'applied' && waitlist.length > 0 && <Waiting entries={waitlist} />;
+  // An offer soon lapses, so it leads whichever section is open.
+  const entries = [
+    ...waitlist.filter((entry) => entry.offerExpiresAt),
+    ...waitlist.filter((entry) => !entry.offerExpiresAt && section === 'applied'),
+  ];
+  const header =
+    entries.length > 0 &&
+    entries.map((entry) => <WaitingCard key={entry.postingId} entry={entry} />);
   const empty = (
     <Placeholder icon={CalendarCheckIcon} title={t(EMPTY[section])}>
       <Button

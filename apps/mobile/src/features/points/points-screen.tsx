@@ -9,6 +9,7 @@ import {
 } from '@single-shift/words';
 import { router } from 'expo-router';
 import { PagedList } from '../../components/paged-list';
+import { NoDataYet } from '../../components/query-view';
 import { Screen } from '../../components/screen';
 import { useAgency } from '../../data/agency';
 import { itemsOf } from '../../data/paging';
@@ -67,9 +68,10 @@ function HistoryHeading() {
 
 export function PointsScreen() {
   const { t, language } = useLanguage();
-  const [points, today] = [usePoints(), usePointsToday().data];
+  const [points, todayQuery] = [usePoints(), usePointsToday()];
+  const today = todayQuery.data;
   const isOn = useAgency().data?.pointsEnabled ?? true;
-  const header = today && (
+  const header = today ? (
     <>
       <BalanceCard balance={today.balance} canExchange={isOn} />
       {isOn ? (
@@ -79,6 +81,8 @@ export function PointsScreen() {
       )}
       <HistoryHeading />
     </>
+  ) : (
+    points.data && <NoDataYet query={todayQuery} />
   );
   return (
     <Screen root list title={t(COMMON.points)} source={points}>
@@ -86,7 +90,7 @@ export function PointsScreen() {
         query={points}
         keyOf={(entry) => entry.id}
         header={header}
-        empty={<Placeholder icon={CoinsIcon} title={t(TEXT.none)} />}
+        empty={today ? <Placeholder icon={CoinsIcon} title={t(TEXT.none)} /> : null}
       >
         {(entry) => <EntryCard entry={entry} />}
       </PagedList>

@@ -1,10 +1,12 @@
 import type { Posting } from '@single-shift/api-client';
+import { workerMayCancel } from '@single-shift/rules';
 import { CATEGORY_LABELS, formatInstant } from '@single-shift/words';
 import { type Href, router } from 'expo-router';
 import { DocumentsNote } from '../../components/documents-note';
 import { ShiftSummary } from '../../components/shift-summary';
 import { WriteButton } from '../../components/write-button';
 import { useApply } from '../../data/applications';
+import { useNow } from '../../data/clock';
 import { useSuggestedTraining } from '../../data/training';
 import { useLanguage } from '../../i18n/language';
 import { Button } from '../../ui/button';
@@ -18,12 +20,20 @@ import { Text } from '../../ui/text';
 const TEXT = {
   title: { ja: '応募の確認', en: 'Confirm your application' },
   terms: {
-    ja: '事務局が確認すると確定します。確定後のキャンセルは、開始の24時間前までです。',
-    en: 'The agency will confirm your place. After that you can cancel up to 24 hours before the start.',
+    ja: '事務局が確認すると確定します。',
+    en: 'The agency will confirm your place.',
   },
   atOnce: {
-    ja: '応募すると、その場で確定することがあります。確定後のキャンセルは、開始の24時間前までです。',
-    en: 'This may be confirmed the moment you apply. After that you can cancel up to 24 hours before the start.',
+    ja: '応募すると、その場で確定することがあります。',
+    en: 'This may be confirmed the moment you apply.',
+  },
+  mayCancel: {
+    ja: '確定後のキャンセルは、開始の24時間前までです。',
+    en: 'After that you can cancel up to 24 hours before the start.',
+  },
+  mayNotCancel: {
+    ja: '開始まで24時間を切っているため、確定後はアプリでキャンセルできません。',
+    en: 'It starts within 24 hours, so once it is confirmed you cannot cancel in the app.',
   },
   booked: { ja: 'シフトが確定しました', en: 'Your shift is confirmed' },
   apply: { ja: '応募する', en: 'Apply' },
@@ -42,6 +52,7 @@ const TEXT = {
 
 export function ApplySheet({ posting, onClose }: { posting: Posting; onClose: () => void }) {
   const { t, language } = useLanguage();
+  const now = useNow();
   const apply = useApply(posting.id);
   const isFirstTime = useSuggestedTraining().data?.categories.includes(posting.category);
 
@@ -92,6 +103,11 @@ export function ApplySheet({ posting, onClose }: { posting: Posting; onClose: ()
         <ShiftSummary posting={posting} />
       </Card>
       <Text quiet>{t(posting.autoConfirm === 'off' ? TEXT.terms : TEXT.atOnce)}</Text>
+      {workerMayCancel(posting.startsAt, now) ? (
+        <Text quiet>{t(TEXT.mayCancel)}</Text>
+      ) : (
+        <Callout tone="notice" text={t(TEXT.mayNotCancel)} />
+      )}
     </Sheet>
   );
 }

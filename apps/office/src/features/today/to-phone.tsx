@@ -1,7 +1,7 @@
 import { Text } from '@mantine/core';
 import type { StaffApplication } from '@single-shift/api-client';
 import { fullName } from '@single-shift/rules';
-import { describeTermChange, dotted } from '@single-shift/words';
+import { describeTermChange } from '@single-shift/words';
 import { recordAcceptance, recordTold, useApplications } from '../../data/applications.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { ActionButton } from '../../ui/action-button.tsx';
@@ -34,7 +34,10 @@ function News({ application: { status, unseenSequence, changes, endReason } }: P
   const change = unseenSequence === null ? TEXT.unanswered : TEXT.unseen;
   return (
     <TwoLines
-      under={dotted(endReason, ...described.map(({ name, from, to }) => `${name} ${from} → ${to}`))}
+      under={
+        endReason ??
+        described.map(({ name, from, to }) => <div key={name}>{`${name}: ${from} → ${to}`}</div>)
+      }
     >
       <Tag tone={status === 'cancelled' ? 'bad' : 'notice'}>
         {t(status === 'cancelled' ? TEXT.cancelled : change)}
