@@ -20,6 +20,7 @@ const SERVER_FEATURES = [
   'promotions',
   'account',
   'attention',
+  'monitoring',
 ];
 
 /** Libraries that reach the phone's hardware or storage, and so need a web twin or a test double. */

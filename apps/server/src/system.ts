@@ -5,6 +5,7 @@ import { auth, findCaller } from './features/auth/index.ts';
 import { calendar } from './features/calendar/index.ts';
 import { feedback } from './features/feedback/index.ts';
 import { identity } from './features/identity/index.ts';
+import { monitoring } from './features/monitoring/index.ts';
 import { monthEnd } from './features/month-end/index.ts';
 import { notifications } from './features/notifications/index.ts';
 import { pay } from './features/pay/index.ts';
@@ -44,6 +45,7 @@ export const FEATURES = [
   promotions,
   account,
   attention,
+  monitoring,
 ];
 
 export type System = Awaited<ReturnType<typeof assembleSystem>>;
@@ -62,7 +64,7 @@ export async function assembleSystem(
     runPrepared,
     vault,
     scrub,
-    jobs: await openJobQueue(connection.jobOptions, given.log),
+    jobs: await openJobQueue(connection.jobOptions, { ...given, db }),
   };
   let stopSweeps: (() => Promise<void>) | undefined;
 

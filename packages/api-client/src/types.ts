@@ -17,6 +17,7 @@ export type DeletionPreview = Schemas['DeletionPreview'];
 export type Earning = Schemas['Earning'];
 export type EarningsSummary = Schemas['EarningsSummary'];
 export type Exchange = Schemas['Exchange'];
+export type FailedJob = Schemas['FailedJob'];
 export type HeldTime = Schemas['HeldTime'];
 export type Holder = Schemas['Holder'];
 export type HoursDispute = Schemas['HoursDispute'];

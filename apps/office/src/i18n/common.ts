@@ -46,6 +46,7 @@ export const PAGES = {
   monthEnd: { ja: '月次締め', en: 'Month end' },
   dashboard: { ja: '分析', en: 'Dashboard' },
   mail: { ja: 'メール', en: 'Mail' },
+  failedJobs: { ja: '失敗した処理', en: 'Failed jobs' },
   staff: { ja: 'スタッフ', en: 'Staff' },
   account: { ja: '自分のアカウント', en: 'My account' },
   audit: { ja: '操作履歴', en: 'Audit log' },

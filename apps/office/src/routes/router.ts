@@ -147,6 +147,12 @@ const pages = [
   }),
   createRoute({
     getParentRoute,
+    path: '/failed-jobs',
+    staticData: { role: 'admin' },
+    component: lazy(() => import('../features/failed-jobs/failed-jobs-page.tsx'), 'FailedJobsPage'),
+  }),
+  createRoute({
+    getParentRoute,
     path: '/staff',
     staticData: { role: 'admin' },
     component: lazy(() => import('../features/settings/staff-page.tsx'), 'StaffPage'),

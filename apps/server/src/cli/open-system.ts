@@ -5,6 +5,7 @@ import { openEmbedded } from '../platform/db/embedded.ts';
 import { connectToPostgres } from '../platform/db/postgres.ts';
 import { createLog } from '../platform/log.ts';
 import { assembleSystem, type System } from '../system.ts';
+import { realDelivery } from './real-delivery.ts';
 
 const clock = () => new Date();
 
@@ -21,6 +22,7 @@ export async function openSystem(config: Config, given?: Connection): Promise<Sy
       : await openEmbedded(config.dataDir));
   const providers = localProviders(config, connection.db, clock);
   if (bucket) providers.files = bucket;
+  Object.assign(providers, await realDelivery(config, connection.db));
   return assembleSystem(connection, { config, clock, log, providers }).catch(
     async (error: unknown) => {
       await connection.close();

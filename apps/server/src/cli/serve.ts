@@ -12,10 +12,14 @@ export interface Edition {
   advice(system: System): Promise<string>;
 }
 
-const listen = (http: FastifyInstance, { host, port }: Config): Promise<string> =>
+type Address = Pick<Config, 'host' | 'port'>;
+
+const listen = (http: FastifyInstance, { host, port }: Address, prefix = ''): Promise<string> =>
   http.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
     if (!error.syscall) throw error;
-    throw new OperatorError(`Cannot listen on HOST ${host}, PORT ${port}: ${error.code}`);
+    throw new OperatorError(
+      `Cannot listen on ${prefix}HOST ${host}, ${prefix}PORT ${port}: ${error.code}`,
+    );
   });
 
 const addresses = (origin: string): string => `Single Shift is running at ${origin}
@@ -39,6 +43,11 @@ export async function serve(config: Config, edition: Edition): Promise<void> {
   if (!config.databaseUrl) resources.use(await listenForOperations(system));
 
   const http = resources.use(system.createHttpServer());
+  if (config.metrics) {
+    const { createMetricsServer } = await import('../platform/http/metrics.ts');
+    const metrics = resources.use(createMetricsServer(http, system.services));
+    console.log(`Metrics are at ${await listen(metrics, config.metrics, 'METRICS_')}/metrics`);
+  }
   const origin = await listen(http, config);
   console.log(`${addresses(origin)}\n${await edition.advice(system)}`);
   await stopped;

@@ -5,6 +5,8 @@ import type { Route } from './http/route.ts';
 /** Work that follows a write. It gets an id alone, and may run more than once. */
 export interface Job {
   name: string;
+  /** Other jobs overtake it, so that a slow service behind it holds nothing else up. */
+  goesLast?: boolean;
   run(context: Context, subjectId: string): Promise<void>;
 }
 

@@ -8,6 +8,8 @@ export const createLog = (level: pino.LevelWithSilent): Log =>
     {
       level,
       serializers: {
+        // Fastify's own would add the address, which may hold a position.
+        req: ({ method }: { method: string }) => ({ method }),
         // A database error's other fields quote the row, and with it someone's details.
         err: (error: Error) => ({ type: error.name, message: error.message, stack: error.stack }),
       },

@@ -5,6 +5,8 @@ import type { AccountType } from '@single-shift/rules';
 export interface Providers {
   mailer: Mailer;
   notifier: Notifier;
+  /** Null when every app collects its pushes from the notifier. */
+  pushService: PushService | null;
   files: FileStore;
   /** Null when the office sends transfers through its own bank. */
   payouts: PayoutProvider | null;
@@ -13,7 +15,8 @@ export interface Providers {
 export interface Mailer {
   /** False when staff read the mail instead of its addressee, so it must carry no secret. */
   readonly reachesAddressee: boolean;
-  send(to: string, subject: string, body: string): Promise<void>;
+  /** A mail that is sent again, after a crash, has the same id. */
+  send(to: string, subject: string, body: string, mailId: string): Promise<void>;
 }
 
 export interface Push {
@@ -27,6 +30,34 @@ export interface Push {
 
 export interface Notifier {
   send(pushes: Push[]): Promise<void>;
+}
+
+export interface PhonePush {
+  id: string;
+  token: string;
+  title: string;
+  body: string;
+  /** The payload, with the id of its notification. */
+  data: { id: string; type: string };
+  isUrgent: boolean;
+  /** How long it may wait for a phone that is out of reach. */
+  keptSeconds: number;
+}
+
+export type PushFailure =
+  | { status: 'dead_token' }
+  | { status: 'try_later'; reason: string }
+  | { status: 'refused'; reason: string };
+export type PushTicket = { status: 'taken'; ticketId: string } | PushFailure;
+export type PushReceipt = { status: 'delivered' } | PushFailure;
+
+/** Reaches a phone whose app is closed. */
+export interface PushService {
+  /** The most that `send` takes at once. */
+  readonly batchSize: number;
+  send(pushes: PhonePush[]): Promise<{ push: PhonePush; outcome: PushTicket }[]>;
+  /** Leaves out a ticket whose receipt is not ready, or no longer kept. */
+  readReceipts(ticketIds: string[]): Promise<Map<string, PushReceipt>>;
 }
 
 /** Both ends belong to it. */

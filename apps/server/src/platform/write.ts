@@ -50,7 +50,7 @@ async function attemptWrite(context: Context, action: string, effect: (tx: Tx) =
 
     const enqueue: Tx['enqueue'] = (job, subjectId) => {
       hasJobs = true;
-      return jobs.add(db, { name: job.name, subjectId });
+      return jobs.add(db, { name: job.name, subjectId }, job);
     };
     const subjectId = await effect({ db, now, actor, enqueue });
 

@@ -1,6 +1,6 @@
 import { Text } from '@mantine/core';
 import { formatInstant } from '@single-shift/words';
-import { useOutbox } from '../../data/agency.ts';
+import { useAgency, useOutbox } from '../../data/agency.ts';
 import { PAGES } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { Page, Section, TwoLines } from '../../ui/page.tsx';
@@ -11,6 +11,10 @@ const TEXT = {
     ja: 'メールは外部に送られず、ここに保管されます。同じ内容はアプリのお知らせにも届きます。',
     en: "Mail is kept here and not sent out. The same news reaches the worker's inbox in the app.",
   },
+  sentOut: {
+    ja: 'メールはメールサーバーから送信され、ここには保管されません。',
+    en: 'Mail is sent through your mail server, and is not kept here.',
+  },
   to: { ja: '宛先', en: 'To' },
   message: { ja: '内容', en: 'Message' },
   none: { ja: 'メールはまだありません。', en: 'No mail yet.' },
@@ -18,9 +22,10 @@ const TEXT = {
 
 export function OutboxPage() {
   const { t, language } = useLanguage();
+  const isSentOut = useAgency().data?.resetByMail;
   return (
     <Page title={t(PAGES.mail)}>
-      <Text c="dimmed">{t(TEXT.note)}</Text>
+      <Text c="dimmed">{t(isSentOut ? TEXT.sentOut : TEXT.note)}</Text>
       <Section>
         <PagedTable
           list={useOutbox()}

@@ -101,6 +101,8 @@ export const ACTION_LABELS: Partial<Record<string, Bilingual>> = {
   'quiz.replace': { ja: 'クイズを編集', en: 'Edited a quiz' },
   'quiz.delete': { ja: 'クイズを削除', en: 'Deleted a quiz' },
   'exchange.fulfil': { ja: 'ギフトコードを渡した', en: 'Gave a gift code' },
+  'job.retry': { ja: '失敗した処理を再実行', en: 'Retried a failed job' },
+  'job.dismiss': { ja: '失敗した処理を一覧から除外', en: 'Dismissed a failed job' },
   'exchange.fail': { ja: '交換のポイントを返却', en: 'Refunded an exchange' },
   'promotion.send': { ja: 'お知らせを配信', en: 'Sent a promotion' },
 };

@@ -21,6 +21,7 @@ test('staff see what waits for them, the most pressing first', async ({ app }) =
     identityChecks: 0,
     payouts: 0,
     exchanges: 0,
+    failedJobs: 0,
     messages: 0,
     disputes: 0,
     reports: 0,

@@ -21,6 +21,7 @@ export const attentionSchema = z
     disputes: z.int().describe('Disputes of hours with no answer.'),
     reports: z.int().describe('Private reports not yet dealt with. 0 for all but admins.'),
     exchanges: z.int().describe('Exchanges that wait for a gift code.'),
+    failedJobs: z.int().describe('Background work that has failed. 0 for all but admins.'),
   })
   .meta({ id: 'Attention', description: `Each count stops at ${COUNT_CAP}.` });
 
@@ -60,6 +61,12 @@ export function countAttention({ db, now, actor }: Context<StaffActor>) {
       cappedCount(db.selectFrom('exchanges').select('id').where('status', '=', 'pending')).as(
         'exchanges',
       ),
+      cappedCount(
+        db
+          .selectFrom('failedJobs')
+          .select('id')
+          .where(sql.lit(actor.role === 'admin')),
+      ).as('failedJobs'),
     ])
     .executeTakeFirstOrThrow();
 }

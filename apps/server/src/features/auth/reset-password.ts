@@ -20,7 +20,11 @@ const wrongCode = () => invalidField('code', { code: 'wrong_code' });
 export async function issueResetCode(context: Context, workerId: string) {
   const code = String(randomInt(10 ** RESET_CODE_DIGITS)).padStart(RESET_CODE_DIGITS, '0');
   const expiresAt = addMs(context.now, CODE_LIFETIME_MINUTES * MINUTE_MS);
-  const stored = { codeHash: await hashPassword(code), expiresAt };
+  const stored = {
+    codeHash: await hashPassword(code),
+    expiresAt,
+    givenByPhone: context.actor.kind === 'staff',
+  };
 
   await write(context, 'reset_code.issue', async (tx) => {
     await lockAccount(tx, workerId);
@@ -38,6 +42,13 @@ export async function issueResetCode(context: Context, workerId: string) {
 export const resetMailJob: Job = {
   name: 'reset mail',
   async run(context, workerId) {
+    const current = await context.db
+      .selectFrom('resetCodes')
+      .select('givenByPhone')
+      .where('workerId', '=', workerId)
+      .executeTakeFirst();
+    // The worker tired of waiting for the mail. Another try would replace the code that they hold.
+    if (current?.givenByPhone) return;
     const { reachesAddressee } = context.providers.mailer;
     const issued = reachesAddressee ? await issueResetCode(context, workerId) : undefined;
     await sendMail(context, workerId, (language) => wordResetMail(issued?.code, language));
@@ -50,6 +61,11 @@ export async function requestReset(context: Context, email: string): Promise<voi
   const account = await findAccount(context.db, email);
   if (!account) return;
   await write(context, 'reset_code.request', async (tx) => {
+    await tx.db
+      .updateTable('resetCodes')
+      .set({ givenByPhone: false })
+      .where('workerId', '=', account.id)
+      .execute();
     await tx.enqueue(resetMailJob, account.id);
     return account.id;
   });

@@ -38,7 +38,7 @@ declare module '../../platform/db/tables.ts' {
       lastStep: number | null;
       createdAt: Date;
     };
-    resetCodes: { workerId: string; codeHash: string; expiresAt: Date };
+    resetCodes: { workerId: string; codeHash: string; expiresAt: Date; givenByPhone: boolean };
     attemptCounts: { key: string; attempts: number; resetsAt: Date };
   }
 }

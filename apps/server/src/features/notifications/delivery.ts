@@ -2,12 +2,14 @@ import { sql } from 'kysely';
 import type { Job } from '../../platform/feature.ts';
 import { mayBePushed, wholeNotice } from './expressions.ts';
 import { payloadSchema } from './notice.ts';
+import { addressToPhones } from './phones/address.ts';
 import { sendMail } from './send-mail.ts';
 import { wordNotice } from './wording.ts';
 
 export const pushJob: Job = {
   name: 'push',
-  async run({ db, providers, now }, batchId) {
+  async run(context, batchId) {
+    const { db, providers, now } = context;
     const deliveries = await db
       .selectFrom('notifications')
       .innerJoin('recipients', 'recipients.workerId', 'notifications.workerId')
@@ -23,18 +25,21 @@ export const pushJob: Job = {
       .where(mayBePushed(now))
       .execute();
     if (deliveries.length === 0) return;
-    await providers.notifier.send(
-      deliveries.map(({ notice, language, ...addressee }) => ({
-        ...addressee,
-        payload: payloadSchema.parse(notice),
-        ...wordNotice(notice, language),
-      })),
-    );
+    const pushes = deliveries.map(({ notice, language, ...addressee }) => ({
+      ...addressee,
+      payload: payloadSchema.parse(notice),
+      ...wordNotice(notice, language),
+    }));
+    const toCollect = providers.pushService
+      ? await addressToPhones(context, batchId, pushes)
+      : pushes;
+    if (toCollect.length > 0) await providers.notifier.send(toCollect);
   },
 };
 
 export const mailJob: Job = {
   name: 'mail',
+  goesLast: true,
   async run(context, notificationId) {
     const delivery = await context.db
       .selectFrom('notifications')
@@ -42,6 +47,7 @@ export const mailJob: Job = {
       .where('id', '=', notificationId)
       .executeTakeFirst();
     if (!delivery) return;
-    await sendMail(context, delivery.workerId, (language) => wordNotice(delivery.notice, language));
+    const { workerId, notice } = delivery;
+    await sendMail(context, workerId, (language) => wordNotice(notice, language), notificationId);
   },
 };

@@ -4,13 +4,14 @@ import { write } from '../../platform/write.ts';
 
 /** A token follows its phone: whoever signed in there last is the one it reaches. */
 export const saveDeviceToken = (context: Context<SignedIn<WorkerActor>>, token: string) =>
-  write(context, 'device_token.save', async ({ db }) => {
+  write(context, 'device_token.save', async ({ db, now }) => {
     const { id: workerId, sessionId } = context.actor;
+    const holder = { workerId, sessionId, registeredAt: now };
     await db.deleteFrom('deviceTokens').where('sessionId', '=', sessionId).execute();
     await db
       .insertInto('deviceTokens')
-      .values({ token, workerId, sessionId })
-      .onConflict((conflict) => conflict.column('token').doUpdateSet({ workerId, sessionId }))
+      .values({ token, ...holder })
+      .onConflict((conflict) => conflict.column('token').doUpdateSet(holder))
       .execute();
     return workerId;
   });

@@ -1,7 +1,7 @@
 import type { Language } from '@single-shift/rules';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import type { Context, WorkerActor } from '../../platform/context.ts';
+import type { Context, SignedIn, WorkerActor } from '../../platform/context.ts';
 import {
   KEY,
   mapPage,
@@ -13,6 +13,7 @@ import {
 import { write } from '../../platform/write.ts';
 import { mayBePushed, wholeNotice } from './expressions.ts';
 import { type Notice, payloadWith } from './notice.ts';
+import { waitingToBeShown } from './push-queue.ts';
 import { wordNotice } from './wording.ts';
 
 const MAX_PUSHES_AT_ONCE = 20;
@@ -56,23 +57,19 @@ const toNotification = (readSequence: number, language: Language) => (row: Row) 
 });
 
 export async function readInbox(
-  { db, actor, language, now }: Context<WorkerActor>,
+  { db, actor, language, now }: Context<SignedIn<WorkerActor>>,
   request: PageRequest,
 ) {
   const own = db
     .selectFrom('notifications')
     .select(['id', 'sequence', wholeNotice.as('notice'), 'createdAt'])
     .where('notifications.workerId', '=', actor.id);
-  const queued = db
-    .selectFrom('queuedPushes')
-    .select('notificationId')
-    .where('workerId', '=', actor.id);
 
   const [page, toShow, { lastSequence, readSequence }] = await Promise.all([
     readPage(own, LATEST_FIRST, request),
     own
       .innerJoin('recipients', 'recipients.workerId', 'notifications.workerId')
-      .where('id', 'in', queued)
+      .where('id', 'in', waitingToBeShown(db, actor))
       .where(mayBePushed(now))
       .orderBy('sequence')
       .limit(MAX_PUSHES_AT_ONCE)

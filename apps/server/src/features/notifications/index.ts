@@ -1,6 +1,8 @@
 import type { Feature } from '../../platform/feature.ts';
 import { mailJob, pushJob } from './delivery.ts';
 import { invariants } from './invariants.ts';
+import { readReceipts } from './phones/receipts.ts';
+import { phonePushJob } from './phones/send.ts';
 import { routes } from './routes.ts';
 
 export { deviceTokenOf } from './device-tokens.ts';
@@ -15,6 +17,7 @@ export { sendMail } from './send-mail.ts';
 export const notifications: Feature = {
   name: 'notifications',
   routes,
-  jobs: [pushJob, mailJob],
+  jobs: [pushJob, phonePushJob, mailJob],
+  sweeps: [{ name: 'read push receipts', everySeconds: 60, run: readReceipts }],
   invariants,
 };

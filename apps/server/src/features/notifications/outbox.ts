@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { newestFirst, type PageRequest, readPage } from '../../platform/db/page.ts';
 import type { Db } from '../../platform/db/tables.ts';
-import { newId } from '../../platform/ids.ts';
 
 export const mailSchema = z
   .object({
@@ -17,11 +16,12 @@ export const mailSchema = z
 /** Mail that was on its way while its addressee deleted their account is not kept. */
 export async function putInOutbox(
   db: Db,
-  { to, subject, body, createdAt }: Omit<z.output<typeof mailSchema>, 'id'>,
+  { id, to, subject, body, createdAt }: z.output<typeof mailSchema>,
 ) {
   await sql`insert into outbox (id, recipient, subject, body, created_at)
-    select ${newId()}, email, ${subject}, ${body}, ${createdAt}
-    from accounts where email = ${to} for share`.execute(db);
+    select ${id}, email, ${subject}, ${body}, ${createdAt}
+    from accounts where email = ${to} for share
+    on conflict do nothing`.execute(db);
 }
 
 export const readOutbox = (db: Db, request: PageRequest) =>

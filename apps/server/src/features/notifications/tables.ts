@@ -22,7 +22,17 @@ declare module '../../platform/db/tables.ts' {
       notice: Notice;
       createdAt: Date;
     };
-    deviceTokens: { token: string; workerId: string; sessionId: string };
+    deviceTokens: { token: string; workerId: string; sessionId: string; registeredAt: Date };
+    phonePushes: {
+      id: string;
+      notificationId: string;
+      sessionId: string;
+      /** The app shows a `missed` one itself, unless a later try sends it first. */
+      state: Generated<'waiting' | 'sent' | 'missed' | 'done'>;
+      ticketId: string | null;
+      sentAt: Date | null;
+      receiptDueAt: Date | null;
+    };
     queuedPushes: { workerId: string; notificationId: string };
     outbox: { id: string; recipient: string; subject: string; body: string; createdAt: Date };
   }

@@ -11,6 +11,15 @@ export interface Tables {
     subjectId: string;
   };
   dataKey: { fingerprint: string };
+  failedJobs: {
+    id: string;
+    name: string;
+    subjectId: string;
+    reason: string;
+    tries: number;
+    givenUp: boolean;
+    since: Date;
+  };
   idempotencyKeys: {
     callerId: string;
     key: string;

@@ -3,6 +3,7 @@ import { describeInputError, languageOf } from '@single-shift/words';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { failed, Problem } from '../problem.ts';
+import { REQUEST_ID_HEADER } from './request-log.ts';
 
 export const problemSchema = z
   .looseObject({
@@ -45,6 +46,7 @@ export function sendProblem(
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   reply
     .status(status)
+    .header(REQUEST_ID_HEADER, request.id)
     .type('application/problem+json')
     .send({
       title: STATUS_CODES[status],

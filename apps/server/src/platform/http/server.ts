@@ -8,6 +8,7 @@ import type { FindCaller } from './access.ts';
 import { sendProblem } from './problem-reply.ts';
 import { documentRoutes, serveReference } from './reference.ts';
 import { registerRoute } from './register-route.ts';
+import { logRequests, requestIdOf } from './request-log.ts';
 import { acceptAnyBytes, applyZodSchemas } from './schemas.ts';
 import { serveWebApps } from './web-apps.ts';
 
@@ -25,11 +26,13 @@ export function createHttpServer(
     loggerInstance,
     // A search's address holds the worker's position.
     logController: new LogController({ disableRequestLogging: true }),
+    genReqId: requestIdOf,
     bodyLimit: BODY_LIMIT_BYTES,
     trustProxy: config.trustedProxies,
     frameworkErrors: sendProblem,
   });
   app.decorateRequest('actor');
+  logRequests(app);
   app.setErrorHandler(sendProblem);
   app.setNotFoundHandler((request, reply) => sendProblem(notFound(), request, reply));
   applyZodSchemas(app);
