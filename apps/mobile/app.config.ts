@@ -37,6 +37,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: INDIGO },
     // The cache holds a worker's shifts, which should not follow a backup to another phone.
     allowBackup: false,
@@ -49,7 +50,10 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icon.png', lang: 'ja', themeColor: INDIGO },
   experiments: { baseUrl: '/app' },
-  extra: { hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
+  extra: {
+    hasAndroidMapKey: Boolean(androidGoogleMapsApiKey),
+    eas: { projectId: process.env.EAS_PROJECT_ID },
+  },
   plugins: [
     // With async routes, a tab first opened offline would have no code to draw it.
     ['expo-router', { asyncRoutes: false }],

@@ -34,7 +34,9 @@ const mockScheduled = [];
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
-  setNotificationHandler() {},
+  setNotificationHandler: jest.fn(),
+  getExpoPushTokenAsync: jest.fn(),
+  addNotificationReceivedListener: jest.fn(() => ({ remove() {} })),
   setNotificationChannelAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getPermissionsAsync: async () => ({ granted: true }),

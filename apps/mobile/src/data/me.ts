@@ -47,6 +47,3 @@ export const useSavePreferences = () =>
     mutationFn: (body: Preferences) => unwrap(api.PATCH('/me/preferences', { body })),
     onSuccess,
   });
-
-export const registerDevice = (token: string) =>
-  unwrap(api.PUT('/me/device-token', { body: { token } }));

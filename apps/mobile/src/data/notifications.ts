@@ -1,6 +1,6 @@
 import { cursorPaging, unwrap } from '@single-shift/api-client';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { askForNotifications, notificationPermission } from '../device/notifications';
+import { askForNotifications, notificationPermission, pushToken } from '../device/notifications';
 import { currentLanguage, useLanguage } from '../i18n/language';
 import { api } from './api';
 
@@ -41,4 +41,16 @@ const CHANNEL_NAME = { ja: 'シフトと給与', en: 'Shifts and pay' };
 export const useAskForNotifications = () =>
   useMutation({
     mutationFn: () => askForNotifications(CHANNEL_NAME[currentLanguage()]).catch(() => false),
+  });
+
+/** Once a sign-in and start. If that fails, it is tried again on reconnecting or coming back. */
+export const useDeviceRegistration = (enabled: boolean) =>
+  useQuery({
+    queryKey: ['device-registration'],
+    async queryFn() {
+      const token = await pushToken(CHANNEL_NAME[currentLanguage()]);
+      return token && unwrap(api.PUT('/me/device-token', { body: { token } }));
+    },
+    staleTime: (query) => (query.state.status === 'success' ? 'static' : 0),
+    enabled,
   });

@@ -5,25 +5,35 @@ import { Platform } from 'react-native';
 
 export type NotificationPermission = 'granted' | 'unasked' | 'blocked';
 
+/** The server's pushes name it too. */
 export const CHANNEL = 'shifts';
 
+const shownIds = new Set<unknown>();
+
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: false,
-    shouldSetBadge: false,
-  }),
+  async handleNotification({ request }) {
+    // A push that the server tried again can arrive just after the open app showed it itself.
+    const id = request.content.data?.id;
+    const isNew = !id || !shownIds.has(id);
+    shownIds.add(id);
+    return {
+      shouldShowBanner: isNew,
+      shouldShowList: isNew,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    };
+  },
 });
 
+/** Until it exists, Android shows neither its prompt nor a push. */
+async function makeChannel(name: string): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  const importance = Notifications.AndroidImportance.HIGH;
+  await Notifications.setNotificationChannelAsync(CHANNEL, { name, importance });
+}
+
 export async function askForNotifications(channelName: string): Promise<boolean> {
-  // Android shows its prompt only once a channel exists.
-  if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
-      name: channelName,
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-  }
+  await makeChannel(channelName);
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
@@ -33,11 +43,21 @@ export async function notificationPermission(): Promise<NotificationPermission> 
   return canAskAgain ? 'unasked' : 'blocked';
 }
 
-/** Null without permission, or in a build that has no Expo project to issue one. */
-export async function pushToken(): Promise<string | null> {
-  if (!Constants.easConfig?.projectId || !(await Notifications.getPermissionsAsync()).granted)
-    return null;
-  return (await Notifications.getExpoPushTokenAsync()).data;
+/** Null in a build that has no Expo project to issue one. */
+export async function pushToken(channelName: string): Promise<string | null> {
+  // The permission may have been given in the phone's settings, without our prompt.
+  await makeChannel(channelName);
+  const { projectId } = (Constants.expoConfig?.extra?.eas ?? {}) as { projectId?: string };
+  if (!projectId) return null;
+  return (await Notifications.getExpoPushTokenAsync({ projectId })).data;
+}
+
+/** Reports a push that arrives while the app is open. */
+export function onPush(handle: () => void): () => void {
+  const subscription = Notifications.addNotificationReceivedListener(({ request: { trigger } }) => {
+    if (trigger && 'type' in trigger && trigger.type === 'push') handle();
+  });
+  return () => subscription.remove();
 }
 
 /** One with the same id replaces its twin, so showing it twice does no harm. */

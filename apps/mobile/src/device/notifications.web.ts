@@ -16,6 +16,8 @@ export const notificationPermission = async (): Promise<NotificationPermission> 
 
 export const pushToken = async (): Promise<string | null> => null;
 
+export const onPush = () => () => undefined;
+
 export async function showNotification(notice: Notice): Promise<void> {
   if ((await notificationPermission()) !== 'granted') return;
   new Notification(notice.title, { body: notice.body, tag: notice.id }).addEventListener(
