@@ -1,5 +1,5 @@
 import { ADULT_AGE, ageOn } from './age.ts';
-import { addDays, type Day, weekStartOf } from './japan-time.ts';
+import { addDays, type Day, daysBetween, weekdayOf } from './japan-time.ts';
 import { sumOf } from './sum.ts';
 import type { WorkStatus } from './vocabulary.ts';
 
@@ -53,13 +53,17 @@ export function hourLimitsOn(
   schoolHolidays: readonly SchoolHoliday[],
 ): HourLimit[] {
   if (!hasHourLimits(worker, day)) return [];
-  const minutesOn = (days: Day[]) =>
-    sumOf(work, (each) => (days.includes(each.date) ? each.paidMinutes : 0));
+  // Search asks this of every result, so days are counted from `day` and never written out.
+  const counted = work.map((each) => ({ ...each, offset: daysBetween(day, each.date) }));
+  const minutesIn = (first: number, last: number, among = counted) =>
+    sumOf(among, ({ offset, paidMinutes }) =>
+      first <= offset && offset <= last ? paidMinutes : 0,
+    );
   const isHoliday = (each: Day) =>
     schoolHolidays.some(({ firstDay, lastDay }) => firstDay <= each && each <= lastDay);
-  const week = sevenDaysFrom(weekStartOf(day));
-  const daily = { usedMinutes: minutesOn([day]), limitMinutes: 8 * 60 };
-  const weekly = { usedMinutes: minutesOn(week), limitMinutes: 40 * 60 };
+  const [sunday, saturday] = [-weekdayOf(day), 6 - weekdayOf(day)];
+  const daily = { usedMinutes: minutesIn(0, 0), limitMinutes: 8 * 60 };
+  const weekly = { usedMinutes: minutesIn(sunday, saturday), limitMinutes: 40 * 60 };
   const limits: HourLimit[] = [];
 
   // Labour Standards Act, arts. 32 and 60.
@@ -72,10 +76,12 @@ export function hourLimitsOn(
   if (isHoliday(day)) {
     limits.push({ code: 'holiday_daily_hours', ...daily });
   } else {
-    const windows = sevenDaysFrom(addDays(day, -LIMIT_REACH_DAYS)).map(sevenDaysFrom);
-    const inTerm = windows.map((days) => minutesOn(days.filter((each) => !isHoliday(each))));
-    limits.push({ code: 'visa_hours', usedMinutes: Math.max(...inTerm), limitMinutes: 28 * 60 });
+    const inTerm = counted.filter((each) => !isHoliday(each.date));
+    const windows = [0, 1, 2, 3, 4, 5, 6].map((last) => minutesIn(last - 6, last, inTerm));
+    limits.push({ code: 'visa_hours', usedMinutes: Math.max(...windows), limitMinutes: 28 * 60 });
   }
-  if (week.some(isHoliday)) limits.push({ code: 'holiday_weekly_hours', ...weekly });
+  const touchesWeek = ({ firstDay, lastDay }: SchoolHoliday) =>
+    daysBetween(day, firstDay) <= saturday && daysBetween(day, lastDay) >= sunday;
+  if (schoolHolidays.some(touchesWeek)) limits.push({ code: 'holiday_weekly_hours', ...weekly });
   return limits;
 }

@@ -13,7 +13,8 @@ export const MINUTES_PER_DAY = 24 * 60;
 // Japan has one zone and no summer time, so the machine's own zone is never consulted.
 const JAPAN_OFFSET_MS = 9 * HOUR_MS;
 
-export const epochMs = (instant: Instant): number => new Date(instant).getTime();
+export const epochMs = (instant: Instant): number =>
+  typeof instant === 'string' ? Date.parse(instant) : instant.getTime();
 
 const wallClock = (instant: Instant): string =>
   new Date(epochMs(instant) + JAPAN_OFFSET_MS).toISOString();
@@ -32,6 +33,10 @@ export const instantAt = (day: Day, time: TimeOfDay = '00:00'): Date =>
 export const addMs = (instant: Instant, ms: number): Date => new Date(epochMs(instant) + ms);
 
 export const addDays = (day: Day, days: number): Day => dayOf(addMs(instantAt(day), days * DAY_MS));
+
+/** Negative when `to` is the earlier. */
+export const daysBetween = (from: Day, to: Day): number =>
+  (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 /** 0 is Sunday. */
 export const weekdayOf = (day: Day): number => new Date(day).getUTCDay();

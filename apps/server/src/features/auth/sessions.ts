@@ -1,5 +1,8 @@
-import { addMs, DAY_MS, HOUR_MS } from '@single-shift/rules';
+import { addMs, DAY_MS, HOUR_MS, type StaffRole } from '@single-shift/rules';
+import { sql } from 'kysely';
 import type { Context, SignedIn, StaffActor, WorkerActor } from '../../platform/context.ts';
+import { columnsOf, jsonOf } from '../../platform/db/expressions.ts';
+import { prepareLookUp } from '../../platform/db/prepared.ts';
 import type { FindCaller } from '../../platform/http/access.ts';
 import { newId } from '../../platform/ids.ts';
 import { digest, newToken } from '../../platform/secrets.ts';
@@ -67,17 +70,37 @@ const renewSession = (context: Context, sessionId: string) =>
     return sessionId;
   });
 
-export const findCaller: FindCaller = async (context, token) => {
-  const { db, now } = context;
-  const session = await db
+interface Session {
+  sessionId: string;
+  workerId: string | null;
+  staffId: string | null;
+  expiresAt: string | null;
+  role: StaffRole | null;
+  disabled: boolean | null;
+}
+
+const findSession = prepareLookUp({ tokenHash: 'text' }, (db, { tokenHash }) =>
+  db
     .selectFrom('sessions')
     .leftJoin('staff', 'staff.id', 'sessions.staffId')
-    .select(['sessions.id as sessionId', 'workerId', 'staffId', 'expiresAt', 'role', 'disabled'])
-    .where('tokenHash', '=', digest(token))
-    .executeTakeFirst();
+    .select(
+      jsonOf<Session>({
+        sessionId: sql.ref('sessions.id'),
+        ...columnsOf('sessions', ['workerId', 'staffId', 'expiresAt']),
+        ...columnsOf('staff', ['role', 'disabled']),
+      }).as('session'),
+    )
+    .where('sessions.tokenHash', '=', tokenHash)
+    .$asScalar(),
+);
+
+export const findCaller: FindCaller = async (context, token) => {
+  const { now } = context;
+  const session: Session | null = await findSession(context, { tokenHash: digest(token) });
   if (!session) return undefined;
 
-  const { sessionId, workerId, staffId, expiresAt, role, disabled } = session;
+  const { sessionId, workerId, staffId, role, disabled } = session;
+  const expiresAt = session.expiresAt && new Date(session.expiresAt);
   if (disabled || (expiresAt && expiresAt <= now)) return undefined;
   if (staffId && role) return { kind: 'staff', id: staffId, role, sessionId };
   if (expiresAt && expiresAt < addMs(now, WORKER_RENEWAL_MS))

@@ -8,13 +8,11 @@ import { confirmsItself } from '../crew/regulars.ts';
 import { takeSlot } from '../postings/slots.ts';
 import { readPublishedPosting } from '../postings/view.ts';
 import { takeOutOfLine } from '../waitlist/line.ts';
-import { offersOn } from '../waitlist/offer.ts';
+import { admitApplication } from './admit.ts';
 import { confirmLocked } from './confirm.ts';
 import { checkNotDeclined, openApplication } from './open.ts';
 
-export async function apply(context: Context<WorkerActor>, postingId: string): Promise<string> {
-  await turnAwayIfFull(context, postingId);
-
+function writeApplication(context: Context<WorkerActor>, postingId: string): Promise<string> {
   return write(context, 'application.apply', async (tx) => {
     const { db, now } = tx;
     const worker = await lockWorker(tx, context.actor.id);
@@ -34,26 +32,5 @@ export async function apply(context: Context<WorkerActor>, postingId: string): P
   });
 }
 
-/**
- * Most of a rush arrives too late, and is answered without a transaction. Someone who has applied
- * before goes on, since their request may be a retry that must be replayed. So does someone with an offer.
- */
-async function turnAwayIfFull({ db, actor, now }: Context<WorkerActor>, postingId: string) {
-  const ownApplication = db
-    .selectFrom('applications')
-    .select('id')
-    .where((application) => application.and({ workerId: actor.id, postingId }));
-  const ownOffer = offersOn(db, [postingId])
-    .where('workerId', '=', actor.id)
-    .where('offerExpiresAt', '>', now);
-  const full = await db
-    .selectFrom('postings')
-    .select('id')
-    .where((posting) => posting.and({ id: postingId, publication: 'open' }))
-    .where('deadline', '>', now)
-    .whereRef('filled', '>=', 'slots')
-    .where((posting) => posting.not(posting.exists(ownApplication)))
-    .where((posting) => posting.not(posting.exists(ownOffer)))
-    .executeTakeFirst();
-  if (full) throw refused({ code: 'full' });
-}
+export const apply = (context: Context<WorkerActor>, postingId: string): Promise<string> =>
+  admitApplication(context, postingId, () => writeApplication(context, postingId));

@@ -3,7 +3,6 @@ import { type Expression, sql } from 'kysely';
 import { z } from 'zod';
 import type { Context, WorkerActor } from '../../../platform/context.ts';
 import { prepare } from '../../../platform/db/prepared.ts';
-import { type Candidate, factsJson, toCandidate } from './card.ts';
 import {
   FILTERS,
   filtersOf,
@@ -13,7 +12,7 @@ import {
   withinVenue,
 } from './filters.ts';
 import { narrowToVenues } from './narrow.ts';
-import { suitabilityTest } from './suits.ts';
+import { unsuitableAmong } from './suits.ts';
 import { chordTo, UNTIL_ENOUGH } from './walk.ts';
 
 // Counting stops early, so that it costs the same however many postings there are.
@@ -40,21 +39,31 @@ export const pinSchema = tally
   })
   .meta({ id: 'VenuePin' });
 
-const firstFacts = (matches: ReturnType<typeof matchingPostings>, most: number) =>
-  sql<string[]>`array(
-    select ${factsJson('postings')}
-    from ${matches
-      .select('id')
-      .orderBy('startsAt')
-      .limit(sql.lit(most + 1))} counted
-    cross join lateral (select * from postings where id = counted.id offset 0) postings)`;
+type Found = { id: string; yen: number }[];
 
-function tallyOf(facts: string[], most: number, suits: (posting: Candidate) => boolean) {
-  const postings = facts.slice(0, most).map(toCandidate).filter(suits);
-  return { postings, count: postings.length, more: facts.length > most };
+/** One more than are counted, to learn whether there are more. Null if there are none. */
+const firstOf = (matches: ReturnType<typeof matchingPostings>, most: number) =>
+  sql<Found | null>`(select json_agg(counted) from ${matches
+    .select(['id', 'hourlyYen as yen'])
+    .orderBy('startsAt')
+    .limit(sql.lit(most + 1))} counted)`;
+
+async function tallyEach<Group extends { found: Found | null }>(
+  context: Context<WorkerActor>,
+  search: SearchQuery,
+  groups: Group[],
+  most: number,
+) {
+  const ids = groups.flatMap(({ found }) => found?.map(({ id }) => id) ?? []);
+  const unsuitable = await unsuitableAmong(context, search, ids);
+  return groups.map((group) => {
+    const found = group.found ?? [];
+    const wages = found.slice(0, most).flatMap(({ id, yen }) => (unsuitable.has(id) ? [] : yen));
+    return { group, count: wages.length, more: found.length > most, hourlyYen: Math.max(...wages) };
+  });
 }
 
-const factsByDay = perShape((shape) =>
+const foundByDay = perShape((shape) =>
   prepare({ ...FILTERS, days: 'text[]' }, (db, asked) => {
     const midnight = sql`(day || 'T00:00+09:00')::timestamptz`;
     const onDay = matchingPostings(db, asked, shape).where(
@@ -62,7 +71,7 @@ const factsByDay = perShape((shape) =>
     );
     return db
       .selectFrom(sql<{ day: string }>`(select unnest(${asked.days}) as day)`.as('days'))
-      .select(['day', firstFacts(onDay, MOST_A_DAY).as('facts')]);
+      .select(['day', firstOf(onDay, MOST_A_DAY).as('found')]);
   }),
 );
 
@@ -73,16 +82,14 @@ export async function countByDay(context: Context<WorkerActor>, search: SearchQu
     addDays(firstDay, offset),
   ).filter((day) => !search.dateTo || day <= search.dateTo);
   const filters = filtersOf(context, search);
-  const [suits, rows] = await Promise.all([
-    suitabilityTest(context, search),
-    factsByDay(filters).planAndRun(context, { ...filters, days }),
-  ]);
-  return rows.map(({ day, facts }) => ({ date: day, ...tallyOf(facts, MOST_A_DAY, suits) }));
+  const rows = await foundByDay(filters).planAndRun(context, { ...filters, days });
+  const tallies = await tallyEach(context, search, rows, MOST_A_DAY);
+  return tallies.map(({ group, count, more }) => ({ date: group.day, count, more }));
 }
 
 const middleOf = (a: Expression<number>, b: Expression<number>) => sql<number>`(${a} + ${b}) / 2`;
 
-const factsByVenue = perShape((shape) =>
+const foundByVenue = perShape((shape) =>
   prepare(FILTERS, (db, asked) => {
     const chord = chordTo(middleOf(asked.south, asked.north), middleOf(asked.west, asked.east));
     const nearest = matchingVenues(db, asked)
@@ -92,14 +99,12 @@ const factsByVenue = perShape((shape) =>
     const atVenue = matchingPostings(db, asked, withinVenue(shape)).where(
       sql<boolean>`venue_id = nearest.id`,
     );
-    const found = sql<{
-      facts: string[];
-    }>`(select ${firstFacts(atVenue, MOST_A_PIN)} as facts offset 0)`;
+    const probe = sql<{ found: Found }>`(select ${firstOf(atVenue, MOST_A_PIN)} as found offset 0)`;
     return db
       .selectFrom(nearest.as('nearest'))
-      .crossJoinLateral(found.as('found'))
-      .select(['id', 'name', 'lat', 'lng', 'facts'])
-      .where(sql<boolean>`facts <> '{}'`)
+      .crossJoinLateral(probe.as('probe'))
+      .select(['id', 'name', 'lat', 'lng', 'found'])
+      .where('found', 'is not', null)
       .orderBy('chord')
       .limit(sql.lit(MOST_PINS));
   }),
@@ -107,15 +112,16 @@ const factsByVenue = perShape((shape) =>
 
 /** The venues with a match, from the middle of the bounds outward. */
 export async function countByVenue(context: Context<WorkerActor>, search: SearchQuery) {
-  const [suits, filters] = await Promise.all([
-    suitabilityTest(context, search),
-    narrowToVenues(context, filtersOf(context, search)),
-  ]);
-  const venues = await factsByVenue(filters).planAndRun(context, filters);
-  const pins = venues.map(({ id, name, lat, lng, facts }) => {
-    const { postings, count, more } = tallyOf(facts, MOST_A_PIN, suits);
-    const hourlyYen = Math.max(...postings.map((posting) => posting.hourlyYen));
-    return { venueId: id, venueName: name, lat, lng, count, more, hourlyYen };
-  });
+  const filters = await narrowToVenues(context, filtersOf(context, search));
+  const venues = await foundByVenue(filters).planAndRun(context, filters);
+  const pins = (await tallyEach(context, search, venues, MOST_A_PIN)).map(
+    ({ group: { id, name, lat, lng }, ...counted }) => ({
+      venueId: id,
+      venueName: name,
+      lat,
+      lng,
+      ...counted,
+    }),
+  );
   return { items: pins.filter((pin) => pin.count > 0), more: venues.length === MOST_PINS };
 }

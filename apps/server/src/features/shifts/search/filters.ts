@@ -28,13 +28,20 @@ export const FILTERS = {
   dailyPayOk: 'boolean',
   featured: 'boolean',
   startHours: 'text[]',
-  characters: 'text[]',
+  grams: 'text[]',
   patterns: 'text[]',
   busyWorkerId: 'uuid',
   yesterday: 'date',
 } as const;
 export type Filters = Values<typeof FILTERS>;
 type Asked = Placeholders<typeof FILTERS>;
+
+/** The index holds single characters and pairs, and pairs are rarer. */
+function gramsOf(word: string): string[] {
+  const characters = Array.from(word);
+  const pairs = characters.slice(1).map((second, index) => characters[index] + second);
+  return pairs.length > 0 ? pairs : characters;
+}
 
 export function filtersOf({ actor, now }: Context<WorkerActor>, search: SearchQuery): Filters {
   const { dateFrom, dateTo, venueId, timeOfDay } = search;
@@ -47,7 +54,7 @@ export function filtersOf({ actor, now }: Context<WorkerActor>, search: SearchQu
     until: dateTo ? instantAt(dateTo, '24:00').toISOString() : 'infinity',
     venueIds: venueId ? [venueId] : undefined,
     startHours: timeOfDay && startHoursOf(timeOfDay),
-    characters: [...new Set(words.join(''))],
+    grams: words.flatMap(gramsOf),
     patterns: words.map((word) => `%${word.replaceAll(/[%_\\]/g, '\\$&')}%`),
     busyWorkerId: search.eligibleOnly ? actor.id : undefined,
     yesterday: addDays(dayOf(now), -1),
@@ -131,7 +138,7 @@ export function passesFilters(db: Db, asked: Asked, { byVenue, byWords }: Shape)
   if (byWords) {
     tests.push(
       sql`search_text like all(${asked.patterns})`,
-      sql`string_to_array(search_text, null) @> ${asked.characters}`,
+      sql`string_to_array(search_text, null) || bigrams(search_text) @> ${asked.grams}`,
     );
   }
   return sql<boolean>`${sql.join(tests, sql` and `)}`;

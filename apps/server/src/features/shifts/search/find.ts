@@ -9,10 +9,9 @@ import {
   toPage,
 } from '../../../platform/db/page.ts';
 import { type Match, toCandidate } from './card.ts';
-import { filtersOf, shapeOf } from './filters.ts';
-import { narrowToVenues } from './narrow.ts';
+import { filtersOf } from './filters.ts';
 import { isPersonal, suitabilityTest } from './suits.ts';
-import { FULL_WALKS, SHORT_WALKS } from './walk.ts';
+import { walk } from './walk.ts';
 
 const EARTH_RADIUS_METERS = 6_371_000;
 
@@ -28,18 +27,6 @@ const CURSOR: CursorKeys<Match> = {
     { type: KEY.id, of: (match) => match.posting.id },
   ],
 };
-
-type WalkValues = Parameters<ReturnType<typeof FULL_WALKS.start>['run']>[1] & { rows: number };
-
-/** An ordinary filter fills its page on a short walk. A rare one needs a plan of its own. */
-async function walk(context: Context, order: SearchOrder, values: WalkValues) {
-  if (order !== 'pay' && !shapeOf(values).byWords) {
-    const rows = await SHORT_WALKS[order](values).run(context, values);
-    if (rows.length === values.rows) return rows;
-  }
-  const narrowed = order === 'distance' ? await narrowToVenues(context, values) : values;
-  return FULL_WALKS[order](narrowed).planAndRun(context, narrowed);
-}
 
 const toMeters = (chord: number): number =>
   Math.round(2 * Math.asin(Math.min(1, chord / 2)) * EARTH_RADIUS_METERS);

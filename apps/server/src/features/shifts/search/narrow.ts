@@ -7,7 +7,7 @@ const FEW_MATCHES = 500;
 
 const firstMatches = perShape((shape) =>
   prepare(FILTERS, (db, asked) =>
-    matchingPostings(db, asked, shape)
+    matchingPostings(db, asked, { ...shape, byVenue: false })
       .select('venueId as venue')
       .orderBy('startsAt')
       .limit(sql.lit(FEW_MATCHES + 1)),
@@ -19,6 +19,7 @@ export async function narrowToVenues<Given extends Filters>(
   context: Context,
   filters: Given,
 ): Promise<Given> {
+  if (filters.venueIds) return filters;
   const matches = await firstMatches(filters).planAndRun(context, filters);
   if (matches.length > FEW_MATCHES) return filters;
   return { ...filters, venueIds: [...new Set(matches.map((match) => match.venue))] };

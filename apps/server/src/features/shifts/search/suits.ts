@@ -1,7 +1,9 @@
 import { dayOf, fitsFreeTime, refusalToApply, type SearchQuery } from '@single-shift/rules';
+import { sql } from 'kysely';
 import type { Context, WorkerActor } from '../../../platform/context.ts';
+import { prepare } from '../../../platform/db/prepared.ts';
 import { lookUpCommitments } from '../../schedule/index.ts';
-import type { Candidate } from './card.ts';
+import { type Candidate, factsJson, toCandidate } from './card.ts';
 
 export const isPersonal = (search: SearchQuery): boolean =>
   Boolean(search.eligibleOnly || search.fitsFreeTime);
@@ -20,4 +22,25 @@ export async function suitabilityTest(
     (!search.fitsFreeTime || !freeTime || fitsFreeTime(freeTime, posting)) &&
     (!search.eligibleOnly ||
       !refusalToApply({ worker, posting, heldTimes, otherJobs, schoolHolidays }, now));
+}
+
+const factsOf = prepare({ ids: 'uuid[]' }, (db, { ids }) =>
+  db
+    .selectFrom('postings')
+    .select(factsJson('postings').as('facts'))
+    .where(sql<boolean>`id = any(${ids})`),
+);
+
+export async function unsuitableAmong(
+  context: Context<WorkerActor>,
+  search: SearchQuery,
+  ids: string[],
+) {
+  if (!isPersonal(search)) return new Set<string>();
+  const [suits, rows] = await Promise.all([
+    suitabilityTest(context, search),
+    factsOf.run(context, { ids }),
+  ]);
+  const postings = rows.map(({ facts }) => toCandidate(facts));
+  return new Set(postings.filter((posting) => !suits(posting)).map((posting) => posting.id));
 }

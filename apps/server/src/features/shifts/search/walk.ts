@@ -1,7 +1,8 @@
 import type { SearchOrder } from '@single-shift/rules';
 import { type Expression, sql } from 'kysely';
 import { NIL as BEFORE_EVERY_ID } from 'uuid';
-import { type Placeholders, prepare } from '../../../platform/db/prepared.ts';
+import type { Context } from '../../../platform/context.ts';
+import { type Placeholders, prepare, type Values } from '../../../platform/db/prepared.ts';
 import type { Db } from '../../../platform/db/tables.ts';
 import { selectPostings } from '../postings/view.ts';
 import { detailsJson, factsJson } from './card.ts';
@@ -12,8 +13,10 @@ import {
   passesFilters,
   perShape,
   type Shape,
+  shapeOf,
   withinVenue,
 } from './filters.ts';
+import { narrowToVenues } from './narrow.ts';
 
 // Every order is a list of ranked groups: the venues by distance, the wages from the top, or just
 // one. A walk takes each group's postings by their start, inside an index, until its page is full.
@@ -118,11 +121,37 @@ const walkFor = (order: SearchOrder, isShort: boolean) =>
     }),
   );
 
-/** They may give too few, but what they give is the start of the right answer. */
-export const SHORT_WALKS = { start: walkFor('start', true), distance: walkFor('distance', true) };
+const SHORT_WALKS = { start: walkFor('start', true), distance: walkFor('distance', true) };
 
-export const FULL_WALKS = {
+const FULL_WALKS = {
   start: walkFor('start', false),
   pay: walkFor('pay', false),
   distance: walkFor('distance', false),
 };
+
+const beyondShortWalk = perShape((shape) =>
+  prepare(WALK, (db, asked) =>
+    openPostings(db, asked, shape)
+      .select('id')
+      .where(sql<boolean>`starts_at >= coalesce(${asked.afterStart}, ${asked.from})`)
+      .orderBy('startsAt')
+      .offset(sql.lit(SHORT_WALK.postings))
+      .limit(sql.lit(1)),
+  ),
+);
+
+/**
+ * An ordinary filter fills its page on a short walk, whose plan is kept. A rare one would have to
+ * walk on and on, so it gets a plan of its own, which can start from that filter's index.
+ */
+export async function walk(context: Context, order: SearchOrder, values: Values<typeof WALK>) {
+  if (order !== 'pay' && !shapeOf(values).byVenue) {
+    const rows = await SHORT_WALKS[order](values).run(context, values);
+    if (rows.length === values.rows) return rows;
+    if (order === 'start' && (await beyondShortWalk(values).run(context, values)).length === 0)
+      return rows;
+  }
+  const narrowed = order === 'distance' ? await narrowToVenues(context, values) : values;
+  if (narrowed.venueIds?.length === 0) return [];
+  return FULL_WALKS[order](narrowed).planAndRun(context, narrowed);
+}

@@ -35,7 +35,11 @@ create index postings_by_venue on postings (venue_id, starts_at, id)
 -- For a filter that few postings pass, which those above would be read to the end to find.
 create index postings_search_by_category on postings (category, starts_at) where publication = 'open';
 create index postings_search_by_hour on postings (left(start_time, 2), starts_at);
-create index postings_search_by_characters on postings using gin (string_to_array(search_text, null))
-  with (gin_pending_list_limit = 256);
+
+-- Each character with the next. Japanese has no spaces to split on, and many words too short for trigrams.
+create function bigrams(words text) returns text[] language sql immutable parallel safe
+  return array(select substr(words, start, 2) from generate_series(1, length(words) - 1) start);
+create index postings_search_by_words on postings
+  using gin ((string_to_array(search_text, null) || bigrams(search_text))) with (gin_pending_list_limit = 256);
 
 create index on venues (lat, lng);
