@@ -29,7 +29,7 @@ export async function blocksOf(
     .where('status', '=', sql.lit('confirmed'))
     .where('applications.startsAt', '>=', instantAt(month))
     .where('applications.startsAt', '<', end < now ? end : now)
-    .where('endsAt', '<=', addMs(end < now ? end : now, DAY_MS))
+    .where('applications.endsAt', '<=', addMs(end < now ? end : now, DAY_MS))
     .groupBy('postings.id')
     .orderBy('date')
     .limit(POSTINGS_LISTED)

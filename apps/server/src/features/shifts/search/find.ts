@@ -1,4 +1,4 @@
-import type { SearchOrder, SearchQuery } from '@single-shift/rules';
+import type { SearchQuery } from '@single-shift/rules';
 import type { Context, WorkerActor } from '../../../platform/context.ts';
 import {
   type CursorKeys,
