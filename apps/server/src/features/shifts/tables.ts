@@ -20,6 +20,8 @@ declare module '../../platform/db/tables.ts' {
       foldedName: string;
       version: Generated<number>;
     };
+    /** Kept by a trigger on `postings`. */
+    searchTexts: { venueId: string; searchText: string; lastStartsAt: Date };
     minimumWages: MinimumWage;
     postings: PostingInput & {
       id: string;

@@ -81,7 +81,7 @@ export async function countByDay(context: Context<WorkerActor>, search: SearchQu
   const days = Array.from({ length: COUNTED_DAYS }, (_, offset) =>
     addDays(firstDay, offset),
   ).filter((day) => !search.dateTo || day <= search.dateTo);
-  const filters = filtersOf(context, search);
+  const filters = await filtersOf(context, search);
   const rows = await foundByDay(filters).planAndRun(context, { ...filters, days });
   const tallies = await tallyEach(context, search, rows, MOST_A_DAY);
   return tallies.map(({ group, count, more }) => ({ date: group.day, count, more }));
@@ -112,7 +112,7 @@ const foundByVenue = perShape((shape) =>
 
 /** The venues with a match, from the middle of the bounds outward. */
 export async function countByVenue(context: Context<WorkerActor>, search: SearchQuery) {
-  const filters = await narrowToVenues(context, filtersOf(context, search));
+  const filters = await narrowToVenues(context, await filtersOf(context, search));
   const venues = await foundByVenue(filters).planAndRun(context, filters);
   const pins = (await tallyEach(context, search, venues, MOST_A_PIN)).map(
     ({ group: { id, name, lat, lng }, ...counted }) => ({

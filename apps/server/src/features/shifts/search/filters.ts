@@ -1,15 +1,9 @@
-import {
-  addDays,
-  dayOf,
-  instantAt,
-  type SearchQuery,
-  searchWordsOf,
-  startHoursOf,
-} from '@single-shift/rules';
+import { addDays, dayOf, instantAt, type SearchQuery, startHoursOf } from '@single-shift/rules';
 import { type Expression, sql } from 'kysely';
 import type { Context, WorkerActor } from '../../../platform/context.ts';
 import type { Placeholders, Values } from '../../../platform/db/prepared.ts';
 import type { Db } from '../../../platform/db/tables.ts';
+import { filtersForWords } from './words.ts';
 
 export const FILTERS = {
   now: 'timestamptz',
@@ -28,7 +22,6 @@ export const FILTERS = {
   dailyPayOk: 'boolean',
   featured: 'boolean',
   startHours: 'text[]',
-  grams: 'text[]',
   patterns: 'text[]',
   busyWorkerId: 'uuid',
   yesterday: 'date',
@@ -36,26 +29,24 @@ export const FILTERS = {
 export type Filters = Values<typeof FILTERS>;
 type Asked = Placeholders<typeof FILTERS>;
 
-/** The index holds single characters and pairs, and pairs are rarer. */
-function gramsOf(word: string): string[] {
-  const characters = Array.from(word);
-  const pairs = characters.slice(1).map((second, index) => characters[index] + second);
-  return pairs.length > 0 ? pairs : characters;
-}
-
-export function filtersOf({ actor, now }: Context<WorkerActor>, search: SearchQuery): Filters {
+export async function filtersOf(
+  context: Context<WorkerActor>,
+  search: SearchQuery,
+): Promise<Filters> {
+  const { actor, now } = context;
   const { dateFrom, dateTo, venueId, timeOfDay } = search;
   const firstMoment = dateFrom ? instantAt(dateFrom) : now;
-  const words = search.words ? searchWordsOf(search.words) : [];
+  const { patterns, venueIds } = search.words ? await filtersForWords(context, search.words) : {};
   return {
     ...search,
     now: now.toISOString(),
     from: (firstMoment > now ? firstMoment : now).toISOString(),
     until: dateTo ? instantAt(dateTo, '24:00').toISOString() : 'infinity',
-    venueIds: venueId ? [venueId] : undefined,
+    venueIds: venueId
+      ? [venueId.toLowerCase()].filter((id) => venueIds?.includes(id) ?? true)
+      : venueIds,
     startHours: timeOfDay && startHoursOf(timeOfDay),
-    grams: words.flatMap(gramsOf),
-    patterns: words.map((word) => `%${word.replaceAll(/[%_\\]/g, '\\$&')}%`),
+    patterns,
     busyWorkerId: search.eligibleOnly ? actor.id : undefined,
     yesterday: addDays(dayOf(now), -1),
   };
@@ -71,7 +62,7 @@ export interface Shape {
 export const shapeOf = (filters: Filters): Shape => ({
   byPrefecture: filters.prefecture !== undefined,
   byVenue: (filters.area ?? filters.venueIds ?? filters.south) !== undefined,
-  byWords: Boolean(filters.patterns?.length),
+  byWords: filters.patterns !== undefined,
 });
 
 /** Makes a statement for each shape when it is first needed. */
@@ -135,12 +126,7 @@ export function passesFilters(db: Db, asked: Asked, { byVenue, byWords }: Shape)
     ifGiven(busyWorkerId, sql`not tstzrange(starts_at, ends_at) && ${busyTimes}`),
   ];
   if (byVenue) tests.push(sql`venue_id in ${matchingVenues(db, asked)}`);
-  if (byWords) {
-    tests.push(
-      sql`search_text like all(${asked.patterns})`,
-      sql`string_to_array(search_text, null) || bigrams(search_text) @> ${asked.grams}`,
-    );
-  }
+  if (byWords) tests.push(sql`search_text like all(${asked.patterns})`);
   return sql<boolean>`${sql.join(tests, sql` and `)}`;
 }
 

@@ -36,7 +36,7 @@ export async function findPostings(
   search: SearchQuery & PageRequest,
 ): Promise<Page<Match>> {
   const order = search.order ?? (search.lat === undefined ? 'start' : 'distance');
-  const filters = filtersOf(context, search);
+  const filters = await filtersOf(context, search);
 
   async function readMatches(request: PageRequest): Promise<Page<Match>> {
     const [afterRank, afterStart, afterId] = request.cursor

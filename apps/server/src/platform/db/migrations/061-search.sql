@@ -39,7 +39,32 @@ create index postings_search_by_hour on postings (left(start_time, 2), starts_at
 -- Each character with the next. Japanese has no spaces to split on, and many words too short for trigrams.
 create function bigrams(words text) returns text[] language sql immutable parallel safe
   return array(select substr(words, start, 2) from generate_series(1, length(words) - 1) start);
-create index postings_search_by_words on postings
-  using gin ((string_to_array(search_text, null) || bigrams(search_text))) with (gin_pending_list_limit = 256);
+
+-- A venue posts the same few titles again and again, so words are looked up here and not among the postings.
+create table search_texts (
+  digest uuid primary key,
+  venue_id uuid not null references venues,
+  search_text text not null,
+  grams text[] not null generated always as (string_to_array(search_text, null) || bigrams(search_text)) stored,
+  last_starts_at timestamptz not null
+);
+create index on search_texts using gin (grams) with (fastupdate = off);
+create index on search_texts (venue_id);
+insert into search_texts (digest, venue_id, search_text, last_starts_at)
+select md5(venue_id || search_text)::uuid, venue_id, search_text, max(starts_at) from postings group by 2, 3;
+
+create function note_search_text() returns trigger language plpgsql as $$
+declare
+  noted uuid := md5(new.venue_id || new.search_text);
+begin
+  if not exists (select from search_texts where digest = noted and last_starts_at >= new.starts_at) then
+    insert into search_texts (digest, venue_id, search_text, last_starts_at)
+    values (noted, new.venue_id, new.search_text, new.starts_at)
+    on conflict (digest) do update set last_starts_at = greatest(search_texts.last_starts_at, new.starts_at);
+  end if;
+  return null;
+end $$;
+create trigger note_search_text after insert or update of search_text, venue_id, starts_at on postings
+  for each row execute function note_search_text();
 
 create index on venues (lat, lng);
