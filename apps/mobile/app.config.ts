@@ -5,6 +5,10 @@ const INDIGO = '#1f4788';
 const APP_ID = process.env.APP_ID ?? 'com.example.singleshift';
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
+// Links to postings open in the app once the server vouches for it, which takes HTTPS.
+const server = URL.parse(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
+const linkHosts = server?.protocol === 'https:' ? [server.hostname] : [];
+
 const PERMISSION_TEXTS = {
   ja: {
     NSLocationWhenInUseUsageDescription:
@@ -30,6 +34,7 @@ const config: ExpoConfig = {
   locales: { ja: { ios: PERMISSION_TEXTS.ja }, en: { ios: PERMISSION_TEXTS.en } },
   ios: {
     bundleIdentifier: APP_ID,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     infoPlist: {
       // Plain HTTP reaches only the local network, where a development server is.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
@@ -38,6 +43,12 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host, pathPrefix: '/app/postings/' }],
+    })),
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: INDIGO },
     // The cache holds a worker's shifts, which should not follow a backup to another phone.
     allowBackup: false,

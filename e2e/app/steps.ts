@@ -12,6 +12,9 @@ export const text = (page: Page, words: string | RegExp) =>
 
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
+export const checkbox = (page: Page, name: string | RegExp) =>
+  page.getByRole('checkbox', { name, exact: true });
+
 export const card = (page: Page, title: string) => page.getByRole('link', { name: title });
 
 export const openTab = (page: Page, name: string) =>

@@ -6,7 +6,12 @@ import { expect, test } from 'vitest';
 const { _internal: introspection } = JSON.parse(
   execFileSync('npx', ['--no', '--', 'expo', 'config', '--type=introspect', '--json'], {
     cwd: join(import.meta.dirname, '../../apps/mobile'),
-    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
+    env: {
+      ...process.env,
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_PUBLIC_SERVER_URL: 'https://shifts.example.com/',
+    },
     encoding: 'utf8',
   }),
 );
@@ -43,4 +48,16 @@ test('the iOS app speaks plain HTTP only on the local network', () => {
     NSAllowsArbitraryLoads: false,
     NSAllowsLocalNetworking: true,
   });
+});
+
+test("both apps claim their server's links to postings", () => {
+  const filters = android.manifest.manifest.application[0].activity[0]['intent-filter'];
+  const verified = filters.filter(({ $ }) => $?.['android:autoVerify'] === 'true');
+
+  expect(verified.flatMap(({ data }) => data)).toMatchObject([
+    { $: { 'android:host': 'shifts.example.com', 'android:pathPrefix': '/app/postings/' } },
+  ]);
+  expect(ios.entitlements['com.apple.developer.associated-domains']).toEqual([
+    'applinks:shifts.example.com',
+  ]);
 });

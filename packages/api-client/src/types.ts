@@ -4,6 +4,7 @@ type Schemas = components['schemas'];
 
 export type Agency = Schemas['Agency'];
 export type Application = Schemas['Application'];
+export type ApplyResult = Schemas['ApplyResult'];
 export type Attention = Schemas['Attention'];
 export type AuditEntry = Schemas['AuditEntry'];
 export type BankAccount = Schemas['BankAccount'];

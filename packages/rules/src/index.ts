@@ -25,6 +25,7 @@ export * from './forms/posting.ts';
 export * from './forms/profile.ts';
 export * from './forms/promotion.ts';
 export * from './forms/search.ts';
+export * from './forms/several-applications.ts';
 export * from './forms/staff-actions.ts';
 export * from './forms/training.ts';
 export * from './forms/venue.ts';

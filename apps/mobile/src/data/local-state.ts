@@ -24,6 +24,8 @@ interface LocalState {
   /** These two are about the device, and outlast a sign-out. */
   pushAnswer: 'granted' | 'declined' | null;
   locationDenied: boolean;
+  /** Opened by its link before signing in, and still to be shown. */
+  sharedPostingId?: string;
 }
 
 /** What the app remembers by itself between starts. */

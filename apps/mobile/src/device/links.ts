@@ -11,3 +11,9 @@ export const openDirections = ({ lat, lng }: Position) =>
   );
 
 export const openSystemSettings = () => Linking.openSettings();
+
+/** Reports the link that started the app, and each that is opened while it runs. */
+export function onLinkOpened(handle: (link: string) => void): void {
+  void Linking.getInitialURL().then((link) => link && handle(link));
+  Linking.addEventListener('url', ({ url }) => handle(url));
+}

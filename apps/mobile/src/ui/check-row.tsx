@@ -1,30 +1,38 @@
 import { SquareCheckIcon, SquareIcon } from './icons';
-import { Row } from './layout';
+import { Column, Row } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import { useTheme } from './theme';
 
-export function CheckRow({
-  label,
-  checked,
-  onChange,
-}: {
+interface Props {
   label: string;
+  detail?: string;
   checked: boolean;
+  disabled?: boolean;
   onChange: (checked: boolean) => void;
-}) {
+}
+
+export function CheckRow({ label, detail, checked, disabled, onChange }: Props) {
   const { colors } = useTheme();
   const Box = checked ? SquareCheckIcon : SquareIcon;
   return (
     <Tappable
       role="checkbox"
       aria-checked={checked}
+      disabled={disabled}
       onPress={() => onChange(!checked)}
       style={{ justifyContent: 'center' }}
     >
       <Row gap="md">
-        <Box color={checked ? colors.primary : colors.outline} size={26} />
-        <Text fill>{label}</Text>
+        <Box color={checked ? colors.primary : disabled ? colors.line : colors.outline} size={26} />
+        <Column gap="none" fill>
+          <Text quiet={disabled}>{label}</Text>
+          {detail ? (
+            <Text size="small" quiet>
+              {detail}
+            </Text>
+          ) : null}
+        </Column>
       </Row>
     </Tappable>
   );

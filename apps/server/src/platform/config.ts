@@ -26,6 +26,16 @@ const settings = z.object({
     .transform((list) => list.trim().split(/\s*,\s*/))
     .pipe(z.array(proxy))
     .optional(),
+  APP_ID: z.string().default('com.example.singleshift'),
+  IOS_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, 'expected ten capitals or digits')
+    .optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .toUpperCase()
+    .regex(/^[A-F\d]{2}(:[A-F\d]{2}){31}$/, 'expected 32 bytes in hex, with colons between them')
+    .optional(),
   MAP_TILE_URL: z
     .url({ protocol: /^https?$/ })
     .includes('{z}')
@@ -89,6 +99,11 @@ export function readConfig(environment: NodeJS.ProcessEnv, { demo = false } = {}
     // Every role either sees ID photos or moves money.
     requiresAuthenticator: !demo,
     trustedProxies: data.TRUSTED_PROXIES,
+    phoneApp: {
+      id: data.APP_ID,
+      iosTeamId: data.IOS_TEAM_ID,
+      androidCertSha256: data.ANDROID_CERT_SHA256,
+    },
     mapTiles: { url: data.MAP_TILE_URL, credit: data.MAP_TILE_CREDIT },
     logLevel: data.LOG_LEVEL,
     // The demo's people are invented, and their addresses must get no mail.

@@ -1,12 +1,13 @@
 import type { Feature } from './feature.ts';
 import { deleteFileJob } from './files.ts';
+import { appLinkRoutes } from './http/app-links.ts';
 import { healthRoute } from './http/health.ts';
 import { forgetOldKeys } from './idempotency.ts';
 
 /** The platform's own share of routes and upkeep. */
 export const platform: Feature = {
   name: 'platform',
-  routes: [healthRoute],
+  routes: [...appLinkRoutes, healthRoute],
   jobs: [deleteFileJob],
   sweeps: [{ name: 'forget idempotency keys', everySeconds: 3600, run: forgetOldKeys }],
 };

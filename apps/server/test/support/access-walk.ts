@@ -10,6 +10,8 @@ import { PHOTO_FILE } from './samples.ts';
 const PUBLIC_API = new Set([
   'GET /health',
   'GET /agency',
+  'GET /.well-known/apple-app-site-association',
+  'GET /.well-known/assetlinks.json',
   'GET /calendar/:token/shifts.ics',
   'GET /videos/:id/file.mp4',
   'POST /auth/signup',

@@ -3,8 +3,10 @@ import { router } from 'expo-router';
 import { CategoryIcon } from '../../components/category-icon';
 import { LanguageChips } from '../../components/language-chips';
 import { Screen } from '../../components/screen';
+import { useLocalState } from '../../data/local-state';
 import { useLanguage } from '../../i18n/language';
 import { Button } from '../../ui/button';
+import { Callout } from '../../ui/callout';
 import { Card } from '../../ui/card';
 import { CalendarCheckIcon, GraduationCapIcon, ZapIcon } from '../../ui/icons';
 import { Column, Row } from '../../ui/layout';
@@ -16,6 +18,11 @@ import { SIGN_IN, SIGN_UP } from './text';
 const HEADLINE = {
   ja: '1日だけ働いて、\nその日に受け取る。',
   en: 'Work one shift.\nGet paid that day.',
+};
+
+const SHARED = {
+  ja: 'ログインか登録のあと、共有されたシフトが開きます。',
+  en: 'The shift that was shared with you opens once you have signed in or up.',
 };
 
 const PROMISES = [
@@ -48,8 +55,10 @@ const PROMISES = [
 export function WelcomeScreen() {
   const { t } = useLanguage();
   const { colors } = useTheme();
+  const hasShared = useLocalState((state) => state.sharedPostingId !== undefined);
   const footer = (
     <>
+      {hasShared && <Callout text={t(SHARED)} />}
       <Button label={t(SIGN_UP)} onPress={() => router.push('/sign-up')} />
       <Button kind="secondary" label={t(SIGN_IN)} onPress={() => router.push('/sign-in')} />
     </>

@@ -10,6 +10,7 @@ import { COMMON } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { Card } from '../../ui/card';
 import {
+  CalendarClockIcon,
   CircleUserRoundIcon,
   GraduationCapIcon,
   HourglassIcon,
@@ -50,6 +51,12 @@ export function MeScreen() {
           icon={GraduationCapIcon}
           label={t(COMMON.training)}
           onPress={() => router.push('/training')}
+        />
+        <Divider />
+        <LinkRow
+          icon={CalendarClockIcon}
+          label={t(COMMON.freeTime)}
+          onPress={() => router.push('/free-time')}
         />
         {hasLimits && (
           <>

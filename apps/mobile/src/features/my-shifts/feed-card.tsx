@@ -1,11 +1,8 @@
-import { useState } from 'react';
+import { CopyButton } from '../../components/copy-button';
 import { WriteButton } from '../../components/write-button';
 import { useHasFeed, useIssueFeed, useRevokeFeed } from '../../data/calendar';
-import { copyText } from '../../device/clipboard';
 import { useLanguage } from '../../i18n/language';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { CopyIcon } from '../../ui/icons';
 import { Detail } from '../../ui/rows';
 import { Text } from '../../ui/text';
 
@@ -17,15 +14,12 @@ const TEXT = {
   },
   make: { ja: 'リンクを作る', en: 'Make a link' },
   remake: { ja: 'リンクを作り直す', en: 'Replace the link' },
-  copy: { ja: 'リンクをコピー', en: 'Copy the link' },
-  copied: { ja: 'コピーしました', en: 'Copied' },
   revoke: { ja: 'リンクを無効にする', en: 'Revoke the link' },
 };
 
 export function FeedCard() {
   const { t } = useLanguage();
   const [isOn, issue, revoke] = [useHasFeed().data, useIssueFeed(), useRevokeFeed()];
-  const [copied, setCopied] = useState<string>();
   const address = issue.data;
   return (
     <Card>
@@ -35,12 +29,7 @@ export function FeedCard() {
           <Text size="small" selectable>
             {address}
           </Text>
-          <Button
-            kind="secondary"
-            icon={CopyIcon}
-            label={t(copied === address ? TEXT.copied : TEXT.copy)}
-            onPress={async () => (await copyText(address)) && setCopied(address)}
-          />
+          <CopyButton text={address} />
         </>
       ) : (
         <WriteButton

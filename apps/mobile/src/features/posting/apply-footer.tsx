@@ -1,5 +1,5 @@
 import type { Posting } from '@single-shift/api-client';
-import { availabilityRefusal, refusalToApply, refusalToWait } from '@single-shift/rules';
+import { refusalToWait } from '@single-shift/rules';
 import { describeRefusal, formatInstant } from '@single-shift/words';
 import { PlaceInLine } from '../../components/place-in-line';
 import { WriteButton } from '../../components/write-button';
@@ -9,6 +9,7 @@ import { useJoinLine, useWaitlist } from '../../data/waitlist';
 import { useLanguage } from '../../i18n/language';
 import { Callout } from '../../ui/callout';
 import { Text } from '../../ui/text';
+import { useRefusalOf } from './use-refusal';
 
 const TEXT = {
   deadline: (time: string) => ({
@@ -23,9 +24,7 @@ export function ApplyFooter({ posting, onApply }: { posting: Posting; onApply: (
   const { t, language } = useLanguage();
   const now = useNow();
   const candidate = useCandidate();
-  const refusal = candidate
-    ? refusalToApply({ ...candidate, posting }, now)
-    : availabilityRefusal(posting, now);
+  const refusal = useRefusalOf()(posting);
   const entry = useWaitlist().data?.items.find(({ postingId }) => postingId === posting.id);
   const join = useJoinLine(posting.id);
   const mayWait = !entry && candidate && refusalToWait({ ...candidate, posting }, now) === null;

@@ -1,60 +1,36 @@
 import type { Application, Posting } from '@single-shift/api-client';
-import { CATEGORY_LABELS, dotted, fieldName, formatInstant } from '@single-shift/words';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { ApplicationTags } from '../../components/application-tags';
 import { Changes } from '../../components/changes';
-import { HourMeters } from '../../components/hour-meters';
-import { PlaceCard } from '../../components/place-card';
-import { PostingTags } from '../../components/posting-tags';
-import { QueryView } from '../../components/query-view';
+import { NoDataYet } from '../../components/query-view';
+import type { Freshness } from '../../components/offline-banner';
 import { Screen } from '../../components/screen';
+import { WriteButton } from '../../components/write-button';
 import { useActiveApplications } from '../../data/applications';
 import { usePosting } from '../../data/postings';
 import { useLanguage } from '../../i18n/language';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { Column } from '../../ui/layout';
-import { Detail } from '../../ui/rows';
-import { Heading, Text } from '../../ui/text';
 import { ApplyFooter } from './apply-footer';
+import { ApplySeveralSheet } from './apply-several-sheet';
 import { ApplySheet } from './apply-sheet';
-import { PayCard } from './pay-card';
-import { VenueRatingLine } from './venue-rating';
+import { OtherDates } from './other-dates';
+import { PostingDetails } from './posting-details';
+import { ShareButton } from './share-button';
+import { useChosenDates } from './use-chosen-dates';
 
 const TEXT = {
   dayCard: { ja: '当日の案内を見る', en: 'Open the shift day card' },
   applied: { ja: '応募の状況を見る', en: 'See your application' },
+  withThis: (count: number) => ({
+    ja: `この日とほか${count}件に応募する`,
+    en: `Apply for this date and ${count} more`,
+  }),
+  withoutThis: (count: number) => ({
+    ja: `選んだ${count}件に応募する`,
+    en: count === 1 ? 'Apply for the other date' : `Apply for ${count} other dates`,
+  }),
 };
-
-function PostingDetails({ posting }: { posting: Posting }) {
-  const { t, language } = useLanguage();
-  const details = {
-    duties: posting.duties.join('\n'),
-    dressCode: posting.dressCode,
-    whatToBring: posting.whatToBring.join('\n'),
-    employerName: posting.employerName,
-    deadline: formatInstant(posting.deadline, language),
-  };
-  return (
-    <>
-      <PostingTags posting={posting} inFull />
-      <Column gap="none">
-        <Heading size="title">{posting.title}</Heading>
-        <Text quiet>{dotted(posting.venueName, t(CATEGORY_LABELS[posting.category]))}</Text>
-      </Column>
-      <PayCard posting={posting} />
-      <HourMeters day={posting.date} onPress={() => router.push('/hours')} />
-      <Card>
-        {Object.entries(details).map(([field, value]) => (
-          <Detail key={field} label={fieldName(field, language)} value={value} />
-        ))}
-      </Card>
-      <VenueRatingLine venueId={posting.venueId} />
-      <PlaceCard posting={posting} />
-    </>
-  );
-}
 
 function OwnApplicationButton({ application }: { application: Application }) {
   const { t } = useLanguage();
@@ -69,25 +45,49 @@ function OwnApplicationButton({ application }: { application: Application }) {
   );
 }
 
+function LoadedPosting({ posting, source }: { posting: Posting; source: Freshness }) {
+  const { t } = useLanguage();
+  const own = useActiveApplications().find(({ postingId }) => postingId === posting.id);
+  const dates = useChosenDates(posting);
+  const { tickedIds, applying } = dates;
+
+  const several = dates.includesThis ? TEXT.withThis : TEXT.withoutThis;
+  const footer =
+    tickedIds.length > 0 ? (
+      <WriteButton label={t(several(tickedIds.length))} onPress={dates.startApplying} />
+    ) : own ? (
+      <OwnApplicationButton application={own} />
+    ) : (
+      <ApplyFooter posting={posting} onApply={dates.startApplying} />
+    );
+  const actions = (
+    <>
+      {own && <ApplicationTags application={own} />}
+      <ShareButton posting={posting} />
+    </>
+  );
+  return (
+    <Screen source={source} actions={actions} footer={footer}>
+      {own && <Changes application={own} />}
+      <PostingDetails posting={posting}>
+        <OtherDates dates={dates.others} tickedIds={tickedIds} onChange={dates.tick} />
+      </PostingDetails>
+      {applying.length > 1 ? (
+        <ApplySeveralSheet postings={applying} onClose={dates.stopApplying} />
+      ) : (
+        applying[0] && <ApplySheet posting={applying[0]} onClose={dates.stopApplying} />
+      )}
+    </Screen>
+  );
+}
+
 export function PostingScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = usePosting(id);
-  const own = useActiveApplications().find((application) => application.postingId === id);
-  const [isApplying, setIsApplying] = useState(false);
-  const posting = query.data;
-
-  const footer = own ? (
-    <OwnApplicationButton application={own} />
-  ) : (
-    posting && <ApplyFooter posting={posting} onApply={() => setIsApplying(true)} />
-  );
+  if (query.data) return <LoadedPosting key={id} posting={query.data} source={query} />;
   return (
-    <Screen source={query} actions={own && <ApplicationTags application={own} />} footer={footer}>
-      {own && <Changes application={own} />}
-      <QueryView query={query}>{(loaded) => <PostingDetails posting={loaded} />}</QueryView>
-      {isApplying && posting && (
-        <ApplySheet posting={posting} onClose={() => setIsApplying(false)} />
-      )}
+    <Screen source={query}>
+      <NoDataYet query={query} />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { keepShellOffline } from '../../device/offline-shell';
 import { Column } from '../../ui/layout';
 import { useTheme } from '../../ui/theme';
 import { SignedInUpkeep } from './signed-in-upkeep';
+import { useSharedPosting } from './use-shared-posting';
 
 void SplashScreen.preventAutoHideAsync();
 keepShellOffline();
@@ -41,6 +42,7 @@ const STAGES = {
     'statements',
     'messages/[id]',
     'hours',
+    'free-time',
     'conditions/[id]',
   ],
 };
@@ -69,6 +71,7 @@ function Navigator() {
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
+  useSharedPosting(stage && stage === 'signedIn');
 
   if (!stage) {
     return (

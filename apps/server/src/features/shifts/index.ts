@@ -9,6 +9,7 @@ import { crewRoutes } from './crew/routes.ts';
 import { dayNoticeRoutes } from './day-notices/routes.ts';
 import { invariants } from './invariants.ts';
 import { messageRoutes } from './messages/routes.ts';
+import { otherDateRoutes } from './other-dates/routes.ts';
 import { cancelRoutes } from './postings/cancel-routes.ts';
 import { staffPostingRoutes } from './postings/staff-routes.ts';
 import { searchRoutes } from './search/routes.ts';
@@ -65,6 +66,7 @@ export const shifts: Feature = {
     ...cancelRoutes,
     ...dayNoticeRoutes,
     ...crewRoutes,
+    ...otherDateRoutes,
     ...waitlistRoutes,
     ...messageRoutes,
   ],

@@ -1,0 +1,1 @@
+export { FreeTimeScreen as default } from '../features/free-time/free-time-screen';
