@@ -16,6 +16,7 @@ const SERVER_FEATURES = [
   'rates',
   'feedback',
   'calendar',
+  'matching',
   'points',
   'promotions',
   'account',

@@ -26,7 +26,7 @@ test('free hours and busy times are marked on the grid, and saved as they were m
   const day = formatDay(inDays(2), 'en');
   await button(page, 'Add a busy time').click();
   await checkbox(page, day).click();
-  for (const hour of ['08:00–09:00', '23:00–24:00', '00:00–01:00', '03:00–04:00'])
+  for (const hour of ['08:00–09:00', '23:00–24:00', '(+1) 00:00–01:00', '(+1) 03:00–04:00'])
     await checkbox(page, hour).click();
   await button(page, 'Add').click();
   await button(page, `Remove ${day} 08:00–09:00`).click();

@@ -2,6 +2,7 @@ import { TRAINING } from '../../apps/server/test/support/samples.ts';
 import { inDays, startingIn } from '../support/agency.ts';
 import { expect, test } from '../support/test.ts';
 import { apply, button, card, choose, openTab, returnToApp, signIn, text } from './steps.ts';
+import { collectNotifications, shownTitles } from './taps.ts';
 
 test("the server's “full” is shown when someone else was quicker", async ({ page, agency }) => {
   const { id } = await agency.addPosting({ slots: 1 });
@@ -39,17 +40,7 @@ test('a change arrives as one local notification, and shows old beside new', asy
   page,
   agency,
 }) => {
-  await page.addInitScript(() => {
-    const shown: string[] = [];
-    class Notification extends EventTarget {
-      static permission = 'granted';
-      constructor(title: string) {
-        super();
-        shown.push(title);
-      }
-    }
-    Object.assign(globalThis, { Notification, shown });
-  });
+  await collectNotifications(page);
   const [worker, posting] = [await agency.addWorker(), await agency.addPosting()];
   await worker.book(posting.id);
   await signIn(page, worker);
@@ -61,10 +52,7 @@ test('a change arrives as one local notification, and shows old beside new', asy
 
   await expect(async () => {
     await returnToApp(page);
-    expect(await page.evaluate('shown')).toEqual([
-      'Your shift is confirmed',
-      'Your shift has changed',
-    ]);
+    expect(await shownTitles(page)).toEqual(['Your shift is confirmed', 'Your shift has changed']);
   }).toPass();
   await button(page, 'Notifications, 2 unread').click();
   await card(page, 'Your shift has changed').click();

@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { Camera } from 'expo-camera';
 import { Directory } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
+import { router } from 'expo-router';
 import * as SecureStore from 'expo-secure-store';
 import { Linking, Platform } from 'react-native';
 import { launchCamera } from 'react-native-image-picker';
@@ -43,7 +44,7 @@ test('a first run goes from Welcome to an application', async () => {
   await tap('Use my location');
   await tap('Choose a prefecture');
   await tap('Tokyo', 'radio');
-  await tap(/午後の披露宴のサービス/, 'link');
+  await tap(/Featured/, 'link');
   await tap('Apply for this shift');
   await tap('Apply');
   await tap('Go to My shifts');
@@ -66,7 +67,12 @@ test('Search filters, and offers the map only where one can be drawn', async () 
 
 test('Apply is disabled with its reason: an overlap, and no connection', async () => {
   await launch('hanako');
-  await tap(/午後の披露宴のサービス/, 'link');
+  // Home suggests nothing that cannot be applied for.
+  await screen.findAllByRole('link');
+  const { data } = await api.GET('/postings', {
+    params: { query: { words: '午後の披露宴のサービス' } },
+  });
+  await act(() => router.push(`/postings/${data.items[0].id}`));
   await expectText(/This overlaps a shift on/);
   expect(screen.getByRole('button', { name: 'Apply for this shift' })).toBeDisabled();
 

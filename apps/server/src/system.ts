@@ -5,6 +5,7 @@ import { auth, findCaller } from './features/auth/index.ts';
 import { calendar } from './features/calendar/index.ts';
 import { feedback } from './features/feedback/index.ts';
 import { identity } from './features/identity/index.ts';
+import { matching } from './features/matching/index.ts';
 import { monitoring } from './features/monitoring/index.ts';
 import { monthEnd } from './features/month-end/index.ts';
 import { notifications } from './features/notifications/index.ts';
@@ -41,6 +42,7 @@ export const FEATURES = [
   rates,
   feedback,
   calendar,
+  matching,
   points,
   promotions,
   account,

@@ -25,14 +25,14 @@ test.for([
   expect(fitsFreeTime({ weeklyHours, busyBlocks: [] }, at(times))).toBe(fits);
 });
 
-test('with no hour marked, only a busy block that overlaps keeps a shift out', () => {
+test('with no hour marked, only a busy block that overlaps keeps a shift out', async () => {
   const time = fc.constantFrom('00:00', '01:00', '10:00', '15:00', '15:01', '22:00');
   const stretch = fc.record({
     date: fc.integer({ min: -2, max: 2 }).map((days) => addDays(SATURDAY, days)),
     startTime: time,
     endTime: time,
   });
-  fc.assert(
+  await fc.assert(
     fc.property(stretch, stretch, (block, shift) => {
       const fits = fitsFreeTime({ ...NO_FREE_TIME_SET, busyBlocks: [block] }, shift);
       return fits === !overlaps(spanOf(block), spanOf(shift));

@@ -1,4 +1,13 @@
-import { MINUTE_MS, MINUTES_PER_DAY, minutesAfterMidnight, weekdayOf } from './japan-time.ts';
+import {
+  addMs,
+  type Day,
+  HOUR_MS,
+  instantAt,
+  MINUTE_MS,
+  MINUTES_PER_DAY,
+  minutesAfterMidnight,
+  weekdayOf,
+} from './japan-time.ts';
 import { lengthMinutes, type ShiftTimes } from './shift-time.ts';
 
 export type BusyBlock = Omit<ShiftTimes, 'breakMinutes'>;
@@ -17,11 +26,15 @@ export const NO_FREE_TIME_SET: FreeTime = {
 export const hasWeeklyHours = ({ weeklyHours }: FreeTime): boolean =>
   weeklyHours.some((hours) => hours.length > 0);
 
-function isInWeeklyHours({ weeklyHours }: FreeTime, shift: BusyBlock): boolean {
+/** `hour` counts from the start of a Sunday, and may run on into later weeks. */
+const isFreeAt = ({ weeklyHours }: FreeTime, hour: number) =>
+  weeklyHours[Math.floor(hour / 24) % 7]?.includes(hour % 24);
+
+function isInWeeklyHours(freeTime: FreeTime, shift: BusyBlock): boolean {
   const start = weekdayOf(shift.date) * MINUTES_PER_DAY + minutesAfterMidnight(shift.startTime);
   const end = start + lengthMinutes(shift);
   for (let hour = Math.floor(start / 60); hour * 60 < end; hour++) {
-    if (!weeklyHours[Math.floor(hour / 24) % 7]?.includes(hour % 24)) return false;
+    if (!isFreeAt(freeTime, hour)) return false;
   }
   return true;
 }
@@ -41,3 +54,23 @@ function clashes(block: BusyBlock, shift: BusyBlock): boolean {
 export const fitsFreeTime = (freeTime: FreeTime, shift: BusyBlock): boolean =>
   (!hasWeeklyHours(freeTime) || isInWeeklyHours(freeTime, shift)) &&
   !freeTime.busyBlocks.some((block) => clashes(block, shift));
+
+/** When a shift could start and must end, for each stretch of weekly hours on each of these days. */
+export function freeWindowsFrom(freeTime: FreeTime, firstDay: Day, days: number) {
+  const first = weekdayOf(firstDay) * 24;
+  const isFree = (hour: number) => !hasWeeklyHours(freeTime) || isFreeAt(freeTime, hour);
+  const at = (hour: number) => addMs(instantAt(firstDay), (hour - first) * HOUR_MS);
+  const windows = [];
+  for (let start = first; start < first + days * 24; start++) {
+    if (!isFree(start) || (start % 24 > 0 && isFree(start - 1))) continue;
+    const midnight = start - (start % 24) + 24;
+    let end = start + 1;
+    while (end < midnight + 24 && isFree(end)) end++;
+    windows.push({
+      startsFrom: at(start),
+      startsBefore: at(Math.min(end, midnight)),
+      endsBy: at(end),
+    });
+  }
+  return windows;
+}

@@ -71,6 +71,7 @@ export type Refusal =
   | { code: 'already_declined' }
   | { code: 'already_compensated' }
   | { code: 'not_full' }
+  | { code: 'too_many_saved'; maximum: number }
   | { code: 'wrong_status'; currentStatus: ApplicationStatus }
   | { code: 'application_expired' }
   | { code: 'too_late_to_cancel' }

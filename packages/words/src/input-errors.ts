@@ -224,6 +224,11 @@ function wording(problem: InputProblem, name: string): Bilingual {
       return { ja: `${name}が違います。`, en: `${name} is wrong.` };
     case 'unknown':
       return { ja: `${name}が見つかりません。`, en: `${name} was not found.` };
+    case 'never_stored':
+      return {
+        ja: `位置情報は保存しないため、${name}は指定できません。`,
+        en: `${name} cannot be saved, since a position is never stored.`,
+      };
     case 'taken':
       return { ja: `この${name}はすでに使われています。`, en: `${name} is already in use.` };
     case 'wrong_code':

@@ -80,6 +80,11 @@ function wording(refusal: Refusal): Bilingual {
       return { ja: '応募の締切を過ぎています。', en: 'The application deadline has passed.' };
     case 'full':
       return { ja: 'このシフトは満員です。', en: 'This shift is full.' };
+    case 'too_many_saved':
+      return {
+        ja: `保存できる条件とお気に入りは、合わせて${refusal.maximum}件までです。マイページで不要なものを削除してください。`,
+        en: `You can keep ${refusal.maximum} saved searches and favourites in all. Delete one under Me first.`,
+      };
     case 'not_full':
       return {
         ja: '空きがあるので、そのまま応募できます。',

@@ -12,6 +12,10 @@ function destinationOf(notification: Notification): Href {
     case 'offer':
     case 'posting_changed':
       return `/postings/${notification.postingId}`;
+    case 'match':
+      return notification.postingIds.length === 1
+        ? `/postings/${notification.postingIds[0]}?from=alert`
+        : `/matches?ids=${notification.postingIds.join()}`;
     case 'record_reversed':
       return '/shifts?section=confirmed';
     case 'reconfirm':

@@ -1,6 +1,7 @@
 import type { Posting } from '@single-shift/api-client';
 import { dotted, formatDay, formatDistance, formatHours, formatYen } from '@single-shift/words';
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useLanguage } from '../i18n/language';
 import { Card } from '../ui/card';
 import { ClockIcon } from '../ui/icons';
@@ -12,7 +13,7 @@ import { PostingTags } from './posting-tags';
 
 const hourly = (yen: string) => ({ ja: `時給 ${yen}`, en: `${yen}/h` });
 
-export function PostingCard({ posting }: { posting: Posting }) {
+export function PostingCard({ posting, children }: { posting: Posting; children?: ReactNode }) {
   const { t, language } = useLanguage();
   const { distanceMeters } = posting;
   const subtitle = dotted(
@@ -38,6 +39,7 @@ export function PostingCard({ posting }: { posting: Posting }) {
         </Row>
       </Row>
       <PostingTags posting={posting} />
+      {children}
     </Card>
   );
 }

@@ -17,6 +17,7 @@ export const COMMON = {
   settings: { ja: '設定', en: 'Settings' },
   hours: { ja: '働ける時間', en: 'My hours' },
   freeTime: { ja: '空き時間', en: 'My free time' },
+  alerts: { ja: '保存した条件とお気に入り', en: 'Searches and favourites' },
   messages: { ja: '事務局とのメッセージ', en: 'Messages' },
   earnings: { ja: '給与', en: 'Earnings' },
   training: { ja: '研修', en: 'Training' },

@@ -55,16 +55,18 @@ export function Button({
 export function IconButton({
   label,
   icon: Glyph,
+  disabled,
   onPress,
 }: {
   label: string;
   icon: Icon;
+  disabled?: boolean;
   onPress: () => void;
 }) {
   const { colors } = useTheme();
   return (
-    <Tappable aria-label={label} onPress={onPress} style={styles.button}>
-      <Glyph color={colors.text} size={24} />
+    <Tappable aria-label={label} disabled={disabled} onPress={onPress} style={styles.button}>
+      <Glyph color={disabled ? colors.outline : colors.text} size={24} />
     </Tappable>
   );
 }

@@ -28,6 +28,7 @@ export { default as FileTextIcon } from 'lucide-react-native/icons/file-text';
 export { default as GemIcon } from 'lucide-react-native/icons/gem';
 export { default as GiftIcon } from 'lucide-react-native/icons/gift';
 export { default as GraduationCapIcon } from 'lucide-react-native/icons/graduation-cap';
+export { default as HeartIcon } from 'lucide-react-native/icons/heart';
 export { default as HourglassIcon } from 'lucide-react-native/icons/hourglass';
 export { default as HouseIcon } from 'lucide-react-native/icons/house';
 export { default as IdCardIcon } from 'lucide-react-native/icons/id-card';

@@ -57,7 +57,8 @@ export const wholeNumber = (minimum: number, maximum: number) =>
 
 export const decimal = (schema: z.ZodNumber) => typed(readNumber, schema);
 
-export const id = z.uuid();
+/** In lower case, as the database gives it back. */
+export const id = z.uuid().toLowerCase();
 
 export const email = typed(
   normaliseEmail,

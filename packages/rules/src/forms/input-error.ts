@@ -50,6 +50,7 @@ export type InputProblem =
   | { code: 'wrong_password' }
   | { code: 'wrong_clock_code' }
   | { code: 'unknown' }
+  | { code: 'never_stored' }
   | { code: 'taken' }
   | { code: 'wrong_code' };
 

@@ -67,3 +67,16 @@ export const searchQuery = z
     }
   });
 export type SearchQuery = z.output<typeof searchQuery>;
+
+export const positionQuery = z
+  .object({ lat: latitude, lng: longitude })
+  .partial()
+  .refine(
+    ({ lat, lng }) => lat !== undefined || lng === undefined,
+    failing({ code: 'required' }, 'lat'),
+  )
+  .refine(
+    ({ lat, lng }) => lng !== undefined || lat === undefined,
+    failing({ code: 'required' }, 'lng'),
+  );
+export type PositionQuery = z.output<typeof positionQuery>;

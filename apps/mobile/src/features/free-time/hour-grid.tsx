@@ -6,6 +6,8 @@ import { clockTime, markOf, WHOLE_DAY, withHours } from './hours';
 
 export const ALL_DAY = { ja: '終日', en: 'All day' };
 
+const NEXT_DAY = { ja: '翌', en: '(+1) ' };
+
 const COLUMNS = 4;
 const ROWS = Array.from({ length: WHOLE_DAY.length / COLUMNS }, (_, row) =>
   WHOLE_DAY.slice(row * COLUMNS, (row + 1) * COLUMNS),
@@ -19,6 +21,7 @@ interface Props {
 /** One day, hour by hour. */
 export function HourGrid({ hours, onChange }: Props) {
   const { t } = useLanguage();
+  const startOf = (hour: number) => (hour < 24 ? '' : t(NEXT_DAY)) + clockTime(hour % 24);
   return (
     <Column gap="xs">
       <CheckRow
@@ -31,8 +34,8 @@ export function HourGrid({ hours, onChange }: Props) {
           {row.map((hour) => (
             <GridCell
               key={hour}
-              name={`${clockTime(hour % 24)}–${clockTime((hour % 24) + 1)}`}
-              label={`${clockTime(hour % 24)}–`}
+              name={`${startOf(hour)}–${clockTime((hour % 24) + 1)}`}
+              label={`${startOf(hour)}–`}
               mark={hours.includes(hour)}
               onChange={(isMarked) => onChange(withHours(hours, [hour], isMarked))}
             />

@@ -1,16 +1,22 @@
-import { type BusyBlock, type Day, type FreeTime, onTheClock } from '@single-shift/rules';
+import {
+  type BusyBlock,
+  type Day,
+  DAY_PART_HOURS,
+  DAY_PARTS,
+  type FreeTime,
+  onTheClock,
+} from '@single-shift/rules';
+import { DAY_PART_NAMES } from '../../i18n/search';
 
 // A day here runs from 05:00 to 29:00, so that Friday night is all on Friday's row.
 
 const hoursFrom = (first: number, end: number) =>
   Array.from({ length: end - first }, (_, offset) => first + offset);
 
-export const PARTS_OF_DAY = [
-  { name: { ja: '朝', en: 'Morning' }, hours: hoursFrom(5, 12) },
-  { name: { ja: '昼', en: 'Afternoon' }, hours: hoursFrom(12, 17) },
-  { name: { ja: '夕方・夜', en: 'Evening' }, hours: hoursFrom(17, 21) },
-  { name: { ja: '深夜', en: 'Night' }, hours: hoursFrom(21, 29) },
-];
+export const PARTS_OF_DAY = DAY_PARTS.map((part) => {
+  const { from, until } = DAY_PART_HOURS[part];
+  return { name: DAY_PART_NAMES[part], hours: hoursFrom(from, until < from ? until + 24 : until) };
+});
 
 export const WHOLE_DAY = PARTS_OF_DAY.flatMap((part) => part.hours);
 

@@ -2,11 +2,10 @@ import { dayOf } from '@single-shift/rules';
 import { router } from 'expo-router';
 import { HourMeters } from '../../components/hour-meters';
 import { PagedList } from '../../components/paged-list';
-import { PostingCard } from '../../components/posting-card';
 import { Screen } from '../../components/screen';
 import { useNow } from '../../data/clock';
 import { useViewer } from '../../data/me';
-import { useSearch } from '../../data/postings';
+import { useSuggestions } from '../../data/suggestions';
 import { COMMON } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { Button } from '../../ui/button';
@@ -18,12 +17,13 @@ import { AvailablePay } from './available-pay';
 import { HeaderActions } from './header-actions';
 import { LocationCard } from './location-card';
 import { NextShift } from './next-shift';
+import { SuggestionCard } from './suggestion-card';
 
 const TEXT = {
   greeting: (name: string) => ({ ja: `こんにちは、${name}さん`, en: `Hello, ${name}` }),
-  featured: { ja: 'おすすめのシフト', en: 'Featured shifts' },
+  suggested: { ja: 'おすすめのシフト', en: 'Suggested for you' },
   all: { ja: 'すべて見る', en: 'See all' },
-  noneFeatured: { ja: 'いま、おすすめのシフトはありません', en: 'Nothing is featured right now' },
+  none: { ja: 'いま、おすすめのシフトはありません', en: 'Nothing to suggest right now' },
 };
 
 const openSearch = () => router.navigate('/search');
@@ -31,11 +31,7 @@ const openSearch = () => router.navigate('/search');
 export function HomeScreen() {
   const { t } = useLanguage();
   const viewer = useViewer().data;
-  const featured = useSearch({
-    featured: true,
-    prefecture: viewer?.prefecture ?? undefined,
-    eligibleOnly: viewer?.hasLimits || undefined,
-  });
+  const suggested = useSuggestions();
   const header = (
     <>
       <NextShift />
@@ -43,13 +39,13 @@ export function HomeScreen() {
       <HourMeters day={dayOf(useNow())} onPress={() => router.push('/hours')} />
       <LocationCard />
       <Row spread>
-        <Heading>{t(TEXT.featured)}</Heading>
+        <Heading>{t(TEXT.suggested)}</Heading>
         <Button kind="link" label={t(TEXT.all)} onPress={openSearch} />
       </Row>
     </>
   );
   const empty = (
-    <Placeholder icon={SearchIcon} title={t(TEXT.noneFeatured)}>
+    <Placeholder icon={SearchIcon} title={t(TEXT.none)}>
       <Button label={t(COMMON.findShifts)} onPress={openSearch} />
     </Placeholder>
   );
@@ -59,10 +55,10 @@ export function HomeScreen() {
       list
       title={t(TEXT.greeting(viewer?.givenName ?? ''))}
       actions={<HeaderActions />}
-      source={featured}
+      source={suggested}
     >
-      <PagedList query={featured} keyOf={(posting) => posting.id} header={header} empty={empty}>
-        {(posting) => <PostingCard posting={posting} />}
+      <PagedList query={suggested} keyOf={(posting) => posting.id} header={header} empty={empty}>
+        {(posting) => <SuggestionCard suggestion={posting} />}
       </PagedList>
     </Screen>
   );

@@ -13,6 +13,7 @@ import {
   CalendarClockIcon,
   CircleUserRoundIcon,
   GraduationCapIcon,
+  HeartIcon,
   HourglassIcon,
   IdCardIcon,
   LandmarkIcon,
@@ -58,6 +59,8 @@ export function MeScreen() {
           label={t(COMMON.freeTime)}
           onPress={() => router.push('/free-time')}
         />
+        <Divider />
+        <LinkRow icon={HeartIcon} label={t(COMMON.alerts)} onPress={() => router.push('/alerts')} />
         {hasLimits && (
           <>
             <Divider />

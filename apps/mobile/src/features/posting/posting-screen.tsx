@@ -1,6 +1,5 @@
 import type { Application, Posting } from '@single-shift/api-client';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { ApplicationTags } from '../../components/application-tags';
 import { Changes } from '../../components/changes';
 import { NoDataYet } from '../../components/query-view';
@@ -14,6 +13,7 @@ import { Button } from '../../ui/button';
 import { ApplyFooter } from './apply-footer';
 import { ApplySeveralSheet } from './apply-several-sheet';
 import { ApplySheet } from './apply-sheet';
+import { FavouriteButton } from './favourite-button';
 import { OtherDates } from './other-dates';
 import { PostingDetails } from './posting-details';
 import { ShareButton } from './share-button';
@@ -63,6 +63,7 @@ function LoadedPosting({ posting, source }: { posting: Posting; source: Freshnes
   const actions = (
     <>
       {own && <ApplicationTags application={own} />}
+      <FavouriteButton posting={posting} />
       <ShareButton posting={posting} />
     </>
   );

@@ -1,7 +1,9 @@
 import type { Posting } from '@single-shift/api-client';
 import { epochMs } from '@single-shift/rules';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useOtherDates } from '../../data/other-dates';
+import { useCandidate } from '../../data/schedule';
 import { useRefusalOf } from './use-refusal';
 
 /** Which of a job's dates are ticked, and which are in the sheet that applies for them. */
@@ -17,6 +19,15 @@ export function useChosenDates(posting: Posting) {
   const chosen = [...ticked, ...(includesThis ? [posting] : [])].sort(
     (a, b) => epochMs(a.startsAt) - epochMs(b.startsAt),
   );
+
+  // Good shifts go in minutes, so an alert opens its posting ready to be applied for.
+  const [isAlerted, setIsAlerted] = useState(useLocalSearchParams().from === 'alert');
+  const canJudge = useCandidate() !== undefined;
+  if (isAlerted && canJudge) {
+    setIsAlerted(false);
+    setApplying(chosen);
+  }
+
   const latest = (shown: Posting) =>
     [posting, ...others].find(({ id }) => id === shown.id) ?? shown;
   return {

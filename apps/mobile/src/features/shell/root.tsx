@@ -43,6 +43,8 @@ const STAGES = {
     'messages/[id]',
     'hours',
     'free-time',
+    'alerts',
+    'matches',
     'conditions/[id]',
   ],
 };

@@ -7,6 +7,7 @@ import { askForPassword, eraseAccount, lockAccount } from '../auth/index.ts';
 import { dropFeed } from '../calendar/index.ts';
 import { eraseFeedback } from '../feedback/index.ts';
 import { eraseIdentity } from '../identity/index.ts';
+import { eraseSavedSearches } from '../matching/index.ts';
 import { keepLedgerSex } from '../month-end/index.ts';
 import { eraseRecipient } from '../notifications/index.ts';
 import { eraseDisputeWords, forgetPayoutAccounts } from '../pay/index.ts';
@@ -26,6 +27,8 @@ const PERSONAL_TABLES = [
   'notifications',
   'device_tokens',
   'day_notices',
+  'free_times',
+  'saved_searches',
   'messages',
   'hour_disputes',
   'bank_accounts',
@@ -54,6 +57,7 @@ export async function deleteAccount(
     await eraseIdentity(tx, workerId);
     await erasePoints(tx, workerId);
     await dropFeed(tx, workerId);
+    await eraseSavedSearches(tx, workerId);
     await eraseFeedback(tx, workerId);
     await eraseDeclarations(tx, workerId);
     await keepLedgerSex(tx, workerId);

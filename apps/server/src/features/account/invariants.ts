@@ -9,6 +9,8 @@ export const invariants: Invariant[] = [
         select id from workers where not deleted
         union all select worker_id from sessions
         union all select worker_id from recipients
+        union all select worker_id from free_times
+        union all select worker_id from saved_searches
         union all select worker_id from id_documents
         union all select worker_id from bank_accounts
         union all select worker_id from point_balances

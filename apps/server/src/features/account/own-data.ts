@@ -8,6 +8,7 @@ import {
   identitySchema,
   readIdentity,
 } from '../identity/index.ts';
+import { listSavedSearches, savedSearchSchema } from '../matching/index.ts';
 import { notificationSchema, readInbox } from '../notifications/index.ts';
 import { earningSchema, listEarnings, listOwnPayouts, payoutSchema } from '../pay/index.ts';
 import { exchangeSchema, listOwnExchanges, pointEntrySchema, readPoints } from '../points/index.ts';
@@ -32,6 +33,7 @@ export const ownDataSchema = z
     messages: z.array(messageSchema),
     schedule: scheduleSchema,
     freeTime: freeTimeSchema,
+    savedSearches: z.array(savedSearchSchema),
     bankAccount: bankAccountSchema.nullable(),
     applications: z.array(applicationSchema),
     waitlist: z.array(ownPlaceSchema),
@@ -55,6 +57,7 @@ export async function readOwnData(context: Context<SignedIn<WorkerActor>>) {
     messages: await readAll((page) => listOwnMessages(context, page)),
     schedule: await readScheduleOf(context, actor.id),
     freeTime: await readFreeTime(db, actor.id),
+    savedSearches: await listSavedSearches(context),
     bankAccount: await currentBankAccount(db, actor.id),
     applications: await readAll((page) => listOwnApplications(context, page)),
     waitlist: await listOwnPlaces(context),

@@ -9,5 +9,7 @@ export const wholeNotice = sql<Notice>`notice || coalesce(
 
 /** For a query over `notifications` and `recipients`: what the toggles and the hour let through. */
 export const mayBePushed = (now: Date) =>
-  sql<boolean>`case when notice ->> 'type' = 'promotion'
-    then push_promo and ${!isQuietHour(now)} else push_shift end`;
+  sql<boolean>`case notice ->> 'type'
+    when 'promotion' then push_promo and ${!isQuietHour(now)}
+    when 'match' then push_shift and ${!isQuietHour(now)}
+    else push_shift end`;

@@ -33,6 +33,7 @@ export const payloadWith = <Shape extends z.ZodRawShape>(more: Shape) =>
         expiresAt: z.string().nullable().describe('Null once it has lapsed.'),
       })
       .extend(more),
+    z.object({ type: z.literal('match'), postingIds: z.array(z.string()) }).extend(more),
     z.object({ type: z.literal('card_expiring'), expiresOn: z.string() }).extend(more),
     z.object({ type: z.literal('training_cancelled'), sessionId: z.string() }).extend(more),
     z

@@ -4,17 +4,16 @@ import type { Tx } from '../../platform/write.ts';
 import { mailJob, pushJob } from './delivery.ts';
 import type { Notice } from './notice.ts';
 
-/** Puts a notice in each inbox along with the write that it is about, then delivers them. */
-export async function notifyAll(
+/** Puts each worker's notice in their inbox along with the write that it is about, then delivers them. */
+export async function notifyEach(
   tx: Tx,
-  workerIds: string[],
-  notice: Notice,
+  notices: Map<string, Notice>,
   { alsoByMail = false } = {},
 ): Promise<void> {
   const inOrderOfId = tx.db
     .selectFrom('recipients')
     .select('workerId')
-    .where(isAnyOf('workerId', workerIds))
+    .where(isAnyOf('workerId', [...notices.keys()]))
     .orderBy('workerId')
     .forNoKeyUpdate();
   // The rows stay locked until commit, so numbers become visible in order and with no gap.
@@ -29,14 +28,24 @@ export async function notifyAll(
   if (inboxes.length === 0) return;
 
   const batchId = newId();
-  const notifications = inboxes.map((inbox) => ({ id: newId(), ...inbox }));
+  const notifications = inboxes.flatMap((inbox) => {
+    const notice = notices.get(inbox.workerId);
+    return notice ? [{ id: newId(), ...inbox, notice }] : [];
+  });
   await tx.db
     .insertInto('notifications')
-    .values(notifications.map((each) => ({ ...each, batchId, notice, createdAt: tx.now })))
+    .values(notifications.map((each) => ({ ...each, batchId, createdAt: tx.now })))
     .execute();
   await tx.enqueue(pushJob, batchId);
   if (alsoByMail) for (const { id } of notifications) await tx.enqueue(mailJob, id);
 }
+
+export const notifyAll = (
+  tx: Tx,
+  workerIds: string[],
+  notice: Notice,
+  options?: { alsoByMail: boolean },
+) => notifyEach(tx, new Map(workerIds.map((id) => [id, notice])), options);
 
 export const notify = (
   tx: Tx,

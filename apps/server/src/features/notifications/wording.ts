@@ -1,4 +1,4 @@
-import type { ApplicationStatus, Language } from '@single-shift/rules';
+import { type ApplicationStatus, type Language, MAX_POSTINGS_IN_ALERT } from '@single-shift/rules';
 import {
   type Bilingual,
   formatFullDay,
@@ -18,6 +18,13 @@ const STATUS_TITLES: Record<ApplicationStatus, Bilingual> = {
   completed: { ja: '勤務が承認されました', en: 'Your hours were approved' },
   no_show: { ja: '無断欠勤として記録されました', en: 'You were marked as a no-show' },
 };
+
+function matchTitle(count: number): Bilingual {
+  if (count === 1) return { ja: '条件に合う新しいシフト', en: 'A new shift for you' };
+  return count < MAX_POSTINGS_IN_ALERT
+    ? { ja: `条件に合う新しいシフトが${count}件`, en: `${count} new shifts for you` }
+    : { ja: `条件に合う新しいシフトが${count}件以上`, en: `${count} or more new shifts for you` };
+}
 
 function titleOf(notice: Notice): Bilingual {
   switch (notice.type) {
@@ -44,6 +51,8 @@ function titleOf(notice: Notice): Bilingual {
       return notice.expiresAt
         ? { ja: 'キャンセル待ちのシフトに空きが出ました', en: 'A slot has freed for you' }
         : { ja: '確保していた枠の期限が過ぎました', en: 'Your offer has lapsed' };
+    case 'match':
+      return matchTitle(notice.postingIds.length);
     case 'record_reversed':
       return { ja: '勤務の記録が取り消されました', en: 'The record of your shift was taken back' };
     case 'pay_corrected':

@@ -49,7 +49,14 @@ export {
 } from './minimum-wages.ts';
 export { createPosting } from './postings/create.ts';
 export { editPosting } from './postings/edit.ts';
-export { readPublishedPosting } from './postings/view.ts';
+export {
+  postingSchema,
+  readPublishedPosting,
+  readPublishedPostings,
+  withPostings,
+} from './postings/view.ts';
+export { findPostings, toMeters } from './search/find.ts';
+export { chordTo } from './search/walk.ts';
 export { createVenue } from './venues/create.ts';
 export { joinLine } from './waitlist/line.ts';
 export { listOwnPlaces, ownPlaceSchema } from './waitlist/view.ts';

@@ -1,6 +1,13 @@
 import type { Terms } from '@single-shift/rules';
+import type { Notice } from '../../notifications/index.ts';
 
-export const shiftSummary = ({ title, venueName, date, startTime, endTime }: Terms) => ({
+export const shiftSummary = ({
+  title,
+  venueName,
+  date,
+  startTime,
+  endTime,
+}: NonNullable<Notice['shift']>) => ({
   title,
   venueName,
   date,

@@ -71,6 +71,16 @@ export async function readPublishedPosting(db: Db, id: string): Promise<Posting>
   return posting;
 }
 
+export async function readPublishedPostings(db: Db, ids: string[]): Promise<Posting[]> {
+  const published = selectPostings(db).where('publication', '<>', 'draft');
+  const rows = await published
+    .where(isAnyOf('postings.id', ids))
+    .orderBy('startsAt')
+    .orderBy('postings.id')
+    .execute();
+  return rows.map(toPosting);
+}
+
 export const withPostings = <Row extends { postingId: string }>(db: Db, rows: Row[]) =>
   attach(
     rows,

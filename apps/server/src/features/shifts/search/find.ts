@@ -28,7 +28,7 @@ const CURSOR: CursorKeys<Match> = {
   ],
 };
 
-const toMeters = (chord: number): number =>
+export const toMeters = (chord: number): number =>
   Math.round(2 * Math.asin(Math.min(1, chord / 2)) * EARTH_RADIUS_METERS);
 
 export async function findPostings(
