@@ -20,6 +20,7 @@ const SERVER_FEATURES = [
   'points',
   'promotions',
   'account',
+  'retention',
   'attention',
   'monitoring',
 ];

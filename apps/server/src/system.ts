@@ -13,6 +13,7 @@ import { pay } from './features/pay/index.ts';
 import { points } from './features/points/index.ts';
 import { promotions } from './features/promotions/index.ts';
 import { rates } from './features/rates/index.ts';
+import { retention } from './features/retention/index.ts';
 import { schedule } from './features/schedule/index.ts';
 import { shifts } from './features/shifts/index.ts';
 import { training } from './features/training/index.ts';
@@ -25,7 +26,8 @@ import { createHttpServer } from './platform/http/server.ts';
 import { platform } from './platform/index.ts';
 import { checkInvariants } from './platform/invariants.ts';
 import { openJobQueue } from './platform/job-queue.ts';
-import { openVault } from './platform/vault.ts';
+import { checkSealed } from './platform/keys/check-sealed.ts';
+import { followKey, openVault } from './platform/keys/open-vault.ts';
 
 export const FEATURES = [
   platform,
@@ -46,6 +48,7 @@ export const FEATURES = [
   points,
   promotions,
   account,
+  retention,
   attention,
   monitoring,
 ];
@@ -73,15 +76,21 @@ export async function assembleSystem(
   return {
     services,
     createHttpServer: () => createHttpServer(services, FEATURES, findCaller),
-    check: () =>
-      checkInvariants(
+    check: async () => [
+      ...(await checkInvariants(
         db,
         FEATURES.flatMap((feature) => feature.invariants ?? []),
-      ),
+      )),
+      ...(await checkSealed(services)),
+    ],
     async startBackground() {
       const jobs = FEATURES.flatMap((feature) => feature.jobs ?? []);
       const sweeps = FEATURES.flatMap((feature) => feature.sweeps ?? []);
-      stopSweeps = await startBackground(services, jobs, [...sweeps, ...connection.upkeep]);
+      stopSweeps = await startBackground(services, jobs, [
+        ...sweeps,
+        ...connection.upkeep,
+        { name: 'follow the key', everySeconds: 2, run: () => followKey(services) },
+      ]);
     },
     async close() {
       await stopSweeps?.();

@@ -41,6 +41,7 @@ export * from './points.ts';
 export * from './posting-status.ts';
 export * from './promotions.ts';
 export * from './refusal.ts';
+export * from './retention.ts';
 export * from './search.ts';
 export * from './shift-time.ts';
 export * from './staff-roles.ts';

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
-import { S3, S3ServiceException } from '@aws-sdk/client-s3';
+import { NoSuchKey, S3, S3ServiceException } from '@aws-sdk/client-s3';
 import { type Config, OperatorError } from '../platform/config.ts';
-import type { FileStore } from '../platform/providers.ts';
+import { type FileStore, MissingFile } from '../platform/providers.ts';
 
 /** Each file is an object named by its id. Fails at once if the bucket cannot be used. */
 export async function connectToS3(settings: NonNullable<Config['s3']>): Promise<FileStore> {
@@ -28,7 +28,9 @@ export async function connectToS3(settings: NonNullable<Config['s3']>): Promise<
   });
 
   async function bodyOf(Key: string, Range?: string) {
-    const { Body } = await s3.getObject({ Bucket, Key, Range });
+    const { Body } = await s3.getObject({ Bucket, Key, Range }).catch((error: unknown) => {
+      throw error instanceof NoSuchKey ? new MissingFile(`The bucket has no ${Key}`) : error;
+    });
     if (!Body) throw new Error(`The store sent no body for ${Key}`);
     return Body;
   }

@@ -35,5 +35,8 @@ export async function askServer(request: unknown): Promise<Outcome | undefined> 
     () => false,
   );
   if (!isListening) return undefined;
-  return outcomeSchema.parse(await json(connection.end(JSON.stringify(request))));
+  return json(connection.end(JSON.stringify(request))).then(
+    (outcome) => outcomeSchema.parse(outcome),
+    () => ({ ok: false, output: 'The server did not finish the command. Its log may say why.' }),
+  );
 }

@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import path from 'node:path';
 import { STAFF_ROLES } from '@single-shift/rules';
 import { Command, Option } from 'commander';
 import manifest from '../../../../package.json' with { type: 'json' };
@@ -87,6 +88,23 @@ program
   .command('check')
   .description('check the stored data against the invariants')
   .action(() => run('check'));
+
+program
+  .command('backup <file>')
+  .description('write the database and the files to FILE, and a generated key to FILE.key')
+  .action((file: string) => run('backup', { file: path.resolve(file) }));
+
+program
+  .command('restore <file>')
+  .description('fill an empty installation from a backup')
+  .action((file: string) => run('restore', { file: path.resolve(file) }));
+
+program
+  .command('key')
+  .description('manage the encryption key')
+  .command('rotate')
+  .description('encrypt everything again under a new key: NEW_DATA_KEY, or a generated one')
+  .action(() => run('key rotate', { newKey: readConfig(process.env).newDataKey }));
 
 await program.parseAsync().catch((error: unknown) => {
   if (error instanceof OperatorError) program.error(error.message);

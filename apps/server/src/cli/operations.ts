@@ -6,7 +6,9 @@ import {
   readStaffByEmail,
   resetAuthenticator,
 } from '../features/auth/index.ts';
+import { OperatorError } from '../platform/config.ts';
 import { contextFor } from '../platform/context.ts';
+import { rotateKey } from '../platform/keys/rotate.ts';
 import { invalidInput, Problem } from '../platform/problem.ts';
 import type { System } from '../system.ts';
 
@@ -16,6 +18,8 @@ const operationSchema = z.discriminatedUnion('command', [
   staffAccountForm.pick({ email: true }).extend({ command: z.literal('staff reset-totp') }),
   apiTokenForm.extend({ command: z.literal('token add') }),
   z.object({ command: z.literal('check') }),
+  z.object({ command: z.literal(['backup', 'restore']), file: z.string() }),
+  z.object({ command: z.literal('key rotate'), newKey: z.string().optional() }),
 ]);
 export type OperationRequest = { command: z.output<typeof operationSchema>['command'] };
 
@@ -53,11 +57,21 @@ async function dispatch(system: System, request: unknown): Promise<Outcome> {
       };
     case 'check':
       return check(system);
+    // Loaded on demand, so that a server does not carry them.
+    case 'backup':
+      return (await import('../platform/backup/back-up.ts')).backUp(context, operation.file);
+    case 'restore': {
+      const { restore } = await import('../platform/backup/restore.ts');
+      return { ok: true, output: await restore(system.services, operation.file) };
+    }
+    case 'key rotate':
+      return { ok: true, output: await rotateKey(system.services, operation.newKey) };
   }
 }
 
 export const perform = (system: System, request: unknown): Promise<Outcome> =>
   dispatch(system, request).catch((error: unknown) => {
-    if (error instanceof Problem) return { ok: false, output: error.message };
+    if (error instanceof Problem || error instanceof OperatorError)
+      return { ok: false, output: error.message };
     throw error;
   });

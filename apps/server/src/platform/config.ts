@@ -5,6 +5,8 @@ const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('lo
   error: 'expected addresses, CIDR ranges or "loopback", with commas between them',
 });
 
+const key = z.string().min(32, 'expected at least 32 random characters').optional();
+
 const settings = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -13,7 +15,8 @@ const settings = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'expected an address that starts with postgres://')
     .optional(),
-  DATA_KEY: z.string().min(32, 'expected at least 32 random characters').optional(),
+  DATA_KEY: key,
+  NEW_DATA_KEY: z.string().trim().optional().pipe(key),
   S3_BUCKET: z.string().optional(),
   S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
   S3_REGION: z.string().default('ap-northeast-1'),
@@ -93,6 +96,7 @@ export function readConfig(environment: NodeJS.ProcessEnv, { demo = false } = {}
     dataDir: path.resolve(data.DATA_DIR, demo ? 'demo' : ''),
     databaseUrl: demo ? undefined : data.DATABASE_URL,
     dataKey: data.DATA_KEY,
+    newDataKey: data.NEW_DATA_KEY,
     s3: demo ? undefined : s3From(data),
     payoutProvider: data.PAYOUT_PROVIDER ?? (demo ? 'simulated' : 'office'),
     payoutFeeYen: data.PAYOUT_FEE_YEN,

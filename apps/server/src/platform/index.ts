@@ -1,5 +1,5 @@
 import type { Feature } from './feature.ts';
-import { deleteFileJob } from './files.ts';
+import { deleteFileJob, discardUnrecordedFiles } from './files.ts';
 import { appLinkRoutes } from './http/app-links.ts';
 import { healthRoute } from './http/health.ts';
 import { forgetOldKeys } from './idempotency.ts';
@@ -9,5 +9,8 @@ export const platform: Feature = {
   name: 'platform',
   routes: [...appLinkRoutes, healthRoute],
   jobs: [deleteFileJob],
-  sweeps: [{ name: 'forget idempotency keys', everySeconds: 3600, run: forgetOldKeys }],
+  sweeps: [
+    { name: 'forget idempotency keys', everySeconds: 3600, run: forgetOldKeys },
+    { name: 'discard unrecorded files', everySeconds: 3600, run: discardUnrecordedFiles },
+  ],
 };

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Db } from './db/tables.ts';
 import type { Invariant } from './feature.ts';
 
-const EXAMPLES = 5;
+export const EXAMPLES = 5;
 
 export interface Finding {
   statement: string;

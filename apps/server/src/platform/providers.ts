@@ -66,9 +66,12 @@ export interface ByteRange {
   end: number;
 }
 
+export class MissingFile extends Error {}
+
 export interface FileStore {
   /** The file is whole and durable when this resolves. */
   put(id: string, bytes: Uint8Array): Promise<void>;
+  /** Throws `MissingFile` if the store answers that it has no such file. */
   get(id: string): Promise<Uint8Array>;
   read(id: string, range: ByteRange): Promise<Readable>;
   /** Deleting what is already gone succeeds. */

@@ -7,6 +7,7 @@ import { localProviders } from '../../src/adapters/local-providers.ts';
 import { simulatedPayouts } from '../../src/adapters/simulated-payouts.ts';
 import { addApiToken } from '../../src/features/auth/index.ts';
 import { startBackground } from '../../src/platform/background.ts';
+import { restore } from '../../src/platform/backup/restore.ts';
 import { contextFor } from '../../src/platform/context.ts';
 import { createLog } from '../../src/platform/log.ts';
 import { assembleSystem, FEATURES } from '../../src/system.ts';
@@ -18,7 +19,7 @@ import { connectToCopyOf, QUIET_CONFIG } from './template.ts';
 const START = '2027-01-06T09:00+09:00';
 const SATURDAY = '2027-01-09';
 
-async function startApp() {
+export async function startApp({ restoredFrom = '' } = {}) {
   let now = new Date(START);
   const clock = () => now;
   const connection = await connectToCopyOf(inject('template'));
@@ -33,6 +34,7 @@ async function startApp() {
     providers,
   });
   const { services } = system;
+  if (restoredFrom) await restore(services, restoredFrom);
   // Jobs run by themselves. Sweeps wait for `sweep`, so that a test can look just before one.
   await startBackground(
     services,

@@ -15,6 +15,7 @@ export const ACTION_LABELS: Partial<Record<string, Bilingual>> = {
   'staff.disable': { ja: 'スタッフを無効化', en: 'Disabled staff' },
   'staff.enable': { ja: 'スタッフを有効化', en: 'Enabled staff' },
   'token.add': { ja: 'APIトークンを発行', en: 'Added an API token' },
+  'key.rotate': { ja: '暗号鍵を交換', en: 'Rotated the encryption key' },
   'reset_code.issue': { ja: '再設定コードを発行', en: 'Issued a reset code' },
   'venue.create': { ja: '会場を追加', en: 'Added a venue' },
   'venue.edit': { ja: '会場を編集', en: 'Edited a venue' },

@@ -1,5 +1,6 @@
 import type { Feature } from '../../platform/feature.ts';
 import { bankRoutes } from './bank/routes.ts';
+import { discardAbandonedUploads } from './documents/abandoned.ts';
 import { staffDocumentRoutes } from './documents/staff-routes.ts';
 import { workerDocumentRoutes } from './documents/worker-routes.ts';
 import { invariants } from './invariants.ts';
@@ -23,6 +24,6 @@ export { eraseIdentity } from './erase.ts';
 export const identity: Feature = {
   name: 'identity',
   routes: [...workerDocumentRoutes, ...staffDocumentRoutes, ...bankRoutes],
-
+  sweeps: [{ name: 'discard abandoned uploads', everySeconds: 3600, run: discardAbandonedUploads }],
   invariants,
 };

@@ -9,3 +9,4 @@ export {
   postDifference,
   postedPay,
 } from './entries.ts';
+export { forgetEntries } from './forget.ts';

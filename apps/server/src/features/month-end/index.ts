@@ -5,6 +5,7 @@ import { closeRoutes } from './close/routes.ts';
 import { runCloses } from './close/run.ts';
 import { sheetRoutes } from './sheets/routes.ts';
 
+export { forgetLedgerDetails } from './forget.ts';
 export { keepLedgerSex } from './sheets/ledger-sex.ts';
 
 export const monthEnd: Feature = {

@@ -14,6 +14,7 @@ export { raiseToMinimum } from './attendance/raise-to-minimum.ts';
 export { eraseDisputeWords } from './disputes/erase.ts';
 export { earningSchema, listEarnings } from './earnings/list.ts';
 export { isInNoPayout, openEntries } from './earnings/open-entries.ts';
+export { forgetPayments } from './forget.ts';
 export { forgetPayoutAccounts } from './payouts/erase.ts';
 export { fileWaiting, takeOutOfFile, waitsForFile } from './payouts/filing.ts';
 export { waitingPayouts } from './payouts/holds.ts';

@@ -1,4 +1,5 @@
 import { dayOf, paidMinutes, type ShiftTimes, spanOf } from '@single-shift/rules';
+import { sql } from 'kysely';
 import type { Tables } from '../../platform/db/tables.ts';
 import type { Tx } from '../../platform/write.ts';
 
@@ -46,6 +47,17 @@ export async function releaseTime({ db }: Tx, workerId: string, subjectId: strin
     .deleteFrom('heldTimes')
     .where((held) => held.and({ workerId, subjectId }))
     .execute();
+}
+
+export async function releaseTimes({ db }: Tx, holds: { workerId: string; subjectId: string }[]) {
+  const [workers, subjects] = [
+    holds.map((held) => held.workerId),
+    holds.map((held) => held.subjectId),
+  ];
+  await sql`delete from held_times
+    where (worker_id, subject_id) in (select * from unnest(${workers}::uuid[], ${subjects}::uuid[]))`.execute(
+    db,
+  );
 }
 
 /** Once a shift has been worked, its real length counts toward the limits. */

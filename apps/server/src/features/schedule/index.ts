@@ -3,7 +3,7 @@ import { routes } from './routes.ts';
 
 export { eraseDeclarations } from './erase.ts';
 export { freeTimeSchema, readFreeTime, saveFreeTime } from './free-time.ts';
-export { holdShift, holdTraining, recountShift, releaseTime } from './held-times.ts';
+export { holdShift, holdTraining, recountShift, releaseTime, releaseTimes } from './held-times.ts';
 export { storeOtherJob } from './other-jobs.ts';
 export { lookUpCommitments, scheduleAround, scheduleFrom } from './read.ts';
 export { readScheduleOf, scheduleSchema } from './routes.ts';

@@ -25,6 +25,7 @@ export { concludeShift, reopenBooking } from './applications/conclude.ts';
 export { confirm } from './applications/confirm.ts';
 export { decline } from './applications/decline.ts';
 export { eraseApplications } from './applications/erase.ts';
+export { forgetApplications } from './applications/forget.ts';
 export { lockApplication, type LockedApplication } from './applications/lock.ts';
 export { checkBooked } from './applications/move.ts';
 export { noticeAbout, shiftSummary } from './applications/notice.ts';

@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 
 /** Each feature adds the tables that it owns, in its own `tables.ts`. */
 export interface Tables {
@@ -10,7 +10,8 @@ export interface Tables {
     action: string;
     subjectId: string;
   };
-  dataKey: { fingerprint: string };
+  dataKey: { id: Generated<string>; fingerprint: string; sealedLookupKey: Uint8Array | null };
+  storedFiles: { name: string; fileId: string | null; sealed: boolean; createdAt: Date };
   failedJobs: {
     id: string;
     name: string;

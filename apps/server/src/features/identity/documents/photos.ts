@@ -1,11 +1,10 @@
 import type { PhotoSide } from '@single-shift/rules';
 import type { Context } from '../../../platform/context.ts';
 import type { Db } from '../../../platform/db/tables.ts';
-import { deleteFileJob } from '../../../platform/files.ts';
+import { discardFiles, readSealedFile } from '../../../platform/files.ts';
 import { notFound } from '../../../platform/problem.ts';
 import { type Tx, write } from '../../../platform/write.ts';
 
-/** Out of reach at commit, and off the disk once their jobs have run. */
 export async function discardPhotos(
   tx: Tx,
   which: { workerId: string; side?: PhotoSide },
@@ -15,7 +14,10 @@ export async function discardPhotos(
     .where((photo) => photo.and(which))
     .returning('fileId')
     .execute();
-  for (const { fileId } of photos) await tx.enqueue(deleteFileJob, fileId);
+  await discardFiles(
+    tx,
+    photos.map((photo) => photo.fileId),
+  );
 }
 
 export async function uploadedSides(db: Db, workerId: string): Promise<PhotoSide[]> {
@@ -38,5 +40,5 @@ export async function viewPhoto(context: Context, workerId: string, side: PhotoS
     .where('submittedAt', 'is not', null)
     .executeTakeFirstOrThrow(notFound);
   await write(context, 'identity.view_photo', async () => workerId);
-  return context.vault.open(await context.providers.files.get(fileId), fileId);
+  return readSealedFile(context, fileId);
 }

@@ -33,22 +33,14 @@ export async function uploadPhoto(
   side: PhotoSide,
   upload: Buffer,
 ) {
-  const { actor, vault } = context;
-  if (workerId !== actor.id) throw notFound();
+  if (workerId !== context.actor.id) throw notFound();
   // Asked first too, so that a photo which we must not hold never touches the disk.
   await write(context, 'identity.upload', (tx) => checkSideIsWanted(tx, workerId, side));
 
-  const photo = await cleanPhoto(upload);
-  await storeFile(
-    context,
-    (fileId) => vault.seal(photo, fileId),
-    (fileId) =>
-      write(context, 'identity.upload', async (tx) => {
-        await checkSideIsWanted(tx, workerId, side);
-        await vault.bind(tx.db);
-        await discardPhotos(tx, { workerId, side });
-        await tx.db.insertInto('idPhotos').values({ workerId, side, fileId }).execute();
-        return fileId;
-      }),
-  );
+  const photo = { bytes: await cleanPhoto(upload), sealed: true };
+  await storeFile(context, 'identity.upload', photo, async (tx, fileId) => {
+    await checkSideIsWanted(tx, workerId, side);
+    await discardPhotos(tx, { workerId, side });
+    await tx.db.insertInto('idPhotos').values({ workerId, side, fileId }).execute();
+  });
 }
