@@ -102,8 +102,9 @@ export async function printed(page: Page, action: () => Promise<void>): Promise<
   await page.evaluate(() => {
     new MutationObserver(([change]) => {
       const source = change.addedNodes[0]?.srcdoc;
-      if (source)
-        window.printedText = new DOMParser().parseFromString(source, 'text/html').body.textContent;
+      if (!source) return;
+      window.printedSource = source;
+      window.printedText = new DOMParser().parseFromString(source, 'text/html').body.textContent;
     }).observe(document.body, { childList: true });
   });
   await action();

@@ -1,3 +1,4 @@
+import fs from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
 import { appCode } from '../../apps/server/test/support/app-code.ts';
 import { expect } from '../support/test.ts';
@@ -103,4 +104,33 @@ export async function writePosting(page: Page, venue: string, values: Record<str
     'Hourly pay': '¥1,400',
     ...values,
   });
+}
+
+export const follow = (scope: Scope, name: string | RegExp) =>
+  scope.getByRole('link', { name, exact: true }).click();
+
+export const pickFile = (page: Page, text: string) =>
+  page
+    .locator('[type=file]')
+    .setInputFiles({ name: 'orders.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+
+/** Counts, in the page itself, every click, every field filled and every file picked from now on. */
+export async function countActions(page: Page) {
+  const counter = { actions: 0 };
+  await page.exposeFunction('countAction', () => counter.actions++);
+  await page.evaluate(() => {
+    addEventListener('pointerdown', () => window.countAction(), true);
+    addEventListener(
+      'input',
+      ({ target }) => target.type === 'checkbox' || window.countAction(),
+      true,
+    );
+  });
+  return counter;
+}
+
+export async function download(page: Page, name: string): Promise<Buffer> {
+  const saved = page.waitForEvent('download');
+  await follow(page, name);
+  return fs.readFile(await (await saved).path());
 }

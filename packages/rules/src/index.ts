@@ -13,6 +13,7 @@ export * from './estimated-pay.ts';
 export * from './forms/account.ts';
 export * from './forms/attendance.ts';
 export * from './forms/bank-account.ts';
+export * from './forms/bulk-posting.ts';
 export * from './forms/crew.ts';
 export * from './forms/day-notices.ts';
 export * as fields from './forms/fields.ts';

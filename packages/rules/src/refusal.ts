@@ -1,5 +1,6 @@
 import type { ApplicationStatus } from './application-status.ts';
 import type { Ties } from './deletion.ts';
+import type { InputError } from './forms/input-error.ts';
 import type { HourLimit } from './hour-limits.ts';
 import type { PhotoSide } from './identity.ts';
 import type { Day, TimeOfDay } from './japan-time.ts';
@@ -87,6 +88,7 @@ export type Refusal =
   | { code: 'cost_changed'; costYen: number }
   | { code: 'table_in_force' }
   | { code: 'already_published' }
+  | { code: 'copy_refused'; date: Day; reason: InputError }
   | { code: 'not_published' }
   | { code: 'venue_in_use' }
   | { code: 'not_shift_day' }
@@ -109,6 +111,7 @@ export type Refusal =
 /** Every way in which a request can fail before a rule sees it. */
 export type Fault =
   | { code: 'invalid_input' }
+  | { code: 'import_refused'; errorCount: number }
   | { code: 'malformed_request' }
   | { code: 'body_too_large'; limitKilobytes: number }
   | { code: 'range_not_satisfiable' }

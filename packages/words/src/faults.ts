@@ -5,6 +5,11 @@ function wording(fault: Fault): Bilingual {
   switch (fault.code) {
     case 'invalid_input':
       return { ja: '入力内容を確認してください。', en: 'Check what you entered.' };
+    case 'import_refused':
+      return {
+        ja: `エラーが${fault.errorCount}件あるため、1件も取り込んでいません。`,
+        en: `Nothing was imported, since the file has errors (${fault.errorCount}).`,
+      };
     case 'malformed_request':
       return {
         ja: 'リクエストを読み取れません。正しいJSONを application/json で送ってください。',

@@ -7,6 +7,7 @@ export * from './faults.ts';
 export * from './field-names.ts';
 export * from './format.ts';
 export * from './html.ts';
+export * from './import-headers.ts';
 export * from './input-errors.ts';
 export * from './labels.ts';
 export * from './lawful-work.ts';

@@ -7,6 +7,7 @@ import {
 import type { Bilingual } from './bilingual.ts';
 import { fieldName } from './field-names.ts';
 import { formatNumber, formatYen } from './format.ts';
+import { importWording } from './import-errors.ts';
 
 function wording(problem: InputProblem, name: string): Bilingual {
   switch (problem.code) {
@@ -236,6 +237,8 @@ function wording(problem: InputProblem, name: string): Bilingual {
         ja: `${name}が違うか、有効期限が切れています。`,
         en: `${name} is wrong or has expired.`,
       };
+    default:
+      return importWording(problem, name);
   }
 }
 

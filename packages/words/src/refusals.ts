@@ -2,6 +2,7 @@ import { type HourLimit, type Language, type Refusal, tiesLeft } from '@single-s
 import type { Bilingual } from './bilingual.ts';
 import { describeTie } from './deletion.ts';
 import { formatDay, formatDuration, formatFullDay, formatShiftTime, formatYen } from './format.ts';
+import { describeInputError } from './input-errors.ts';
 import { APPLICATION_STATUS_LABELS } from './labels.ts';
 import { HOUR_LIMIT_LABELS, WORK_DOCUMENT_LABELS } from './lawful-work.ts';
 import { wordPayRefusal } from './pay-refusals.ts';
@@ -169,6 +170,13 @@ function wording(refusal: Refusal): Bilingual {
         ja: '適用中の税額表は変更できません。新しい適用日で登録してください。',
         en: 'A tax table that has come into force cannot change. Add one with a new date.',
       };
+    case 'copy_refused': {
+      const { date, reason } = refusal;
+      return {
+        ja: `${formatDay(date, 'ja')}にはコピーできません。${describeInputError(reason, 'ja')}`,
+        en: `It cannot be copied to ${formatDay(date, 'en')}. ${describeInputError(reason, 'en')}`,
+      };
+    }
     case 'already_published':
       return { ja: 'この求人はすでに公開されています。', en: 'This posting is already published.' };
     case 'not_published':

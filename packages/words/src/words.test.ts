@@ -72,7 +72,7 @@ test('every field that a person fills in has a Japanese name', () => {
     rules.postingForm.in,
   ];
   const fields = forms.flatMap((form) => Object.keys(form.shape));
-  expect(fields.filter((field) => fieldName(field, 'ja') === field)).toEqual(['draft']);
+  expect(fields.filter((field) => fieldName(field, 'ja') === field)).toEqual([]);
 });
 
 test("a form's errors name their field", () => {

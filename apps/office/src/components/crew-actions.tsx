@@ -47,29 +47,42 @@ function ReplacementFields({ posting }: { posting: StaffPosting }) {
   );
 }
 
+/** One message to everyone booked on those of these postings that are not yet over. */
+export function AnnounceDialog({ postings }: { postings: StaffPosting[] }) {
+  const { t, language } = useLanguage();
+  const now = useNow();
+  const staffed = postings.filter(
+    ({ filled, waitingCount, endsAt }) => filled > waitingCount && new Date(endsAt) > now,
+  );
+  if (staffed.length === 0) return null;
+  return (
+    <FormDialog
+      label={t(TEXT.announce)}
+      button={PLAIN}
+      schema={messageForm}
+      defaults={{}}
+      send={(values, key) =>
+        Promise.all(staffed.map(({ id }) => announceToCrew(id, values, key + id)))
+      }
+    >
+      <LongTextField
+        name="body"
+        label={fieldName('message', language)}
+        description={t(TEXT.announceNote)}
+      />
+    </FormDialog>
+  );
+}
+
 /** For a posting that is not yet over. */
 export function CrewActions({ posting }: { posting: StaffPosting }) {
-  const { t, language } = useLanguage();
-  const { id, status, endsAt, filled, waitingCount } = posting;
+  const { t } = useLanguage();
+  const { id, status, endsAt } = posting;
   const now = useNow();
   if (new Date(endsAt) <= now || status === 'draft') return null;
   return (
     <>
-      {filled > waitingCount && (
-        <FormDialog
-          label={t(TEXT.announce)}
-          button={PLAIN}
-          schema={messageForm}
-          defaults={{}}
-          send={(values, key) => announceToCrew(id, values, key)}
-        >
-          <LongTextField
-            name="body"
-            label={fieldName('message', language)}
-            description={t(TEXT.announceNote)}
-          />
-        </FormDialog>
-      )}
+      <AnnounceDialog postings={[posting]} />
       <FormDialog
         label={t(TEXT.replace)}
         button={PLAIN}

@@ -3,6 +3,7 @@ import { dotted, formatShiftTime } from '@single-shift/words';
 import { useLanguage } from '../i18n/language.ts';
 import { TextLink } from '../ui/links.tsx';
 import { TwoLines } from '../ui/page.tsx';
+import { EventLink } from './event-link.tsx';
 
 export function PostingCell({
   posting,
@@ -13,7 +14,14 @@ export function PostingCell({
 }) {
   const { language } = useLanguage();
   return (
-    <TwoLines under={dotted(formatShiftTime(posting, language), posting.venueName)}>
+    <TwoLines
+      under={
+        <>
+          {dotted(formatShiftTime(posting, language), posting.venueName)}
+          <EventLink posting={posting} />
+        </>
+      }
+    >
       <TextLink to={to} params={{ id: posting.id }}>
         {posting.title}
       </TextLink>

@@ -3,13 +3,13 @@ import type { Approval, Correction, ManualClock } from '@single-shift/rules';
 import { api, asJson, byId, once } from './api.ts';
 import { FRESH, LIVE, usePaged } from './use-paged.ts';
 
-const rosterPage = (id: string, cursor?: string) =>
+const rosterPage = (id: string, cursor?: string, wholeEvent?: boolean) =>
   api.GET('/staff/postings/{id}/roster', {
-    params: { path: { id }, query: { cursor, limit: 100 } },
+    params: { path: { id }, query: { cursor, wholeEvent, limit: 100 } },
   });
 
-export const useRoster = (id: string) =>
-  usePaged(['roster', id], (cursor) => rosterPage(id, cursor), LIVE);
+export const useRoster = (id: string, wholeEvent: boolean) =>
+  usePaged(['roster', id, wholeEvent], (cursor) => rosterPage(id, cursor, wholeEvent), LIVE);
 
 export async function wholeRoster(id: string, cursor?: string): Promise<RosterLine[]> {
   const { items, nextCursor } = await unwrap(rosterPage(id, cursor));

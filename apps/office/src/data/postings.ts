@@ -11,6 +11,9 @@ export const usePostings = (filter: QueryOf<'/staff/postings'>) =>
     FRESH,
   );
 
+/** A posting and the other roles of its event. */
+export const useRoles = (id: string) => usePostings({ eventOf: id, limit: 100 });
+
 export const usePosting = (id: string) =>
   useQuery({
     queryKey: ['posting', id],

@@ -8,6 +8,8 @@ export const COMMON = {
   past: { ja: '過去', en: 'Past' },
   minutes: { ja: '分', en: 'min' },
   openHours: { ja: '勤怠を開く', en: 'Open hours' },
+  roster: { ja: '出勤簿', en: 'Roster' },
+  noApplicants: { ja: '応募はまだありません。', en: 'Nobody has applied yet.' },
   status: { ja: '状態', en: 'Status' },
   actions: { ja: '操作', en: 'Actions' },
   when: { ja: '日時', en: 'When' },

@@ -29,7 +29,25 @@ const pages = [
   }),
   createRoute({
     getParentRoute,
+    path: '/postings/week',
+    validateSearch: z.object({ date: optional(fields.day) }),
+    component: lazy(() => import('../features/postings/week-page.tsx'), 'WeekPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/postings/import',
+    staticData: { role: 'coordinator' },
+    component: lazy(() => import('../features/import/import-page.tsx'), 'ImportPage'),
+  }),
+  createRoute({
+    getParentRoute,
+    path: '/postings/$id/event',
+    component: lazy(() => import('../features/postings/event-page.tsx'), 'EventPage'),
+  }),
+  createRoute({
+    getParentRoute,
     path: '/postings/new',
+    validateSearch: z.object({ beside: optional(fields.id) }),
     staticData: { role: 'coordinator' },
     component: lazy(() => import('../features/postings/new-posting-page.tsx'), 'NewPostingPage'),
   }),
@@ -59,6 +77,7 @@ const pages = [
   createRoute({
     getParentRoute,
     path: '/attendance/$id',
+    validateSearch: z.object({ wholeEvent: optional(z.boolean()) }),
     component: lazy(() => import('../features/attendance/roster-page.tsx'), 'RosterPage'),
   }),
   createRoute({

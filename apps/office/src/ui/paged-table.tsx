@@ -1,11 +1,12 @@
 import { Button, Table, Text, VisuallyHidden } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { Paged } from '../data/use-paged.ts';
 import { useLanguage } from '../i18n/language.ts';
 import classes from './paged-table.module.css';
 import { QueryView } from './query-view.tsx';
 
 const MORE = { ja: 'さらに表示', en: 'Show more' };
+const ROWS_AT_FIRST = 100;
 
 export interface Column<Item> {
   header: string;
@@ -14,18 +15,14 @@ export interface Column<Item> {
   kind?: 'figure' | 'actions';
 }
 
-interface Props<Item> {
-  list: Paged<Item>;
+interface Layout<Item> {
   keyOf: (item: Item) => string;
   columns: (Column<Item> | false)[];
-  /** What to say when there is nothing. */
-  empty: string;
 }
 
-export function PagedTable<Item>({ list: { query, items }, keyOf, columns, empty }: Props<Item>) {
-  const { t } = useLanguage();
+function ItemTable<Item>({ items, keyOf, columns }: Layout<Item> & { items: Item[] }) {
   const shown = columns.filter((column) => column !== false);
-  const table = (
+  return (
     <Table className={classes.table} verticalSpacing="xs">
       <Table.Thead>
         <Table.Tr>
@@ -53,26 +50,52 @@ export function PagedTable<Item>({ list: { query, items }, keyOf, columns, empty
       </Table.Tbody>
     </Table>
   );
+}
+
+function MoreButton(button: { loading?: boolean; onClick: () => unknown }) {
+  const { t } = useLanguage();
+  return (
+    <Button variant="subtle" {...button}>
+      {t(MORE)}
+    </Button>
+  );
+}
+
+export const NextPageButton = ({ query }: Pick<Paged<unknown>, 'query'>) =>
+  query.hasNextPage && (
+    <MoreButton loading={query.isFetchingNextPage} onClick={() => query.fetchNextPage()} />
+  );
+
+/** For a list that is all at hand, and may be too long to draw at once. */
+export function LongTable<Item>({ items, ...layout }: Layout<Item> & { items: Item[] }) {
+  const [count, setCount] = useState(ROWS_AT_FIRST);
+  return (
+    <>
+      <ItemTable items={items.slice(0, count)} {...layout} />
+      {items.length > count && <MoreButton onClick={() => setCount(count * 2)} />}
+    </>
+  );
+}
+
+interface Props<Item> extends Layout<Item> {
+  list: Paged<Item>;
+  /** What to say when there is nothing. */
+  empty: string;
+}
+
+export function PagedTable<Item>({ list: { query, items }, empty, ...layout }: Props<Item>) {
   return (
     <QueryView query={query}>
       {() => (
         <>
           {items.length > 0 ? (
-            table
+            <ItemTable items={items} {...layout} />
           ) : (
             <Text c="dimmed" ta="center" py="lg">
               {empty}
             </Text>
           )}
-          {query.hasNextPage && (
-            <Button
-              variant="subtle"
-              loading={query.isFetchingNextPage}
-              onClick={() => query.fetchNextPage()}
-            >
-              {t(MORE)}
-            </Button>
-          )}
+          <NextPageButton query={query} />
         </>
       )}
     </QueryView>

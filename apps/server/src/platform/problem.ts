@@ -14,6 +14,7 @@ const FAULT_STATUSES: Record<Fault['code'], number> = {
   body_too_large: 413,
   range_not_satisfiable: 416,
   invalid_input: 422,
+  import_refused: 422,
   idempotency_key_reused: 422,
   too_many_attempts: 429,
   server_error: 500,
@@ -43,8 +44,13 @@ export class Problem extends Error {
 export const refused = (refusal: Refusal): Problem =>
   new Problem(409, refusal, (language) => describeRefusal(refusal, language));
 
-export const failed = (fault: Fault): Problem =>
-  new Problem(FAULT_STATUSES[fault.code], fault, (language) => describeFault(fault, language));
+export const failed = (fault: Fault, errors?: InputError[]): Problem =>
+  new Problem(
+    FAULT_STATUSES[fault.code],
+    fault,
+    (language) => describeFault(fault, language),
+    errors,
+  );
 
 export const notFound = (): Problem => failed({ code: 'not_found' });
 

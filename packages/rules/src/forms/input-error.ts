@@ -1,7 +1,33 @@
 import type { z } from 'zod';
 
+/** What can be wrong with a spreadsheet, one of its columns or one of its cells. */
+export type ImportProblem =
+  | { code: 'not_a_spreadsheet' }
+  | { code: 'old_or_locked_workbook' }
+  | { code: 'unpacks_too_large'; megabytes: number }
+  | { code: 'too_many_cells' }
+  | { code: 'too_many_rows'; maximum: number }
+  | { code: 'unclosed_quote'; row: number }
+  | { code: 'no_rows' }
+  | { code: 'several_sheets'; sheets: string[] }
+  | { code: 'missing_column' }
+  | { code: 'repeated_column' }
+  | { code: 'extra_cells' }
+  | { code: 'repeated_row'; firstRow: number }
+  | { code: 'formula_error' }
+  | { code: 'no_year' }
+  | { code: 'ambiguous_date' }
+  | { code: 'wrong_weekday' }
+  | { code: 'ambiguous_number' }
+  | { code: 'ambiguous_duration' }
+  | { code: 'not_yes_or_no' }
+  | { code: 'not_one_of'; choices: string[] }
+  | { code: 'unknown_venue' }
+  | { code: 'ambiguous_venue' };
+
 /** What is wrong with one field, with the figure that would be right. */
 export type InputProblem =
+  | ImportProblem
   | { code: 'required' }
   | { code: 'invalid' }
   | { code: 'too_short'; minimum: number }

@@ -25,6 +25,11 @@ import { failing } from './input-error.ts';
 const postingFields = z.object({
   venueId: id,
   title: requiredText(100),
+  eventName: freeText(100)
+    .default('')
+    .describe(
+      'Postings of one venue and day that share it are the roles of one event. Workers never see it.',
+    ),
   category: z.enum(CATEGORIES),
   date: day,
   startTime: timeOfDay,

@@ -2,22 +2,25 @@ import { Button, Checkbox, Group } from '@mantine/core';
 import type { StaffPosting } from '@single-shift/api-client';
 import { fullName, sumOf, takesClocking } from '@single-shift/rules';
 import { dotted, formatDay, formatHours, formatYen } from '@single-shift/words';
-import { useParams } from '@tanstack/react-router';
-import { CrewActions } from '../../components/crew-actions.tsx';
+import { useParams, useSearch } from '@tanstack/react-router';
+import { AnnounceDialog, CrewActions } from '../../components/crew-actions.tsx';
+import { EventLink } from '../../components/event-link.tsx';
+import { fillOf } from '../../components/fill.ts';
+import { TextLink } from '../../ui/links.tsx';
 import { WorkerCell } from '../../components/worker-cell.tsx';
 import { useRoster } from '../../data/attendance.ts';
 import { useNow } from '../../data/clock.ts';
-import { usePosting } from '../../data/postings.ts';
+import { usePosting, useRoles } from '../../data/postings.ts';
 import { useMay } from '../../data/session.ts';
 import { COMMON, PAGES } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { ActionButton } from '../../ui/action-button.tsx';
-import { Figures, Page, Section } from '../../ui/page.tsx';
+import { Figures, Page, Section, TwoLines } from '../../ui/page.tsx';
 import { PagedTable } from '../../ui/paged-table.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 import { ClockCell } from './clock-cell.tsx';
 import { HoursCell } from './hours-cell.tsx';
-import { printSheet } from './print-sheet.ts';
+import { printSheets } from './print-sheet.ts';
 import { RowActions } from './row-actions.tsx';
 import { RowStatus } from './row-status.tsx';
 import { SetTimesDialog } from './set-times-dialog.tsx';
@@ -45,14 +48,17 @@ function shownPay({ isOpen, yen, line }: SheetRow): string {
   return typeof shown === 'number' ? formatYen(shown) : '—';
 }
 
-function Roster({ posting }: { posting: StaffPosting }) {
+/** With `roles`, it is the roster of the posting's whole event. */
+function Roster({ posting, roles }: { posting: StaffPosting; roles?: StaffPosting[] }) {
   const { t, language } = useLanguage();
   const now = useNow();
   const mayManage = useMay()('coordinator');
-  const mayRecord = mayManage && new Date(posting.startsAt) <= now;
-  const roster = useRoster(posting.id);
+  const published = (roles ?? [posting]).filter(({ status }) => status !== 'draft');
+  const { confirmed, slots } = fillOf(published);
+  const mayRecord = mayManage && published.some(({ startsAt }) => new Date(startsAt) <= now);
+  const roster = useRoster(posting.id, roles !== undefined);
   const presentCount = roster.items.filter(({ application }) => application.clockedInAt).length;
-  const { rowOf, approve } = useRosterSheet(new Date(posting.endsAt) <= now, presentCount > 0);
+  const { rowOf, approve } = useRosterSheet(now, presentCount > 0);
   const rows = roster.items.map(rowOf);
   const [open, ticked] = [rows.filter((row) => row.isOpen), rows.filter((row) => row.isTicked)];
 
@@ -88,19 +94,34 @@ function Roster({ posting }: { posting: StaffPosting }) {
           onChange={({ target }) => tick(target.checked)}
         />
       )}
-      <WorkerCell worker={application.worker} on={posting.date} />
+      <TwoLines
+        under={
+          roles && (
+            <TextLink to="/attendance/$id" params={{ id: application.postingId }} fw={400}>
+              {application.posting.title}
+            </TextLink>
+          )
+        }
+      >
+        <WorkerCell worker={application.worker} on={posting.date} />
+      </TwoLines>
     </Group>
   );
   return (
     <Page
-      title={`${posting.title} ${formatHours(posting, language)}`}
-      above={dotted(t(PAGES.attendance), formatDay(posting.date, language), posting.venueName)}
+      title={roles ? posting.eventName : `${posting.title} ${formatHours(posting, language)}`}
+      above={
+        <>
+          {dotted(t(PAGES.attendance), formatDay(posting.date, language), posting.venueName)}
+          <EventLink posting={posting} />
+        </>
+      }
       actions={
         mayManage &&
-        posting.status !== 'draft' && (
+        published.length > 0 && (
           <>
-            <CrewActions posting={posting} />
-            <ActionButton size="sm" variant="default" run={() => printSheet(posting, language)}>
+            {roles ? <AnnounceDialog postings={roles} /> : <CrewActions posting={posting} />}
+            <ActionButton size="sm" variant="default" run={() => printSheets(published, language)}>
               {t(TEXT.print)}
             </ActionButton>
           </>
@@ -109,7 +130,7 @@ function Roster({ posting }: { posting: StaffPosting }) {
     >
       <Figures
         figures={[
-          [t(TEXT.booked), `${posting.filled - posting.waitingCount} / ${posting.slots}`],
+          [t(TEXT.booked), `${confirmed} / ${slots}`],
           [t(TEXT.present), presentCount],
           [t(TEXT.open), open.length],
           [t(TEXT.openPay), payOf(open)],
@@ -144,7 +165,12 @@ function Roster({ posting }: { posting: StaffPosting }) {
   );
 }
 
+const EventRoster = ({ posting }: { posting: StaffPosting }) => (
+  <Roster posting={posting} roles={useRoles(posting.id).items} />
+);
+
 export function RosterPage() {
   const { id } = useParams({ from: '/attendance/$id' });
-  return <QueryView query={usePosting(id)}>{(posting) => <Roster posting={posting} />}</QueryView>;
+  const Shown = useSearch({ from: '/attendance/$id' }).wholeEvent ? EventRoster : Roster;
+  return <QueryView query={usePosting(id)}>{(posting) => <Shown posting={posting} />}</QueryView>;
 }

@@ -17,7 +17,7 @@ interface Edit {
 export type SheetRow = ReturnType<ReturnType<typeof useRosterSheet>['rowOf']>;
 
 /** The hours that are being typed into a roster, and their approval. */
-export function useRosterSheet(isOver: boolean, isClocked: boolean) {
+export function useRosterSheet(now: Date, isClocked: boolean) {
   const { language } = useLanguage();
   const errorText = useErrorText();
   const [edits, setEdits] = useState<Record<string, Edit>>({});
@@ -25,7 +25,8 @@ export function useRosterSheet(isOver: boolean, isClocked: boolean) {
     setEdits((all) => ({ ...all, [id]: { ...all[id], ...change } }));
 
   function rowOf(line: RosterLine) {
-    const { id, status, dayNotice, clockedOutAt } = line.application;
+    const { id, status, dayNotice, clockedOutAt, posting } = line.application;
+    const isOver = new Date(posting.endsAt) <= now;
     // The plan is a fair guess only once the shift is over, on a crew that does not clock, and not
     // for someone who sent a notice.
     const isKnown = clockedOutAt !== null || (isOver && !isClocked && dayNotice === null);

@@ -1,6 +1,6 @@
 import { Button } from '@mantine/core';
 import type { StaffPosting } from '@single-shift/api-client';
-import { dayOf, postingEditForm, timeOf } from '@single-shift/rules';
+import { postingEditForm } from '@single-shift/rules';
 import { useNavigate, useParams } from '@tanstack/react-router';
 import { PageForm } from '../../components/page-form.tsx';
 import { editPosting, usePosting } from '../../data/postings.ts';
@@ -10,6 +10,7 @@ import { Page } from '../../ui/page.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 import { Callout } from '../../ui/tag.tsx';
 import { useSchemaForm } from '../../ui/use-schema-form.ts';
+import { toFormValues } from './form-values.ts';
 import { PostingFields } from './posting-fields.tsx';
 
 const TEXT = {
@@ -22,17 +23,6 @@ const TEXT = {
     en: 'Load the latest, keeping my changes',
   },
 };
-
-const toFormValues = (posting: StaffPosting) => ({
-  ...posting,
-  duties: posting.duties.join('\n'),
-  whatToBring: posting.whatToBring.join('\n'),
-  // A deadline at the start is left blank, so that it follows the start.
-  deadline:
-    posting.deadline === posting.startsAt
-      ? ''
-      : `${dayOf(posting.deadline)}T${timeOf(posting.deadline)}`,
-});
 
 function PostingEditor({ posting }: { posting: StaffPosting }) {
   const { t } = useLanguage();
@@ -68,7 +58,7 @@ function PostingEditor({ posting }: { posting: StaffPosting }) {
   return (
     <Page title={posting.title} above={t(COMMON.edit)}>
       <PageForm state={state} buttons={buttons}>
-        <PostingFields posting={posting} />
+        <PostingFields venue={posting} />
         {posting.filled > 0 && <Callout tone="notice">{t(TEXT.willTell(posting.filled))}</Callout>}
       </PageForm>
     </Page>

@@ -18,7 +18,6 @@ const TEXT = {
     ja: '新しい応募を止めます。いまの応募と確定はそのままです。',
     en: 'This stops new applications. Those already made stand.',
   },
-  roster: { ja: '出勤簿', en: 'Roster' },
   delete: { ja: '下書きを削除', en: 'Delete draft' },
 };
 
@@ -51,7 +50,7 @@ export function PostingActions({ posting }: { posting: StaffPosting }) {
       {filled > 0 && <CancelDialogs posting={posting} />}{' '}
       {status !== 'draft' && (
         <ButtonLink {...PLAIN} to="/attendance/$id" params={{ id }}>
-          {t(TEXT.roster)}
+          {t(COMMON.roster)}
         </ButtonLink>
       )}
       <ButtonLink {...PLAIN} to="/postings/$id/edit" params={{ id }}>

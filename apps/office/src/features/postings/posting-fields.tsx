@@ -3,6 +3,7 @@ import type { StaffPosting } from '@single-shift/api-client';
 import { AUTO_CONFIRM_MODES } from '@single-shift/rules';
 import { AUTO_CONFIRM_LABELS } from '@single-shift/words';
 import { CategoryField } from '../../components/category-field.tsx';
+import { POSTING_FLAGS } from '../../components/posting-flags.ts';
 import { COMMON } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import {
@@ -16,14 +17,6 @@ import { Section } from '../../ui/page.tsx';
 import { Estimate } from './estimate.tsx';
 import { VenueField } from './venue-field.tsx';
 
-export const FLAGS = [
-  'noExperienceOk',
-  'dailyPayOk',
-  'trainingRecommended',
-  'adultsOnly',
-  'featured',
-] as const;
-
 const TEXT = {
   job: { ja: '仕事', en: 'The job' },
   time: { ja: '日時と給与', en: 'Time and pay' },
@@ -32,21 +25,29 @@ const TEXT = {
   nextDay: { ja: '翌日は 25:00 とも書けます。', en: 'Past midnight, 25:00 works too.' },
   daily: { ja: '入力すると時給より優先されます。', en: 'If given, it replaces the hourly pay.' },
   deadline: { ja: '日本時間。空欄なら開始時刻です。', en: 'Japan time. Blank means the start.' },
-
+  event: {
+    ja: '任意。同じ会場・日付・名前の求人をまとめます。ワーカーには表示されません。',
+    en: 'Optional. It groups the roles of one venue and day, and workers never see it.',
+  },
   bookedOnly: {
     ja: '確定したワーカーにだけ表示されます。',
     en: 'Shown to confirmed workers only.',
   },
 };
 
-export function PostingFields({ posting }: { posting?: StaffPosting }) {
+export type ChosenVenue = Pick<StaffPosting, 'venueId' | 'venueName'>;
+
+export function PostingFields({ venue }: { venue?: ChosenVenue }) {
   const { t } = useLanguage();
   return (
     <>
       <Section title={t(TEXT.job)}>
-        <TextField name="title" />
+        <SimpleGrid cols={{ base: 1, sm: 2 }}>
+          <TextField name="title" />
+          <TextField name="eventName" description={t(TEXT.event)} />
+        </SimpleGrid>
         <SimpleGrid cols={{ base: 1, xs: 2, lg: 4 }}>
-          <VenueField initial={posting && { value: posting.venueId, label: posting.venueName }} />
+          <VenueField initial={venue && { value: venue.venueId, label: venue.venueName }} />
           <CategoryField />
           <NumberField name="slots" />
           <SelectField
@@ -56,7 +57,7 @@ export function PostingFields({ posting }: { posting?: StaffPosting }) {
           />
         </SimpleGrid>
         <Group>
-          {FLAGS.map((flag) => (
+          {POSTING_FLAGS.map((flag) => (
             <CheckField key={flag} name={flag} />
           ))}
         </Group>

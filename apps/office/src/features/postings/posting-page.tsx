@@ -22,12 +22,14 @@ import { Facts, Figures, Page, Section } from '../../ui/page.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 import { Callout } from '../../ui/tag.tsx';
 import { PostingActions } from './posting-actions.tsx';
-import { FLAGS } from './posting-fields.tsx';
+import { POSTING_FLAGS } from '../../components/posting-flags.ts';
+import { FILL_LABELS } from '../../components/fill.ts';
+import { EventLink } from '../../components/event-link.tsx';
+import { CopyDialog } from './copy-dialog.tsx';
+import { SaveTemplateDialog } from './templates.tsx';
 import { WaitlistSection } from './waitlist-section.tsx';
 
 const TEXT = {
-  confirmed: { ja: '確定', en: 'Confirmed' },
-  waiting: { ja: '回答待ち', en: 'Waiting' },
   estimate: { ja: '見込み給与', en: 'Estimated pay' },
   overtaken: (yen: string) => ({
     ja: `最低賃金が${yen}に上がりました。給与はこの額で計算されます。時給を直してください。`,
@@ -35,7 +37,6 @@ const TEXT = {
   }),
   details: { ja: '内容', en: 'Details' },
   conditions: { ja: '条件', en: 'Conditions' },
-  none: { ja: '応募はまだありません。', en: 'Nobody has applied yet.' },
 };
 
 function PostingDetails({ posting }: { posting: StaffPosting }) {
@@ -55,7 +56,7 @@ function PostingDetails({ posting }: { posting: StaffPosting }) {
     whatToBring: posting.whatToBring.join('\n'),
     dressCode: posting.dressCode,
   };
-  const flags = dotted(...FLAGS.map((flag) => posting[flag] && fieldName(flag, language)));
+  const flags = dotted(...POSTING_FLAGS.map((flag) => posting[flag] && fieldName(flag, language)));
   const facts = Object.entries(values).map(([field, value]): [string, typeof value] => [
     fieldName(field, language),
     value,
@@ -73,14 +74,22 @@ export function PostingPage() {
       {(posting) => (
         <Page
           title={posting.title}
-          above={dotted(formatShiftTime(posting, language), posting.venueName)}
+          above={
+            <>
+              {dotted(formatShiftTime(posting, language), posting.venueName)}
+              <EventLink posting={posting} />
+            </>
+          }
           actions={may('coordinator') && <PostingActions posting={posting} />}
         >
           <Figures
             figures={[
               [t(COMMON.status), <PostingTag key="status" status={posting.status} />],
-              [t(TEXT.confirmed), `${posting.filled - posting.waitingCount} / ${posting.slots}`],
-              [t(TEXT.waiting), posting.waitingCount],
+              [
+                t(FILL_LABELS.confirmed),
+                `${posting.filled - posting.waitingCount} / ${posting.slots}`,
+              ],
+              [t(FILL_LABELS.waiting), posting.waitingCount],
               [t(TEXT.estimate), formatYen(posting.estimatedYen)],
             ]}
           />
@@ -91,10 +100,20 @@ export function PostingPage() {
             title={t(PAGES.applicants)}
             actions={may('coordinator') && <CrewActions posting={posting} />}
           >
-            <ApplicationTable list={applications} about="posting" empty={t(TEXT.none)} />
+            <ApplicationTable list={applications} about="posting" empty={t(COMMON.noApplicants)} />
           </Section>
           <WaitlistSection postingId={id} />
-          <Section title={t(TEXT.details)}>
+          <Section
+            title={t(TEXT.details)}
+            actions={
+              may('coordinator') && (
+                <>
+                  <SaveTemplateDialog posting={posting} />
+                  <CopyDialog posting={posting} />
+                </>
+              )
+            }
+          >
             <PostingDetails posting={posting} />
           </Section>
         </Page>

@@ -2,7 +2,7 @@ import { Group, TextInput } from '@mantine/core';
 import { addDays, dayOf } from '@single-shift/rules';
 import { fieldName, POSTING_STATUS_LABELS } from '@single-shift/words';
 import { useNavigate, useSearch } from '@tanstack/react-router';
-import { NewPostingButton } from '../../components/new-posting-button.tsx';
+import { ListActions } from './list-actions.tsx';
 import { PostingTable } from '../../components/posting-table.tsx';
 import { useNow } from '../../data/clock.ts';
 import { usePostings } from '../../data/postings.ts';
@@ -28,7 +28,7 @@ export function PostingsPage() {
   } as const;
   const postings = usePostings({ ...filters[show], ...(date && { dateFrom: date, dateTo: date }) });
   return (
-    <Page title={t(PAGES.postings)} actions={<NewPostingButton />}>
+    <Page title={t(PAGES.postings)} actions={<ListActions showing="list" />}>
       <Group justify="space-between">
         <FilterChips
           options={['upcoming', 'draft', 'closed', 'past']}

@@ -4,9 +4,11 @@ import { changeRoutes } from './applications/change-routes.ts';
 import { expireUnanswered } from './applications/expire.ts';
 import { staffApplicationRoutes } from './applications/staff-routes.ts';
 import { workerApplicationRoutes } from './applications/worker-routes.ts';
+import { bulkRoutes } from './bulk/routes.ts';
 import { askToReconfirm } from './crew/reconfirmation.ts';
 import { crewRoutes } from './crew/routes.ts';
 import { dayNoticeRoutes } from './day-notices/routes.ts';
+import { importRoutes } from './import/routes.ts';
 import { invariants } from './invariants.ts';
 import { messageRoutes } from './messages/routes.ts';
 import { otherDateRoutes } from './other-dates/routes.ts';
@@ -69,6 +71,8 @@ export const shifts: Feature = {
     ...workerApplicationRoutes,
     ...venueRoutes,
     ...staffPostingRoutes,
+    ...bulkRoutes,
+    ...importRoutes,
     ...staffApplicationRoutes,
     ...changeRoutes,
     ...cancelRoutes,

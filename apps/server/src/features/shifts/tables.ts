@@ -6,6 +6,7 @@ import type {
   Particulars,
   PostingInput,
   Publication,
+  TemplateDetails,
   Terms,
   VenueInput,
 } from '@single-shift/rules';
@@ -36,7 +37,10 @@ declare module '../../platform/db/tables.ts' {
       inLine: Generated<number>;
       keptForLine: Generated<number>;
       openedAt: Generated<Date>;
+      batchId: string | null;
+      firstIdentity: string | null;
     };
+    postingTemplates: { id: string; name: string; venueId: string; details: TemplateDetails };
     applications: {
       id: string;
       workerId: string;

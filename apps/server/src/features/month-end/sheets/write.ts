@@ -1,5 +1,4 @@
-import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
+import type { Readable } from 'node:stream';
 import {
   addDays,
   addMonths,
@@ -11,43 +10,24 @@ import {
   timeOf,
 } from '@single-shift/rules';
 import { GENDER_LABELS, SHEET_COLUMN_LABELS, type SheetColumn } from '@single-shift/words';
-import { stringify } from 'csv-stringify/sync';
 import type { Context } from '../../../platform/context.ts';
+import { csvForExcel } from '../../../platform/csv.ts';
 import { write } from '../../../platform/write.ts';
 import { readAgency } from '../../agency/index.ts';
 import { attendanceRows, taxRows, venueRows, wageLedgerRows } from './queries.ts';
 
-const ROWS_AT_ONCE = 1000;
-
-type Cell = string | number | null;
-
 const clockTime = (time: Date | null) => time && `${dayOf(time)} ${timeOf(time)}`;
-const cellsOf = <Row>(row: Row, columns: readonly (keyof Row)[]) =>
-  columns.map((column) => row[column] as Cell);
 
-/** With a byte-order mark Excel reads UTF-8, and with an apostrophe it leaves a name that looks like a formula alone. */
-async function* csvOf<Row>(
+const csvOf = <Row>(
   rows: Row[],
   columns: readonly (keyof Row & SheetColumn)[],
   language: Language,
-) {
-  const options = {
-    record_delimiter: 'windows',
-    quoted_match: /[\r\n]/,
-    escape_formulas: true,
-  } as const;
-  yield stringify([columns.map((column) => SHEET_COLUMN_LABELS[column][language])], {
-    ...options,
-    bom: true,
-  });
-  for (let first = 0; first < rows.length; first += ROWS_AT_ONCE) {
-    yield stringify(
-      rows.slice(first, first + ROWS_AT_ONCE).map((row) => cellsOf(row, columns)),
-      options,
-    );
-    await setImmediate();
-  }
-}
+) =>
+  csvForExcel(
+    columns.map((column) => SHEET_COLUMN_LABELS[column][language]),
+    rows,
+    (row) => columns.map((column) => row[column]),
+  );
 
 const WHO = ['employerName', 'workerId', 'workerName'] as const;
 const HOURS = ['workedMinutes', 'overtimeMinutes', 'nightMinutes'] as const;
@@ -120,5 +100,5 @@ export async function writeSheet(
   sheet: MonthlySheet,
 ): Promise<Readable> {
   await write(context, 'month.export', async ({ db }) => (await readAgency(db)).id);
-  return Readable.from(await sheetOf(context, month, sheet));
+  return sheetOf(context, month, sheet);
 }

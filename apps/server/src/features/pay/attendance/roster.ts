@@ -1,8 +1,8 @@
-import { BREACHES, earlierWorkOn } from '@single-shift/rules';
+import { BREACHES, earlierWorkOn, fields } from '@single-shift/rules';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../../platform/context.ts';
-import type { PageRequest } from '../../../platform/db/page.ts';
+import { pageQuery } from '../../../platform/db/page.ts';
 import {
   listStaffApplications,
   minimumWageOf,
@@ -25,9 +25,18 @@ export const rosterLineSchema = z
   })
   .meta({ id: 'RosterLine' });
 
+export const rosterQuery = pageQuery.extend({
+  wholeEvent: fields.flag.optional().describe("Include the other roles of the posting's event."),
+});
+
 /** Everyone booked on a posting, with what was recorded and paid for each. */
-export async function readRoster(context: Context, postingId: string, request: PageRequest) {
-  const page = await listStaffApplications(context, { postingId, booked: true, ...request });
+export async function readRoster(
+  context: Context,
+  postingId: string,
+  { wholeEvent, ...request }: z.output<typeof rosterQuery>,
+) {
+  const crew = wholeEvent ? { eventOf: postingId } : { postingId };
+  const page = await listStaffApplications(context, { ...crew, booked: true, ...request });
   const [first] = page.items;
   if (!first) return { ...page, items: [] };
 

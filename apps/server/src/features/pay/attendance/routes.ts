@@ -8,7 +8,7 @@ import { breachSchema, listBreaches } from './breaches.ts';
 import { recordConsent } from './consent.ts';
 import { correct } from './correct.ts';
 import { reverse } from './reverse.ts';
-import { readRoster, rosterLineSchema } from './roster.ts';
+import { readRoster, rosterLineSchema, rosterQuery } from './roster.ts';
 
 const record = {
   method: 'POST',
@@ -24,7 +24,7 @@ export const attendanceRoutes = [
     summary: "A posting's booked workers, with their hours and pay",
     access: 'staff',
     params: idParams,
-    query: pageQuery,
+    query: rosterQuery,
     reply: pageSchema(rosterLineSchema),
     handle: (context, { params, query }) => readRoster(context, params.id, query),
   }),

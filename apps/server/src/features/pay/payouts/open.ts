@@ -1,33 +1,19 @@
 import { dayOf, type PayoutKind } from '@single-shift/rules';
 import type { Insertable } from 'kysely';
-import type { Db, Tables } from '../../../platform/db/tables.ts';
+import { insertAll } from '../../../platform/db/insert-all.ts';
+import type { Tables } from '../../../platform/db/tables.ts';
 import { newId } from '../../../platform/ids.ts';
 import type { Tx } from '../../../platform/write.ts';
 import { nameOnRecord } from '../../ledger/index.ts';
 import type { Worker } from '../../workers/index.ts';
 import type { Quote } from './quote.ts';
+
 interface Method {
   kind: PayoutKind;
   provider: string | null;
   bankAccountId: string | null;
   /** A payout that is made straight into a bank file is under way from the start. */
   bankFileId?: string;
-}
-
-/** A statement takes at most 65,535 values. */
-const ROWS_PER_INSERT = 2000;
-
-async function insertAll<Table extends keyof Tables>(
-  db: Db,
-  table: Table,
-  rows: Insertable<Tables[Table]>[],
-) {
-  for (let first = 0; first < rows.length; first += ROWS_PER_INSERT) {
-    await db
-      .insertInto(table)
-      .values(rows.slice(first, first + ROWS_PER_INSERT))
-      .execute();
-  }
 }
 
 /** Claims the quoted entries. The database refuses one that a live payout already holds. */

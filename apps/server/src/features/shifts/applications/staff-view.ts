@@ -20,6 +20,7 @@ import type { Db } from '../../../platform/db/tables.ts';
 import { notFound } from '../../../platform/problem.ts';
 import { profileSchema } from '../../workers/index.ts';
 import { reliabilityOf, reliabilitySchema } from '../crew/reliability.ts';
+import { eventOfField, rolesBeside } from '../postings/event.ts';
 import { needsPhoneCall } from './unseen.ts';
 import { applicationSchema, selectApplications, toApplications } from './view.ts';
 
@@ -37,6 +38,7 @@ export const staffApplicationSchema = applicationSchema
 export const staffApplicationQuery = pageQuery.extend({
   status: z.enum(APPLICATION_STATUSES).optional(),
   postingId: fields.id.optional(),
+  eventOf: eventOfField,
   workerId: fields.id.optional(),
   booked: fields.flag.optional().describe('Only those that are confirmed, completed or a no-show.'),
   toPhone: fields.flag
@@ -76,6 +78,7 @@ export async function listStaffApplications(
   {
     status,
     postingId,
+    eventOf,
     workerId,
     ended,
     booked,
@@ -88,6 +91,7 @@ export async function listStaffApplications(
   if (status) applications = applications.where('status', '=', status);
   if (booked) applications = applications.where('status', 'in', BOOKED_STATUSES);
   if (postingId) applications = applications.where('postingId', '=', postingId);
+  if (eventOf) applications = applications.where('postingId', 'in', rolesBeside(db, eventOf));
   if (workerId) applications = applications.where('workerId', '=', workerId);
   if (ended !== undefined) applications = applications.where('endsAt', ended ? '<=' : '>', now);
 

@@ -1,9 +1,20 @@
 import type { PostingInput } from '@single-shift/rules';
 import type { Context } from '../../../platform/context.ts';
+import { insertAll } from '../../../platform/db/insert-all.ts';
 import { newId } from '../../../platform/ids.ts';
-import { write } from '../../../platform/write.ts';
-import { checkDeadlineIsAhead } from './checks.ts';
-import { toPostingRow } from './posting-row.ts';
+import { type Tx, write } from '../../../platform/write.ts';
+import { type CheckedPosting, toPostingRow } from './posting-row.ts';
+
+export const insertPostings = (
+  { db, now }: Tx,
+  rows: (CheckedPosting & { id: string; batchId?: string; firstIdentity?: string })[],
+  { draft }: { draft: boolean },
+) =>
+  insertAll(
+    db,
+    'postings',
+    rows.map((row) => ({ ...row, publication: draft ? 'draft' : 'open', openedAt: now })),
+  );
 
 export const createPosting = (
   context: Context,
@@ -11,11 +22,6 @@ export const createPosting = (
 ) =>
   write(context, 'posting.create', async (tx) => {
     const id = newId();
-    const row = await toPostingRow(tx, posting);
-    checkDeadlineIsAhead(row, tx.now);
-    await tx.db
-      .insertInto('postings')
-      .values({ id, publication: draft ? 'draft' : 'open', openedAt: tx.now, ...row })
-      .execute();
+    await insertPostings(tx, [{ id, ...(await toPostingRow(tx, posting)) }], { draft });
     return id;
   });

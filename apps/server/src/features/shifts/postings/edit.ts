@@ -3,7 +3,6 @@ import type { Context } from '../../../platform/context.ts';
 import { refused } from '../../../platform/problem.ts';
 import { write } from '../../../platform/write.ts';
 import { revisePostings } from '../applications/revise.ts';
-import { checkDeadlineIsAhead } from './checks.ts';
 import { toPostingRow } from './posting-row.ts';
 import { readPosting } from './view.ts';
 
@@ -22,9 +21,7 @@ export const editPosting = (
       if (posting.slots < before.filled) {
         throw refused({ code: 'slots_below_filled', filled: before.filled });
       }
-      const row = await toPostingRow(tx, posting);
-      // A posting whose deadline has passed can still have its other details mended.
-      if (row.deadline.getTime() !== before.deadline.getTime()) checkDeadlineIsAhead(row, tx.now);
+      const row = await toPostingRow(tx, posting, before.deadline);
       await tx.db
         .updateTable('postings')
         .set({ ...row, overtakenByYen: null })

@@ -3,7 +3,7 @@ import type { Context } from '../../../platform/context.ts';
 import { refused } from '../../../platform/problem.ts';
 import { type Tx, write } from '../../../platform/write.ts';
 import { keepSlotsForLine, recallOffers } from '../waitlist/offer.ts';
-import { checkDeadlineIsAhead, checkMinimumWage, checkStartIsAhead } from './checks.ts';
+import { toPostingRow } from './posting-row.ts';
 import { lockPosting } from './slots.ts';
 
 async function setPublication({ db }: Tx, id: string, publication: Publication): Promise<string> {
@@ -16,9 +16,7 @@ export const publishPosting = (context: Context, id: string) =>
   write(context, 'posting.publish', async (tx) => {
     const posting = await lockPosting(tx, id);
     if (posting.publication === 'open') throw refused({ code: 'already_published' });
-    checkStartIsAhead(posting, tx.now);
-    checkDeadlineIsAhead(posting, tx.now);
-    await checkMinimumWage(tx, posting);
+    await toPostingRow(tx, posting);
     if (posting.publication === 'draft')
       await tx.db.updateTable('postings').set({ openedAt: tx.now }).where('id', '=', id).execute();
     await keepSlotsForLine(tx, id);

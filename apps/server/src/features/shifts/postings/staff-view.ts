@@ -4,12 +4,14 @@ import { z } from 'zod';
 import { byInstant, mapPage, pageQuery, readPage } from '../../../platform/db/page.ts';
 import type { Db } from '../../../platform/db/tables.ts';
 import { notFound } from '../../../platform/problem.ts';
+import { eventOfField, rolesBeside } from './event.ts';
 import { postingSchema, selectPostings, toPosting } from './view.ts';
 
 export const staffPostingSchema = postingSchema
   .extend({
     version: z.int(),
     dayContact: z.string(),
+    eventName: z.string(),
     overtakenByYen: z
       .int()
       .nullable()
@@ -23,6 +25,7 @@ export const staffPostingSchema = postingSchema
 export const staffPostingQuery = pageQuery.extend({
   publication: z.enum(['draft', 'open', 'closed']).optional(),
   venueId: fields.id.optional(),
+  eventOf: eventOfField,
   dateFrom: fields.day.optional(),
   dateTo: fields.day.optional(),
   hasFreeSlots: fields.flag.optional(),
@@ -46,6 +49,7 @@ export async function listStaffPostings(db: Db, query: z.output<typeof staffPost
   let postings = selectForStaff(db);
   if (publication) postings = postings.where('publication', '=', publication);
   if (venueId) postings = postings.where('venueId', '=', venueId);
+  if (query.eventOf) postings = postings.where('postings.id', 'in', rolesBeside(db, query.eventOf));
   if (dateFrom) postings = postings.where('startsAt', '>=', instantAt(dateFrom));
   if (dateTo) postings = postings.where('startsAt', '<', instantAt(addDays(dateTo, 1)));
   if (query.overtaken) postings = postings.where('overtakenByYen', 'is not', null);

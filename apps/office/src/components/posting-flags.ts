@@ -1,0 +1,7 @@
+export const POSTING_FLAGS = [
+  'noExperienceOk',
+  'dailyPayOk',
+  'trainingRecommended',
+  'adultsOnly',
+  'featured',
+] as const;
