@@ -6,7 +6,7 @@ export const ORIGINATOR = {
   type: 'ordinary',
   number: '1111111',
   lineEnd: 'crlf',
-};
+} as const;
 
 /** Reads a 総合振込 file as a bank would, by byte offsets, with none of the product's code. */
 export function readZengin(bytes: Buffer, lineEnd = '\r\n') {
@@ -21,10 +21,10 @@ export function readZengin(bytes: Buffer, lineEnd = '\r\n') {
       throw new Error(`Record ${index} has a character that banks refuse`);
     return (offset: number, length: number) => text.slice(offset, offset + length).trimEnd();
   });
-  if (!/^12*89$/.test(records.map((field) => field(0, 1)).join('')))
+  const [header, trailer] = [records[0], records.at(-2)];
+  if (!header || !trailer || !/^12*89$/.test(records.map((field) => field(0, 1)).join('')))
     throw new Error('The records are out of order');
 
-  const [header, trailer] = [records[0], records.at(-2)];
   const transfers = records.slice(1, -2).map((field) => ({
     bank: field(1, 4),
     bankName: field(5, 15),
