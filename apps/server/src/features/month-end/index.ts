@@ -6,6 +6,7 @@ import { runCloses } from './close/run.ts';
 import { sheetRoutes } from './sheets/routes.ts';
 
 export { forgetLedgerDetails } from './forget.ts';
+export { saveOriginator } from './bank-file/originator.ts';
 export { keepLedgerSex } from './sheets/ledger-sex.ts';
 
 export const monthEnd: Feature = {

@@ -23,7 +23,7 @@ import { waitlistRoutes } from './waitlist/routes.ts';
 export { recordAcceptance } from './applications/acceptance.ts';
 export { apply } from './applications/apply.ts';
 export { cancelAsAgency } from './applications/cancel.ts';
-export { concludeShift, reopenBooking } from './applications/conclude.ts';
+export { concludeShift, markNoShow, reopenBooking } from './applications/conclude.ts';
 export { confirm } from './applications/confirm.ts';
 export { decline } from './applications/decline.ts';
 export { eraseApplications } from './applications/erase.ts';
@@ -42,6 +42,7 @@ export { conditionsOf, currentTermsOf } from './applications/terms.ts';
 export { needsPhoneCall } from './applications/unseen.ts';
 export { applicationSchema } from './applications/view.ts';
 export { listOwnApplications, readOwnApplication } from './applications/worker-view.ts';
+export { saveTemplate } from './bulk/templates.ts';
 export { sendDayNotice } from './day-notices/send.ts';
 export { isForTheOffice, listOwnMessages, messageSchema } from './messages/view.ts';
 export {
