@@ -2,7 +2,7 @@ import '@mantine/charts/styles.css';
 import { BarChart } from '@mantine/charts';
 import { SimpleGrid } from '@mantine/core';
 import type { Day } from '@single-shift/rules';
-import { formatDay } from '@single-shift/words';
+import { formatDay, formatNumber } from '@single-shift/words';
 import { useDashboard } from '../../data/agency.ts';
 import { PAGES } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
@@ -48,6 +48,7 @@ export function DashboardPage() {
                   yAxisProps={{ allowDecimals: false, width: 36 }}
                   barChartProps={{ margin: { top: 20 } }}
                   withBarValueLabel
+                  valueFormatter={(value) => (Number.isFinite(value) ? formatNumber(value) : '')}
                 />
               </Section>
             ))}

@@ -29,7 +29,7 @@ const TEXT = {
   title: (day: string) => ({ ja: `${day}の振込ファイル`, en: `Bank file for ${day}` }),
   totals: (count: number, yen: string) => ({
     ja: `${formatNumber(count)}件 ${yen}`,
-    en: `${formatNumber(count)} transfers, ${yen}`,
+    en: `${formatNumber(count)} ${count === 1 ? 'transfer' : 'transfers'}, ${yen}`,
   }),
   download: { ja: 'ダウンロード', en: 'Download' },
   paid: { ja: 'すべて支払済みにする', en: 'Mark all paid' },

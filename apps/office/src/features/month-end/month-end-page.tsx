@@ -50,7 +50,7 @@ export function MonthEndPage() {
           </>
         )}
       </QueryView>
-      <SheetsSection month={month} />
+      <SheetsSection key={month} month={month} />
     </Page>
   );
 }

@@ -1,7 +1,13 @@
 import { Button, Group } from '@mantine/core';
-import { LEDGER_SEXES, MONTHLY_SHEETS, type MonthlySheet } from '@single-shift/rules';
+import {
+  LEDGER_SEXES,
+  type LedgerSex,
+  MONTHLY_SHEETS,
+  type MonthlySheet,
+} from '@single-shift/rules';
 import { type Bilingual, GENDER_LABELS } from '@single-shift/words';
 import { DownloadIcon } from 'lucide-react';
+import { useState } from 'react';
 import { recordSex, sheetAddress, useWithoutSex } from '../../data/month-end.ts';
 import { COMMON } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
@@ -26,13 +32,35 @@ const TEXT = {
   },
 };
 
+interface Listed {
+  id: string;
+  name: string;
+  sex?: LedgerSex;
+}
+
 export function SheetsSection({ month }: { month: string }) {
   const { t, language } = useLanguage();
   const withoutSex = useWithoutSex(month);
-  const sexButtons = ({ id }: { id: string }) => (
+  // Those just recorded stay listed, so that a slip of the finger can be put right.
+  const [recorded, setRecorded] = useState<Record<string, Listed>>({});
+  const listed = [
+    ...Object.values(recorded),
+    ...withoutSex.items.filter(({ id }) => !recorded[id]),
+  ].toSorted((a, b) => b.id.localeCompare(a.id));
+
+  async function record(worker: Listed, sex: LedgerSex): Promise<void> {
+    await recordSex(worker.id, sex);
+    setRecorded((others) => ({ ...others, [worker.id]: { ...worker, sex } }));
+  }
+  const sexButtons = (worker: Listed) => (
     <Group gap={6}>
       {LEDGER_SEXES.map((sex) => (
-        <ActionButton key={sex} variant="default" run={() => recordSex(id, sex)}>
+        <ActionButton
+          key={sex}
+          variant={sex === worker.sex ? 'filled' : 'default'}
+          aria-pressed={sex === worker.sex}
+          run={() => record(worker, sex)}
+        >
           {t(GENDER_LABELS[sex])}
         </ActionButton>
       ))}
@@ -54,11 +82,11 @@ export function SheetsSection({ month }: { month: string }) {
           </Button>
         ))}
       </Group>
-      {withoutSex.items.length > 0 && (
+      {listed.length > 0 && (
         <>
-          <Callout tone="notice">{t(TEXT.sex)}</Callout>
+          {withoutSex.items.length > 0 && <Callout tone="notice">{t(TEXT.sex)}</Callout>}
           <PagedTable
-            list={withoutSex}
+            list={{ ...withoutSex, items: listed }}
             empty=""
             keyOf={({ id }) => id}
             columns={[
