@@ -33,7 +33,7 @@ test('an order sheet is mapped, mended and imported, and a second import adds no
   await pickFile(page, orders(DAY));
   await press(page, 'Publish 2');
   await expect(page.getByRole('region', { name: formatDay(DAY, 'en') })).toContainText(
-    /取込 洗い場.*0 \/ 3/,
+    /0\/3取込 洗い場/,
   );
 
   await follow(page, 'Import');

@@ -124,13 +124,13 @@ export function normaliseTime(text: string): string {
   return hour === undefined ? plain : `${twoDigits(String(hour))}:${twoDigits(minutes)}`;
 }
 
-/** `¥1,400`, `1400円` and `１４００` are all 1400. A comma counts only between thousands. */
+/** `¥1,400`, `1400円` and `１４００` are all 1400. A comma or space counts only between thousands. */
 export function readNumber(text: string): number | string {
   const plain = narrow(text)
     .replace(DASHES, '-')
     .replace(/^[¥\\]\s*|\s*[円分名人]$/g, '');
-  const isNumber = /^[-+]?(\d+|\d{1,3}(,\d{3})+)(\.\d+)?$/.test(plain);
-  return isNumber ? Number(plain.replace(/,/g, '')) : plain;
+  const isNumber = /^[-+]?(\d+|\d{1,3}([, ]\d{3})+)(\.\d+)?(E\+\d\d)?$/.test(plain);
+  return isNumber ? Number(plain.replace(/[, ]/g, '')) : plain;
 }
 
 /** `1:30`, `1時間30分`, `1時間半`, `1.5h` and `90分` are all 90. A bare number has no unit to go by. */

@@ -6,7 +6,7 @@ interface Props {
   label: string;
   note: string;
   accept: string;
-  onPick: (file: File) => void;
+  onPick: (file: File) => unknown;
 }
 
 /** The browser's own file input, which takes a dropped file too, stretched over a larger target. */

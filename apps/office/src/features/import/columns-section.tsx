@@ -37,7 +37,7 @@ export function ColumnsSection({ report: { columns, errors } }: { report: Postin
   return (
     <Section title={t(TEXT.title)} actions={opener}>
       {isOpen ? (
-        <SimpleGrid cols={{ base: 2, sm: 4, lg: 6 }}>
+        <SimpleGrid cols={{ base: 2, sm: 4, lg: 5 }}>
           {named.map(([header, field]) => (
             <NativeSelect
               key={header}

@@ -13,6 +13,7 @@ import { Callout } from '../../ui/tag.tsx';
 import { Preview } from './preview.tsx';
 
 const { megabytes } = IMPORT_LIMITS;
+const MOST_BYTES = megabytes * 1024 * 1024;
 const MOST_ROWS = formatNumber(IMPORT_LIMITS.rows);
 
 const TEXT = {
@@ -36,7 +37,13 @@ const TEXT = {
 export function ImportPage() {
   const { t, language } = useLanguage();
   const [upload, setUpload] = useState<Upload>();
-  const isTooLarge = upload && upload.file.size > megabytes * 1024 * 1024;
+  const isTooLarge = upload && upload.file.size > MOST_BYTES;
+
+  async function pick(picked: File): Promise<void> {
+    // A copy, so that what is published is what was previewed, even if the file is saved again.
+    const bytes = await picked.slice(0, MOST_BYTES + 1).arrayBuffer();
+    setUpload({ file: new File([bytes], picked.name), key: newIdempotencyKey() });
+  }
   const template = (
     <Button
       component="a"
@@ -54,7 +61,7 @@ export function ImportPage() {
           label={upload?.file.name ?? t(TEXT.choose)}
           note={t(upload ? TEXT.again : TEXT.limits)}
           accept=".csv,.tsv,.txt,.xlsx,.xlsm"
-          onPick={(file) => setUpload({ file, key: newIdempotencyKey() })}
+          onPick={pick}
         />
         {!upload && (
           <Text size="sm" c="dimmed">

@@ -38,8 +38,13 @@ function PostingCard({ posting }: { posting: StaffPosting }) {
   const fill = fillOf([posting]);
   return (
     <Link to="/postings/$id" params={{ id: posting.id }} className={classes.posting}>
-      <span>{formatHours(posting, language)}</span>
-      <b>{posting.title}</b>
+      <Group gap={4} justify="space-between">
+        <span>{formatHours(posting, language)}</span>
+        <b>{`${fill.confirmed}/${fill.slots}`}</b>
+      </Group>
+      <Text span inherit fw={700} truncate title={posting.title}>
+        {posting.title}
+      </Text>
       <Text span inherit c="dimmed" truncate>
         {posting.venueName}
       </Text>
@@ -53,11 +58,8 @@ function PostingCard({ posting }: { posting: StaffPosting }) {
           />
         ))}
       </Progress.Root>
-      <Group gap={4} justify="space-between">
-        <b>{`${fill.confirmed} / ${fill.slots}`}</b>
-        {fill.waiting > 0 && <span>{`${t(FILL_LABELS.waiting)} ${fill.waiting}`}</span>}
-        {posting.status !== 'open' && <PostingTag status={posting.status} />}
-      </Group>
+      {fill.waiting > 0 && <span>{`${t(FILL_LABELS.waiting)} ${fill.waiting}`}</span>}
+      {['draft', 'closed'].includes(posting.status) && <PostingTag status={posting.status} />}
     </Link>
   );
 }
@@ -80,7 +82,8 @@ function Roles({ roles }: { roles: StaffPosting[] }) {
 export function WeekDay({ day, title, isToday }: { day: Day; title: string; isToday: boolean }) {
   const { t } = useLanguage();
   const { query, items } = usePostings({ dateFrom: day, dateTo: day, limit: 50 });
-  const events = Map.groupBy(items, ({ id, venueId, eventName }) =>
+  const eventsFirst = items.toSorted((a, b) => Number(!a.eventName) - Number(!b.eventName));
+  const events = Map.groupBy(eventsFirst, ({ id, venueId, eventName }) =>
     eventName ? venueId + eventName : id,
   );
   const free = `${t(FILL_LABELS.free)} ${fillOf(items).free}${query.hasNextPage ? '+' : ''}`;

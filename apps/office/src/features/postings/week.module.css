@@ -22,6 +22,9 @@
 }
 
 .day > header {
+  position: sticky;
+  top: var(--app-shell-header-offset, 0);
+  z-index: 1;
   padding: 6px 8px;
   border-radius: var(--mantine-radius-md);
   background: var(--plain-tint);
@@ -43,7 +46,7 @@
   display: flex;
   flex-direction: column;
   gap: 2px;
-  padding: 8px;
+  padding: 6px 8px;
   border-radius: var(--mantine-radius-md);
   color: inherit;
   background: var(--mantine-color-body);

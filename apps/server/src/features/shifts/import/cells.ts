@@ -1,5 +1,6 @@
 import {
   addDays,
+  addMs,
   type Day,
   fields,
   foldName,
@@ -7,6 +8,8 @@ import {
   type InputProblem,
   instantAt,
   type Language,
+  MINUTE_MS,
+  MINUTES_PER_DAY,
   readDay,
   readMinutes,
   readNumber,
@@ -38,6 +41,10 @@ function day(text: string): { value: Day } | { problem: InputProblem } {
 /** A day with no time lasts to its end or, on the day of the shift, to the start. */
 const deadline: Reader = (text, { cells }) => {
   if (/^\d{4}-\d\d-\d\dT/.test(text)) return { value: text };
+  if (/^[4-6]\d{4}\.\d+$/.test(text)) {
+    const minutes = Math.round(Number(text) * MINUTES_PER_DAY);
+    return { value: addMs(instantAt(EXCEL_DAY_ZERO), minutes * MINUTE_MS).toISOString() };
+  }
   const [, dayText = text, timeText] =
     /^(.{6,30}?[\s)日])((?:午[前後])?\d{1,2}[:時].*)$/.exec(text.normalize('NFKC')) ?? [];
   const last = day(dayText);

@@ -74,6 +74,12 @@ test.for(
     CP932: () =>
       Uint8Array.from(Encoding.convert(CLEAN, { from: 'UNICODE', to: 'SJIS', type: 'array' })),
     'UTF-16 with tabs': () => utf16(csv([HEADERS, CELLS.with(7, '¥1,400')], '\t')),
+    'a million empty rows at the end': () => CLEAN + ',,,\r\n'.repeat(1_000_000),
+    'cells that have lost their formats': () =>
+      csv([
+        HEADERS,
+        CELLS.with(3, '46396').with(6, '6.0E+01').with(7, '1\u00a0400').with(10, '46395.75'),
+      ]),
     'big-endian UTF-16': () => utf16(CLEAN).swap16(),
     'semicolons under a title': () => csv([['Orders, week 2, final'], [], HEADERS, CELLS], ';'),
     'empty rows, extra columns, a total and a footnote': () =>
@@ -182,6 +188,7 @@ test("a formula's error is not taken for an empty cell", async ({ preview }) => 
 test.for([
   ['an empty file', () => '', 'no_rows'],
   ['a header alone', () => csv([HEADERS]), 'no_rows'],
+  ['a sentence', () => 'See the attached orders', 'not_a_spreadsheet'],
   ['a picture', () => fs.readFileSync(PHOTO_FILE), 'not_a_spreadsheet'],
   [
     'half a workbook',

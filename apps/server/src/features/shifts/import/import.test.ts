@@ -30,6 +30,7 @@ test('a preview saves nothing, and the import makes what a single posting would 
     { row: 2, id: null, isNew: true },
     { row: 3, hourlyYen: 1500 },
   ]);
+  expect((await sendFile(app.staff, file, 'dryrun=true')).status).toBe(422);
   expect(await hotel.postings()).toEqual([]);
 
   const { rows } = await ok(sendFile(app.staff, file));

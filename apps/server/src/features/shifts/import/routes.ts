@@ -13,7 +13,8 @@ const mapping = z
   })
   .pipe(z.object({ header: z.string(), field: z.enum(IMPORT_FIELDS).nullable() }));
 
-const importQuery = z.object({
+// Strict, so that a misspelt `dryRun` publishes nothing.
+const importQuery = z.strictObject({
   dryRun: fields.flag.default(false).describe('Only say how the file reads.'),
   draft: fields.flag.default(false),
   sheet: z.string().optional().describe('Needed if several sheets hold postings.'),

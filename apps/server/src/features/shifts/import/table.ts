@@ -97,7 +97,10 @@ export function findTable(sheets: Sheet[], hints: Hints, language: Language) {
     [...KNOWN_COLUMNS, ...hints.map].map(({ header, field }) => [foldHeader(header), field]),
   );
   const tables = sheets.flatMap((sheet) => tableIn(sheet, fieldOf));
-  if (tables.length === 0) throw invalidField('file', { code: 'no_rows' });
+  if (tables.length === 0) {
+    const isOneLump = sheets[0]?.lines[0]?.cells.length === 1;
+    throw invalidField('file', { code: isOneLump ? 'not_a_spreadsheet' : 'no_rows' });
+  }
 
   const offered = tables.filter(({ sheet }) => sheet === (hints.sheet ?? sheet));
   const [table] = offered.toSorted((a, b) => fieldCount(b) - fieldCount(a));

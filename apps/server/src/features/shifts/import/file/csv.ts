@@ -37,13 +37,16 @@ function delimiterOf(text: string) {
   return DELIMITERS[sizes.indexOf(Math.max(...sizes))];
 }
 
+/** Excel saves a million empty rows under a table whose columns were once formatted whole. */
+const withoutEmptyEnd = (text: string) => text.slice(0, text.search(/[^\s,;][\s,;]*$/) + 1);
+
 export function readSheets(bytes: Uint8Array, limits: Limits): Sheet[] {
   const text = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
   if (text.includes('\0')) throw new Unreadable({ code: 'not_a_spreadsheet' });
 
   const lines: Line[] = [];
   try {
-    parse(text, {
+    parse(withoutEmptyEnd(text), {
       ...LENIENT,
       delimiter: delimiterOf(text),
       on_record(cells, read) {
