@@ -10,6 +10,7 @@ import {
 
 test("a week's figures come from its shifts", async ({ app }) => {
   const [full, half] = [await app.addPosting({ slots: 1 }), await app.addPosting({ slots: 3 })];
+  await ok(app.staff.post(`/staff/postings/${(await app.addPosting()).id}/close`));
   const worker = await addPayableWorker(app);
   app.setTime('2027-01-06T12:00+09:00');
   const [worked, missed] = [await worker.book(full), await (await app.addWorker()).book(half)];

@@ -32,7 +32,9 @@ const medianHours = (interval: Expression<unknown>) =>
 
 function readWeek({ db, now }: Context, firstDay: Day) {
   const [from, end] = [instantAt(firstDay), instantAt(addDays(firstDay, 7))];
-  const isInWeek = sql`postings.starts_at >= ${from} and postings.starts_at < ${end < now ? end : now} and publication <> 'draft'`;
+  // A posting that was called off is no failure to fill it.
+  const isWanted = sql`(publication = 'open' or publication = 'closed' and filled > 0)`;
+  const isInWeek = sql`postings.starts_at >= ${from} and postings.starts_at < ${end < now ? end : now} and ${isWanted}`;
   return db
     .selectNoFrom([
       sql<
