@@ -1,6 +1,4 @@
-import { Readable } from 'node:stream';
 import { stringify } from 'csv-stringify/sync';
-import { inTurns } from './in-turns.ts';
 
 // With an apostrophe before it, Excel leaves text that looks like a formula alone.
 const OPTIONS = {
@@ -9,11 +7,12 @@ const OPTIONS = {
   escape_formulas: true,
 } as const;
 
-async function* lines<Row>(header: string[], rows: Row[], cellsOf: (row: Row) => unknown[]) {
+export async function csvForExcel(
+  header: string[],
+  batches: AsyncIterable<unknown[][]> | unknown[][][],
+): Promise<Buffer> {
   // Excel reads UTF-8 only after a byte-order mark.
-  yield stringify([header], { ...OPTIONS, bom: true });
-  for await (const some of inTurns(rows)) yield stringify(some.map(cellsOf), OPTIONS);
+  const parts = [Buffer.from(stringify([header], { ...OPTIONS, bom: true }))];
+  for await (const rows of batches) parts.push(Buffer.from(stringify(rows, OPTIONS)));
+  return Buffer.concat(parts);
 }
-
-export const csvForExcel = <Row>(...table: Parameters<typeof lines<Row>>): Readable =>
-  Readable.from(lines(...table));

@@ -14,7 +14,10 @@ export function callerAt(origin: string, ownHeaders: HeaderValues = {}) {
         ...headers,
       },
       ...(body !== undefined && {
-        body: typeof body === 'string' || body instanceof Uint8Array ? body : JSON.stringify(body),
+        body:
+          typeof body === 'string' || body instanceof Uint8Array
+            ? (body as string | Uint8Array<ArrayBuffer>)
+            : JSON.stringify(body),
       }),
     });
     const bytes = Buffer.from(await response.arrayBuffer());

@@ -73,8 +73,7 @@ export const wageLedgerRows = (db: Db, month: Day) =>
     ])
     .groupBy(['employers.id', 'earned.workerId'])
     .orderBy('employers.name')
-    .orderBy('earned.workerId')
-    .execute();
+    .orderBy('earned.workerId');
 
 export const attendanceRows = (db: Db, month: Day) =>
   withVenues(db, month)
@@ -96,8 +95,7 @@ export const attendanceRows = (db: Db, month: Day) =>
       'earned.amountYen',
     ])
     .orderBy('earned.workDate')
-    .orderBy('venues.id')
-    .execute();
+    .orderBy('venues.id');
 
 export const venueRows = (db: Db, month: Day) =>
   withVenues(db, month)
@@ -109,8 +107,7 @@ export const venueRows = (db: Db, month: Day) =>
     .select([total('workedMinutes').as('workedMinutes'), ...PAY_TOTALS])
     .groupBy(['employers.id', 'venues.id'])
     .orderBy('employers.name')
-    .orderBy('venues.name')
-    .execute();
+    .orderBy('venues.name');
 
 /** Tax is remitted by the month in which the wage was paid, whenever it was earned. */
 export const taxRows = (db: Db, month: Day) =>
@@ -130,5 +127,4 @@ export const taxRows = (db: Db, month: Day) =>
     .where(sql<boolean>`${paidOn} >= ${month} and ${paidOn} < ${addMonths(month, 1)}`)
     .groupBy(['employers.id', 'workerId', 'paidOn'])
     .orderBy('employers.name')
-    .orderBy('paidOn')
-    .execute();
+    .orderBy('paidOn');

@@ -1,4 +1,3 @@
-import type { Readable } from 'node:stream';
 import {
   addDays,
   addMonths,
@@ -10,43 +9,55 @@ import {
   timeOf,
 } from '@single-shift/rules';
 import { GENDER_LABELS, SHEET_COLUMN_LABELS, type SheetColumn } from '@single-shift/words';
+import { sql } from 'kysely';
 import type { Context } from '../../../platform/context.ts';
 import { csvForExcel } from '../../../platform/csv.ts';
-import { write } from '../../../platform/write.ts';
+import { batchesOf } from '../../../platform/db/batches.ts';
+import { type Tx, write } from '../../../platform/write.ts';
 import { readAgency } from '../../agency/index.ts';
 import { attendanceRows, taxRows, venueRows, wageLedgerRows } from './queries.ts';
 
 const clockTime = (time: Date | null) => time && `${dayOf(time)} ${timeOf(time)}`;
 
-const csvOf = <Row>(
-  rows: Row[],
-  columns: readonly (keyof Row & SheetColumn)[],
-  language: Language,
-) =>
-  csvForExcel(
-    columns.map((column) => SHEET_COLUMN_LABELS[column][language]),
-    rows,
-    (row) => columns.map((column) => row[column]),
-  );
-
 const WHO = ['employerName', 'workerId', 'workerName'] as const;
 const HOURS = ['workedMinutes', 'overtimeMinutes', 'nightMinutes'] as const;
 const PAY = [...PAY_LINES, 'amountYen'] as const;
 
-async function sheetOf({ db, language }: Context, month: Day, sheet: MonthlySheet) {
+async function* cellsOf<Row, Shown>(
+  rows: AsyncIterable<Row[]>,
+  show: (row: Row) => Shown,
+  columns: readonly (keyof Shown)[],
+) {
+  for await (const batch of rows)
+    yield batch.map(show).map((row) => columns.map((column) => row[column]));
+}
+
+const asItIs = <Row>(row: Row): Row => row;
+
+function sheetOf({ db }: Tx, month: Day, sheet: MonthlySheet, language: Language): Promise<Buffer> {
+  const csvOf = <Row, Column extends SheetColumn>(
+    query: { execute(): Promise<Row[]> },
+    show: (row: Row) => Record<NoInfer<Column>, unknown>,
+    columns: readonly Column[],
+  ) =>
+    csvForExcel(
+      columns.map((column) => SHEET_COLUMN_LABELS[column][language]),
+      cellsOf(batchesOf(db, sql<Row>`${query}`), show, columns),
+    );
+
   switch (sheet) {
     case 'wage-ledger': {
       const period = `${month}〜${addDays(addMonths(month, 1), -1)}`;
-      const rows = (await wageLedgerRows(db, month)).map((row) => ({
-        ...row,
-        period,
-        sex: row.sex && GENDER_LABELS[row.sex][language],
-        // Nobody can be booked on their one day off in a week.
-        restDayMinutes: 0,
-        netYen: row.amountYen - row.taxYen,
-      }));
       return csvOf(
-        rows,
+        wageLedgerRows(db, month),
+        (row) => ({
+          ...row,
+          period,
+          sex: row.sex && GENDER_LABELS[row.sex][language],
+          // Nobody can be booked on their one day off in a week.
+          restDayMinutes: 0,
+          netYen: row.amountYen - row.taxYen,
+        }),
         [
           ...WHO,
           'sex',
@@ -58,17 +69,16 @@ async function sheetOf({ db, language }: Context, month: Day, sheet: MonthlyShee
           'taxYen',
           'netYen',
         ],
-        language,
       );
     }
     case 'attendance': {
-      const rows = (await attendanceRows(db, month)).map((row) => ({
-        ...row,
-        checkIn: clockTime(row.checkIn),
-        checkOut: clockTime(row.checkOut),
-      }));
       return csvOf(
-        rows,
+        attendanceRows(db, month),
+        (row) => ({
+          ...row,
+          checkIn: clockTime(row.checkIn),
+          checkOut: clockTime(row.checkOut),
+        }),
         [
           'workDate',
           'venueName',
@@ -80,17 +90,18 @@ async function sheetOf({ db, language }: Context, month: Day, sheet: MonthlyShee
           ...HOURS,
           'amountYen',
         ],
-        language,
       );
     }
     case 'tax':
-      return csvOf(await taxRows(db, month), [...WHO, 'paidOn', 'taxableYen', 'taxYen'], language);
+      return csvOf(taxRows(db, month), asItIs, [...WHO, 'paidOn', 'taxableYen', 'taxYen']);
     case 'venues':
-      return csvOf(
-        await venueRows(db, month),
-        ['employerName', 'venueName', 'shifts', 'workedMinutes', ...PAY],
-        language,
-      );
+      return csvOf(venueRows(db, month), asItIs, [
+        'employerName',
+        'venueName',
+        'shifts',
+        'workedMinutes',
+        ...PAY,
+      ]);
   }
 }
 
@@ -98,7 +109,11 @@ export async function writeSheet(
   context: Context,
   month: Day,
   sheet: MonthlySheet,
-): Promise<Readable> {
-  await write(context, 'month.export', async ({ db }) => (await readAgency(db)).id);
-  return sheetOf(context, month, sheet);
+): Promise<Buffer> {
+  let file: Buffer = Buffer.of();
+  await write(context, 'month.export', async (tx) => {
+    file = await sheetOf(tx, month, sheet, context.language);
+    return (await readAgency(tx.db)).id;
+  });
+  return file;
 }

@@ -27,9 +27,9 @@ export function blankFile(now: Date, language: Language) {
     dailyPayOk: { ja: '○', en: 'yes' },
     deadline: `${addDays(date, -1)} 18:00`,
   };
-  return csvForExcel(
-    IMPORT_FIELDS.map((field) => importHeader(field, language)),
-    [IMPORT_FIELDS.map((field) => example[field] ?? '')],
-    (cells) => cells.map((cell) => (typeof cell === 'string' ? cell : cell[language])),
+  const cells = IMPORT_FIELDS.map((field) => example[field] ?? '').map((cell) =>
+    typeof cell === 'string' ? cell : cell[language],
   );
+  const header = IMPORT_FIELDS.map((field) => importHeader(field, language));
+  return csvForExcel(header, [[cells]]);
 }
