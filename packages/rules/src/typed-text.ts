@@ -129,7 +129,7 @@ export function readNumber(text: string): number | string {
   const plain = narrow(text)
     .replace(DASHES, '-')
     .replace(/^[¥\\]\s*|\s*[円分名人]$/g, '');
-  const isNumber = /^[-+]?(\d+|\d{1,3}([, ]\d{3})+)(\.\d+)?(E\+\d\d)?$/.test(plain);
+  const isNumber = /^[-+]?(\d+|\d{1,3}([, ]\d{3})+)(\.\d+)?([Ee]\+\d\d)?$/.test(plain);
   return isNumber ? Number(plain.replace(/[, ]/g, '')) : plain;
 }
 

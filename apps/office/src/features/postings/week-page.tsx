@@ -22,12 +22,13 @@ const TEXT = {
 /** Unlike the legal week, this one keeps a weekend together. */
 const mondayOf = (day: Day): Day => addDays(weekStartOf(addDays(day, -1)), 1);
 
+const linkTo = (date?: Day) => ({ ...SMALL, to: '/postings/week', search: { date } }) as const;
+
 export function WeekPage() {
   const { t, language } = useLanguage();
   const today = dayOf(useNow());
   const monday = mondayOf(useSearch({ from: '/postings/week' }).date ?? today);
   const days = Array.from({ length: 7 }, (_, offset) => addDays(monday, offset));
-  const linkTo = (date?: Day) => ({ ...SMALL, to: '/postings/week', search: { date } }) as const;
   return (
     <Page title={t(PAGES.postings)} actions={<ListActions showing="week" />}>
       <Group justify="space-between">
