@@ -172,5 +172,5 @@ test('a wedding of 40 goes from a spreadsheet to the bank file in at most 25 off
   expect(totalYen).toBe(ledgerYen - EARLY_YEN);
   expect(counter.actions).toBeGreaterThan(15);
   expect(counter.actions).toBeLessThanOrEqual(25);
-  console.log('ACTIONS', counter.actions);
+  test.info().annotations.push({ type: 'office actions', description: String(counter.actions) });
 });
