@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { startReleaseProxy } from '../support/release-proxy.ts';
-import { blockOutsideRequests, expect, test } from '../support/test.ts';
+import { confine } from '../support/confine.ts';
+import { expect, test } from '../support/test.ts';
 import { button, card, field, openTab, returnToApp, signIn, text } from './steps.ts';
 
 const waitForServiceWorker = (page: Page) =>
@@ -16,7 +17,7 @@ const cachedPaths = (page: Page) =>
 test('Chromium finds the app fit to install', async ({ playwright, launchOptions, baseURL }) => {
   // An ordinary test's context is incognito, where nothing can be installed.
   await using profile = await playwright.chromium.launchPersistentContext('', launchOptions);
-  await blockOutsideRequests(profile);
+  await confine(profile);
   const page = await profile.newPage();
   const devTools = await profile.newCDPSession(page);
   const obstacles = async () =>

@@ -4,7 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { test as base } from '@playwright/test';
 import { endProcessGroup } from '../../scripts/process/process-group.ts';
-import { blockOutsideRequests } from '../support/test.ts';
+import { confine } from '../support/confine.ts';
 import { execute, install, pathWith, type Source } from './install.ts';
 
 /** `--no` keeps npx from fetching a package of this name should the installed one be broken. */
@@ -36,7 +36,7 @@ export const test = base.extend<Fixtures, { source: Source; folder: string }>({
   ],
   command: ['serve', { option: true }],
   context: async ({ context }, provide) => {
-    await blockOutsideRequests(context);
+    await confine(context);
     await provide(context);
   },
   run: ({ folder }, provide) =>

@@ -45,6 +45,8 @@ test('a worker is found, given points and a reset code, and their mail can be re
 
   await viaDialog(page, page, 'Adjust points', { Points: '120', [REASON]: 'Thanks' });
   await viaDialog(page, page, 'Issue a reset code');
+  await viaDialog(page, page, 'End their sessions');
+  expect((await worker.api.GET('/me')).response.status).toBe(401);
 
   await expect(page.getByRole('heading', { name: 'Points: 120' })).toBeVisible();
   await expect(page.getByText(/Reset code \d{8}/)).toBeVisible();

@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import { test as base, type BrowserContext } from '@playwright/test';
+import { test as base } from '@playwright/test';
 import { DAY_MS } from '@single-shift/rules';
 import {
   runCommand,
@@ -9,6 +9,7 @@ import {
   startServer,
 } from '../../apps/server/test/support/server-process.ts';
 import { type Agency, agencyAt } from './agency.ts';
+import { confine } from './confine.ts';
 
 export { expect } from '@playwright/test';
 
@@ -21,13 +22,6 @@ interface Fixtures {
   /** Runs `arrange` with the server's clock set back, to make shifts that are now over. */
   daysAgo: <Result>(days: number, arrange: () => Promise<Result>) => Promise<Result>;
 }
-
-/** Map tiles and anything else beyond the server under test. Call it on each extra context. */
-export const blockOutsideRequests = (context: BrowserContext) =>
-  context.route(
-    (url) => url.protocol !== 'blob:' && url.hostname !== '127.0.0.1',
-    (route) => route.abort(),
-  );
 
 /**
  * Each Playwright worker has a real server of its own, on the embedded database. Its tests run
@@ -51,7 +45,7 @@ export const test = base.extend<Fixtures, { installation: Installation }>({
   ],
   baseURL: ({ installation }, provide) => provide(installation.origin),
   context: async ({ context }, provide) => {
-    await blockOutsideRequests(context);
+    await confine(context);
     await provide(context);
   },
   agency: ({ installation }, provide) =>

@@ -1,4 +1,5 @@
-import { blockOutsideRequests, test as base } from './test.ts';
+import { confine } from './confine.ts';
+import { test as base } from './test.ts';
 
 /** A worker's `phone` beside the office's `desk`. */
 export const test = base.extend<{ phone: Page; desk: Page }>({
@@ -11,7 +12,7 @@ export const test = base.extend<{ phone: Page; desk: Page }>({
       viewport,
       hasTouch: true,
     });
-    await blockOutsideRequests(context);
+    await confine(context);
     await provide(await context.newPage());
     await context.close();
   },

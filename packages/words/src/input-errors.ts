@@ -221,6 +221,11 @@ function wording(problem: InputProblem, name: string): Bilingual {
         ja: 'このシフトのコードではありません。現場の用紙を確認してください。',
         en: "That is not this shift's code. Check the sheet at the venue.",
       };
+    case 'too_common':
+      return {
+        ja: 'よく使われていて推測されやすいパスワードです。関係のない言葉をいくつかつなげてみてください。',
+        en: 'This password is too easy to guess. Try a few unrelated words together.',
+      };
     case 'wrong_password':
       return { ja: `${name}が違います。`, en: `${name} is wrong.` };
     case 'unknown':

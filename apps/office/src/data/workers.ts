@@ -36,3 +36,6 @@ export const adjustPoints = (id: string, body: { delta: number; reason: string }
 
 export const issueResetCode = (workerId: string) =>
   unwrap(api.POST('/staff/auth/reset-codes', { body: { workerId } }));
+
+export const signWorkerOut = (id: string) =>
+  unwrap(api.POST('/staff/workers/{id}/signout', byId(id)));

@@ -1,3 +1,4 @@
+import { forgetOldAttempts } from './attempts.ts';
 import type { Feature } from './feature.ts';
 import { deleteFileJob, discardUnrecordedFiles } from './files.ts';
 import { appLinkRoutes } from './http/app-links.ts';
@@ -12,5 +13,6 @@ export const platform: Feature = {
   sweeps: [
     { name: 'forget idempotency keys', everySeconds: 3600, run: forgetOldKeys },
     { name: 'discard unrecorded files', everySeconds: 3600, run: discardUnrecordedFiles },
+    { name: 'forget attempts', everySeconds: 900, run: forgetOldAttempts },
   ],
 };

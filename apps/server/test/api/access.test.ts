@@ -6,7 +6,9 @@ import { createHttpServer } from '../../src/platform/http/server.ts';
 import { accessFaults } from '../support/access-walk.ts';
 import { test } from '../support/app.ts';
 
-test('every route declares who may call it, and keeps everyone else out', async ({ app }) => {
+const NOT_WORKERS = ['visitor', 'coordinator', 'payroll', 'admin'];
+
+test('every route lets in just those whom the role matrix names', async ({ app }) => {
   expect(await accessFaults(app, app.system.createHttpServer())).toEqual([]);
 });
 
@@ -15,7 +17,8 @@ test('the walk catches each kind of planted fault', async ({ app }) => {
   const applications = app.db.selectFrom('applications').selectAll();
   const routes = [
     route({ ...careless, url: '/open', access: 'public', handle: async () => ({}) }),
-    route({ ...careless, url: '/staff/soft', access: 'worker', handle: async () => ({}) }),
+    route({ ...careless, url: '/staff/identity/soft', access: 'staff', handle: async () => ({}) }),
+    route({ ...careless, url: '/staff/strict', access: 'coordinator', handle: async () => ({}) }),
     route({
       ...careless,
       url: '/everyones',
@@ -34,10 +37,11 @@ test('the walk catches each kind of planted fault', async ({ app }) => {
   http.register(async (scope) => scope.get('/undeclared', async () => ({})));
 
   expect(await accessFaults(app, http)).toEqual([
-    'GET /open is public',
-    'GET /staff/soft lets in a worker',
+    ...NOT_WORKERS.map((who) => `GET /open lets in ${who}`),
+    'GET /staff/identity/soft lets in payroll',
+    'GET /staff/strict keeps out payroll',
     "GET /everyones shows another worker's data",
     'GET /anyones/:id lets in another worker',
-    'GET /undeclared declares no access',
+    ...NOT_WORKERS.map((who) => `GET /undeclared lets in ${who}`),
   ]);
 });

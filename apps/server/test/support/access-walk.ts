@@ -1,28 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
-import { mayActAs, STAFF_ROLES } from '@single-shift/rules';
 import type { FastifyInstance, RouteOptions } from 'fastify';
 import type { App } from './app.ts';
 import { type Caller, ok } from './caller.ts';
 import { addPayableWorker, hoursOn, requestPayout, work } from './pay.ts';
+import { CALLERS, expectedCallers } from './role-matrix.ts';
 import { PHOTO_FILE } from './samples.ts';
-
-const PUBLIC_API = new Set([
-  'GET /health',
-  'GET /agency',
-  'GET /.well-known/apple-app-site-association',
-  'GET /.well-known/assetlinks.json',
-  'GET /calendar/:token/shifts.ics',
-  'GET /videos/:id/file.mp4',
-  'POST /auth/signup',
-  'POST /auth/signin',
-  'POST /auth/reset-request',
-  'POST /auth/reset',
-  'POST /staff/auth/signin',
-  'POST /staff/auth/authenticator',
-  'POST /staff/auth/authenticator/confirm',
-]);
-const PUBLIC_PAGES = /^GET \/($|openapi\.json$|(docs|app|office)(\/|$))/;
 
 /** Worker routes whose `:id` names something that every worker may see. */
 const SHARED_SUBJECTS = /^\/(postings|training|banks|videos|quizzes|venues)\//;
@@ -82,52 +65,55 @@ async function addVictim(app: App) {
   };
 }
 
-/** Calls every route of a server as everyone who should be kept out, and lists what got in. */
+/** Calls every route of a server as every kind of caller, and lists what departs from the matrix. */
 export async function accessFaults(app: App, http: FastifyInstance): Promise<string[]> {
   const routes: RouteOptions[] = [];
   http.addHook('onRoute', (route) => void routes.push(route));
   const origin = await http.listen({ host: '127.0.0.1', port: 0 });
   const victim = await addVictim(app);
-  const staff = await Promise.all(
-    STAFF_ROLES.map(async (role) => ({ role, caller: await app.staffAs(role) })),
-  );
+  const signIn = async () => ({
+    visitor: app.visitor,
+    worker: await app.addWorker(),
+    coordinator: await app.staffAs('coordinator'),
+    payroll: await app.staffAs('payroll'),
+    admin: await app.staffAs('admin'),
+  });
+  let callers = await signIn();
   const faults: string[] = [];
 
-  async function walk(method: string, url: string, access = '') {
+  async function walk(method: string, url: string) {
     const name = `${method} ${url}`;
     const call = (caller: Caller, id: string = randomUUID()) =>
       caller
         .at(origin)
         .send(method, url.replace(':side', 'front').replace(/:\w+/g, id), ...inputFor(method, url));
-    const expectStatus = async (who: string, reply: ReturnType<typeof call>, status: number) => {
-      if ((await reply).status !== status) faults.push(`${name} lets in ${who}`);
-    };
 
-    if (!access) return void faults.push(`${name} declares no access`);
-    if (access === 'public') {
-      if (!PUBLIC_API.has(name) && !PUBLIC_PAGES.test(name)) faults.push(`${name} is public`);
-      return;
+    const expected = expectedCallers(name);
+    for (const who of CALLERS) {
+      const gotIn = ![401, 403].includes((await call(callers[who])).status);
+      if (gotIn !== expected.includes(who))
+        faults.push(`${name} ${gotIn ? 'lets in' : 'keeps out'} ${who}`);
     }
-    await expectStatus('a visitor', call(app.visitor), 401);
-    for (const { role, caller } of staff) {
-      const needed = STAFF_ROLES.find((each) => each === access);
-      if (access === 'worker' || (needed && !mayActAs(role, needed)))
-        await expectStatus(role, call(caller), 403);
-    }
+    if (url.includes('signout')) callers = await signIn();
+    else if (expected.join() === 'worker') await pry(name, url, (id) => call(callers.worker, id));
+  }
 
-    const stranger = await app.addWorker();
-    if (access !== 'worker' || url.startsWith('/staff/'))
-      return expectStatus('a worker', call(stranger), 403);
+  async function pry(
+    name: string,
+    url: string,
+    callWith: (id: string) => ReturnType<Caller['get']>,
+  ) {
     if (url.includes(':') && !SHARED_SUBJECTS.test(url)) {
-      for (const id of victim.ownIds) await expectStatus('another worker', call(stranger, id), 404);
+      for (const id of victim.ownIds)
+        if ((await callWith(id)).status !== 404) faults.push(`${name} lets in another worker`);
     }
-    const { text } = await call(stranger, victim.postingId);
+    const { text } = await callWith(victim.postingId);
     if (victim.secrets.some((secret) => text.includes(secret)))
       faults.push(`${name} shows another worker's data`);
   }
 
-  for (const { method, url, config } of routes) {
-    for (const each of [method].flat()) if (each !== 'HEAD') await walk(each, url, config?.access);
+  for (const { method, url } of routes) {
+    for (const each of [method].flat()) if (each !== 'HEAD') await walk(each, url);
   }
   await http.close();
   return [...new Set(faults)];

@@ -35,10 +35,12 @@ export async function startServer(
   const imports = [SHIFTABLE_CLOCK, ...preloads].map((file) => `--import=${file}`);
   const child = spawn(process.execPath, [...imports, MAIN, command], {
     env: environment(settings),
-    stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
+    // The fullest log is for a test to read, and would drown the rest on screen.
+    stdio: ['ignore', 'pipe', settings.LOG_LEVEL === 'debug' ? 'pipe' : 'inherit', 'ipc'],
   });
   const exited = once(child, 'exit');
   const output: string[] = [];
+  if (child.stderr) readline.createInterface(child.stderr).on('line', (line) => output.push(line));
   const origin = await new Promise<string>((resolve, reject) => {
     if (child.stdout) {
       readline.createInterface(child.stdout).on('line', (line) => {

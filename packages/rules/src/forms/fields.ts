@@ -10,6 +10,9 @@ import {
 import { PREFECTURES } from '../vocabulary.ts';
 import { failing, type InputProblem } from './input-error.ts';
 
+// Our pages may not evaluate text as code, which Zod would try for speed.
+if ('document' in globalThis) z.config({ jitless: true });
+
 /** Reads text as people type it. Other values go on untouched, for `schema` to judge. */
 export const typed = <Schema extends z.ZodType>(read: (text: string) => unknown, schema: Schema) =>
   z.preprocess(

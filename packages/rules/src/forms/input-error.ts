@@ -74,6 +74,7 @@ export type InputProblem =
   | { code: 'has_quiz' }
   | { code: 'overlaps_other_work' }
   | { code: 'wrong_password' }
+  | { code: 'too_common' }
   | { code: 'wrong_clock_code' }
   | { code: 'unknown' }
   | { code: 'never_stored' }

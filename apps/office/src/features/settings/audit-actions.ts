@@ -9,6 +9,7 @@ export const ACTION_LABELS: Partial<Record<string, Bilingual>> = {
   'authenticator.reset': { ja: '2段階認証をリセット', en: 'Reset two-step sign-in' },
   'staff.change_password': { ja: '自分のパスワードを変更', en: 'Changed their own password' },
   'session.end': { ja: 'ログアウト', en: 'Signed out' },
+  'session.end_all': { ja: 'ワーカーを全端末からログアウト', en: "Ended a worker's sessions" },
   'staff.add': { ja: 'スタッフを追加', en: 'Added staff' },
   'staff.change_role': { ja: 'スタッフの権限を変更', en: 'Changed a role' },
   'staff.set_password': { ja: 'スタッフのパスワードを設定', en: 'Set a staff password' },

@@ -140,7 +140,10 @@ export function StaffPage() {
                 </TwoLines>
               ),
             },
-            { header: fieldName('role', language), cell: ({ role }) => t(STAFF_ROLE_LABELS[role]) },
+            {
+              header: fieldName('role', language),
+              cell: ({ role }) => <Tag tone="plain">{t(STAFF_ROLE_LABELS[role])}</Tag>,
+            },
             {
               header: t(COMMON.status),
               cell: ({ disabled }) => (

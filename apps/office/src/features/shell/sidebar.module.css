@@ -8,6 +8,7 @@
   border-radius: 10px;
   color: #e6ecf8;
   text-decoration: none;
+  scroll-margin-bottom: 64px;
 }
 
 .link:hover,
@@ -21,6 +22,15 @@
 
 .count {
   margin-left: auto;
+}
+
+/* Sign out stays in sight, however long the list above it. */
+.foot {
+  position: sticky;
+  bottom: calc(-1 * var(--mantine-spacing-sm));
+  margin-block: auto calc(-1 * var(--mantine-spacing-sm));
+  padding-block: var(--mantine-spacing-xs);
+  background: var(--sidebar);
 }
 
 /* A mouse needs less room than a thumb, and the whole list then fits a laptop's screen. */

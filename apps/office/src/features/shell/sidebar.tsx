@@ -87,7 +87,7 @@ export function Sidebar({ staff, onNavigate }: { staff: Staff; onNavigate: () =>
     return !role || may(role);
   });
   return (
-    <Stack gap={2} mih="100%">
+    <Stack gap={2} flex="1 0 auto">
       <Text fz={20} fw={700} c="white" p="sm" visibleFrom="md">
         Single Shift
       </Text>
@@ -103,15 +103,17 @@ export function Sidebar({ staff, onNavigate }: { staff: Staff; onNavigate: () =>
           </Link>
         );
       })}
-      <Text size="xs" c="indigo.1" mt="auto" pt="md" px="sm">
-        {dotted(staff.name, t(STAFF_ROLE_LABELS[staff.role]))}
-      </Text>
-      <Group gap={0} justify="space-between">
-        <LanguageButton c="white" />
-        <ActionButton variant="subtle" size="compact-sm" c="white" run={signOut}>
-          {t(SIGN_OUT)}
-        </ActionButton>
-      </Group>
+      <div className={classes.foot}>
+        <Text size="xs" c="indigo.1" px="sm">
+          {dotted(staff.name, t(STAFF_ROLE_LABELS[staff.role]))}
+        </Text>
+        <Group gap={0} justify="space-between">
+          <LanguageButton c="white" variant="transparent" />
+          <ActionButton variant="transparent" size="compact-sm" c="white" run={signOut}>
+            {t(SIGN_OUT)}
+          </ActionButton>
+        </Group>
+      </div>
     </Stack>
   );
 }

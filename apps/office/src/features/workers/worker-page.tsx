@@ -8,9 +8,10 @@ import { IdTag } from '../../components/status-tags.tsx';
 import { WorkerFacts } from '../../components/worker-facts.tsx';
 import { useApplications } from '../../data/applications.ts';
 import { useMay } from '../../data/session.ts';
-import { issueResetCode, useWorker } from '../../data/workers.ts';
+import { issueResetCode, signWorkerOut, useWorker } from '../../data/workers.ts';
 import { PAGES } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
+import { announce } from '../../ui/action-button.tsx';
 import { ConfirmDialog } from '../../ui/form-dialog.tsx';
 import { Page, Section } from '../../ui/page.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
@@ -28,6 +29,12 @@ const TEXT = {
   },
   applications: { ja: '応募', en: 'Applications' },
   noApplications: { ja: '応募はまだありません。', en: 'No applications yet.' },
+  signOut: { ja: '全端末からログアウト', en: 'End their sessions' },
+  signOutNote: {
+    ja: 'スマートフォンをなくしたときなどに使います。本人はパスワードでまたログインできます。',
+    en: 'For a lost phone, say. They can sign in again with their password.',
+  },
+  signedOut: { ja: 'すべての端末からログアウトしました', en: 'Signed out on every device' },
   reset: { ja: '再設定コードを発行', en: 'Issue a reset code' },
   resetNote: {
     ja: 'このコードがあればアカウントに入れます。登録の電話番号にかけ直すなど、本人であることを確かめてから伝えてください。',
@@ -55,6 +62,16 @@ export function WorkerPage() {
       <Text>{t(TEXT.resetNote)}</Text>
     </ConfirmDialog>
   );
+  const signOut = may('admin') && (
+    <ConfirmDialog
+      label={t(TEXT.signOut)}
+      button={{ variant: 'default' }}
+      run={() => signWorkerOut(id)}
+      onDone={() => announce(t(TEXT.signedOut))}
+    >
+      <Text>{t(TEXT.signOutNote)}</Text>
+    </ConfirmDialog>
+  );
   return (
     <QueryView query={useWorker(id)}>
       {(worker) => (
@@ -66,6 +83,7 @@ export function WorkerPage() {
               <>
                 {may('coordinator') && <SuspensionButton worker={worker} />}
                 {reset}
+                {signOut}
               </>
             )
           }

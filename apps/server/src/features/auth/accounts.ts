@@ -1,6 +1,7 @@
+import type { Context } from '../../platform/context.ts';
 import type { Db } from '../../platform/db/tables.ts';
 import { notFound } from '../../platform/problem.ts';
-import type { Tx } from '../../platform/write.ts';
+import { type Tx, write } from '../../platform/write.ts';
 import { endSessions } from './sessions.ts';
 
 export const readAccount = (db: Db, id: string) =>
@@ -27,6 +28,13 @@ export const lockAccount = ({ db }: Tx, id: string) =>
     .where('deletedAt', 'is', null)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notFound);
+
+export const signOutEverywhere = (context: Context, workerId: string) =>
+  write(context, 'session.end_all', async (tx) => {
+    await lockAccount(tx, workerId);
+    await endSessions(tx, { workerId });
+    return workerId;
+  });
 
 /** The row stays for the wage records that point at it, and its address is free for a new account. */
 export async function eraseAccount(tx: Tx, id: string): Promise<void> {

@@ -1,7 +1,8 @@
 import { fields, staffAccountForm, staffPasswordForm, staffRoleForm } from '@single-shift/rules';
 import { z } from 'zod';
 import { pageQuery, pageSchema } from '../../platform/db/page.ts';
-import { idParams, route } from '../../platform/http/route.ts';
+import { done, emptyReply, idParams, route } from '../../platform/http/route.ts';
+import { signOutEverywhere } from './accounts.ts';
 import { auditEntrySchema, auditQuery, readAuditLog } from './audit-log.ts';
 import { issueResetCode } from './reset-password.ts';
 import {
@@ -87,6 +88,13 @@ export const adminRoutes = [
     reply: z.object({ code: z.string(), expiresAt: z.date() }),
     status: 201,
     handle: (context, { body }) => issueResetCode(context, body.workerId),
+  }),
+  route({
+    ...staffAction,
+    url: '/staff/workers/:id/signout',
+    summary: 'End every session of a worker, as when their phone is lost',
+    reply: emptyReply,
+    handle: (context, { params }) => signOutEverywhere(context, params.id).then(done),
   }),
   route({
     method: 'GET',

@@ -1,7 +1,7 @@
 import { passwordChangeForm } from '@single-shift/rules';
 import type { z } from 'zod';
 import type { Context, SignedIn, StaffActor, WorkerActor } from '../../platform/context.ts';
-import { hashPassword } from '../../platform/secrets.ts';
+import { hashNewPassword } from './new-password.ts';
 import { write } from '../../platform/write.ts';
 import { notify } from '../notifications/index.ts';
 import { lockAccount } from './accounts.ts';
@@ -17,7 +17,7 @@ export async function changePassword(
   address: string,
 ) {
   await askForPassword(context, password, address);
-  const passwordHash = await hashPassword(newPassword);
+  const passwordHash = await hashNewPassword(newPassword, 'newPassword');
   const { id: workerId, sessionId } = context.actor;
   return write(context, 'password.change', async (tx) => {
     await lockAccount(tx, workerId);
@@ -39,7 +39,7 @@ export async function changeStaffPassword(
   const staff = email && (await staffWithPassword(context, { email, password }, address));
   if (!staff) throw wrongPassword();
 
-  const passwordHash = await hashPassword(newPassword);
+  const passwordHash = await hashNewPassword(newPassword, 'newPassword');
   return write(context, 'staff.change_password', async (tx) => {
     // A password that an admin has set since the check must stand.
     await tx.db

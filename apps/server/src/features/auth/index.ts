@@ -3,7 +3,6 @@ import { adminRoutes } from './admin-routes.ts';
 import { resetMailJob } from './reset-password.ts';
 import { forgetExpiredSessions } from './sessions.ts';
 import { staffSessionRoutes } from './staff-session-routes.ts';
-import { forgetOldAttempts } from './throttle.ts';
 import { workerRoutes } from './worker-routes.ts';
 
 export { eraseAccount, findAccount, lockAccount, readAccount } from './accounts.ts';
@@ -12,14 +11,10 @@ export { askForPassword } from './sign-in.ts';
 export { signUp } from './sign-up.ts';
 export { addApiToken, addStaff, resetAuthenticator } from './staff-accounts.ts';
 export { hasAdmin, readStaffByEmail } from './staff-view.ts';
-export { limitRequests } from './throttle.ts';
 
 export const auth: Feature = {
   name: 'auth',
   routes: [...workerRoutes, ...staffSessionRoutes, ...adminRoutes],
   jobs: [resetMailJob],
-  sweeps: [
-    { name: 'forget sessions', everySeconds: 3600, run: forgetExpiredSessions },
-    { name: 'forget attempts', everySeconds: 900, run: forgetOldAttempts },
-  ],
+  sweeps: [{ name: 'forget sessions', everySeconds: 3600, run: forgetExpiredSessions }],
 };

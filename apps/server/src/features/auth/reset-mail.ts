@@ -1,7 +1,7 @@
 import type { Language } from '@single-shift/rules';
 import type { Bilingual } from '@single-shift/words';
 
-export const CODE_LIFETIME_MINUTES = 30;
+export const CODE_LIFETIME_MINUTES = 10;
 
 const TITLE: Bilingual = { ja: 'パスワードの再設定', en: 'Reset your password' };
 

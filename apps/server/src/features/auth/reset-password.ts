@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { addMs, MINUTE_MS, RESET_CODE_DIGITS } from '@single-shift/rules';
+import { spendAttempt } from '../../platform/attempts.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Job } from '../../platform/feature.ts';
 import { invalidField } from '../../platform/problem.ts';
@@ -7,10 +8,11 @@ import { hashPassword, verifyPassword } from '../../platform/secrets.ts';
 import { write } from '../../platform/write.ts';
 import { sendMail } from '../notifications/index.ts';
 import { findAccount, lockAccount } from './accounts.ts';
+import { hashNewPassword } from './new-password.ts';
 import { CODE_LIFETIME_MINUTES, wordResetMail } from './reset-mail.ts';
 import { endSessions, startWorkerSession } from './sessions.ts';
 import type { Credentials } from './sign-in.ts';
-import { forgiveGuesses, limitRequests, throttled } from './throttle.ts';
+import { forgiveGuesses, throttled } from './throttle.ts';
 
 const REQUESTS_PER_WINDOW = 3;
 
@@ -57,7 +59,7 @@ export const resetMailJob: Job = {
 
 /** Answers alike whether or not the address has an account. */
 export async function requestReset(context: Context, email: string): Promise<void> {
-  await limitRequests(context, 'reset request', email, REQUESTS_PER_WINDOW);
+  await spendAttempt(context, ['reset request', email], REQUESTS_PER_WINDOW);
   const account = await findAccount(context.db, email);
   if (!account) return;
   await write(context, 'reset_code.request', async (tx) => {
@@ -89,7 +91,7 @@ export async function resetPassword(
   });
   if (!issued) throw wrongCode();
 
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashNewPassword(password);
   let token = '';
   await write(context, 'password.reset', async (tx) => {
     await lockAccount(tx, issued.workerId);

@@ -53,12 +53,6 @@ export const signOut = (context: Context<SignedIn<WorkerActor | StaffActor>>) =>
     return context.actor.id;
   });
 
-export const signOutEverywhere = (context: Context<WorkerActor>) =>
-  write(context, 'session.end_all', async (tx) => {
-    await endSessions(tx, { workerId: context.actor.id });
-    return context.actor.id;
-  });
-
 /** Someone who keeps using the app must not be signed out on the morning of a shift. */
 const renewSession = (context: Context, sessionId: string) =>
   write(context, 'session.renew', async ({ db, now }) => {

@@ -41,7 +41,31 @@ test('neither a password nor a token is stored as it is', async ({ app }) => {
   expect(stored).not.toContain(token);
 });
 
+test.for(['password123', 'ＱＷＥＲＴＹuiop', 'ああああああああ', 'Single-Shift 2027!'])(
+  'the password %s is too easy to guess, wherever it is set',
+  async (password, { app }) => {
+    const worker = await app.addWorker();
+    const { code } = await ok(app.staff.post('/staff/auth/reset-codes', { workerId: worker.id }));
+    const account = { name: '小林', role: 'payroll', email: uniqueEmail(), password };
+
+    const replies = [
+      await app.visitor.post('/auth/signup', account),
+      await worker.post('/auth/password', { password: PASSWORD, newPassword: password }),
+      await app.visitor.post('/auth/reset', { email: worker.email, code, password }),
+      await app.staff.post('/staff/accounts', account),
+    ];
+
+    for (const { body } of replies) expect(body.errors).toMatchObject([{ code: 'too_common' }]);
+  },
+);
+
 describe('a session', () => {
+  test('on a lost phone is ended by an admin', async ({ app }) => {
+    const worker = await app.addWorker();
+    await ok(app.staff.post(`/staff/workers/${worker.id}/signout`));
+    expect((await worker.get('/me')).status).toBe(401);
+  });
+
   test('ends at sign-out, alone or with all the others', async ({ app }) => {
     const worker = await app.addWorker();
     const [tablet, laptop] = await times(2, async () =>

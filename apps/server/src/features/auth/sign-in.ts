@@ -15,13 +15,13 @@ export const wrongCredentials = () => failed({ code: 'invalid_credentials' });
 
 export const wrongPassword = () => invalidField('password', { code: 'wrong_password' });
 
-export const withPassword = <Account extends { passwordHash: string | null }>(
+export const withPassword = <Account extends { id: string; passwordHash: string | null }>(
   context: Context,
   guess: Guess,
   password: string,
   account: Account | undefined,
 ) =>
-  throttled(context, guess, async () =>
+  throttled(context, { ...guess, accountId: account?.id }, async () =>
     (await verifyPassword(password, account?.passwordHash)) ? account : undefined,
   );
 

@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context.ts';
 import type { Tables } from '../../platform/db/tables.ts';
 import { newId } from '../../platform/ids.ts';
 import { notFound, refused } from '../../platform/problem.ts';
-import { hashPassword } from '../../platform/secrets.ts';
+import { hashNewPassword } from './new-password.ts';
 import { type Tx, write } from '../../platform/write.ts';
 import { removeAuthenticators } from './authenticators.ts';
 import { endSessions, startApiSession } from './sessions.ts';
@@ -15,7 +15,7 @@ export async function addStaff(
   context: Context,
   { password, ...person }: z.output<typeof staffAccountForm>,
 ) {
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashNewPassword(password);
   return write(context, 'staff.add', async ({ db, now }) => {
     const { id } = await db
       .insertInto('staff')
@@ -73,7 +73,7 @@ export const disableStaff = (context: Context, id: string) =>
   });
 
 export async function setStaffPassword(context: Context, id: string, password: string) {
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashNewPassword(password);
   return write(context, 'staff.set_password', async (tx) => {
     await tx.db
       .updateTable('staff')

@@ -55,7 +55,7 @@ async function writeAsOwner(
       await effect(tx, id);
       return id;
     });
-  return proof.code ? throttledCode(context, staff, attempt) : attempt();
+  return proof.code ? throttledCode(context, staff, address, attempt) : attempt();
 }
 
 /** Spends a code of their authenticator, and says whether they have one. */

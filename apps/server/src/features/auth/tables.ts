@@ -39,6 +39,5 @@ declare module '../../platform/db/tables.ts' {
       createdAt: Date;
     };
     resetCodes: { workerId: string; codeHash: string; expiresAt: Date; givenByPhone: boolean };
-    attemptCounts: { key: string; attempts: number; resetsAt: Date };
   }
 }

@@ -9,7 +9,8 @@ import { z } from 'zod';
 import { done, emptyReply, route } from '../../platform/http/route.ts';
 import { changePassword } from './change-password.ts';
 import { requestReset, resetPassword } from './reset-password.ts';
-import { signOut, signOutEverywhere } from './sessions.ts';
+import { signOut } from './sessions.ts';
+import { signOutEverywhere } from './accounts.ts';
 import { signInWorker } from './sign-in.ts';
 import { signUp } from './sign-up.ts';
 
@@ -23,6 +24,8 @@ export const workerRoutes = [
     url: '/auth/signup',
     summary: "Make an account, agreeing to the agency's terms",
     access: 'public',
+    // Enough for a lecture hall on one campus address.
+    callLimit: 500,
     body: signUpForm,
     reply: sessionSchema,
     status: 201,
@@ -51,7 +54,7 @@ export const workerRoutes = [
     summary: 'End every session of this account',
     access: 'worker',
     reply: emptyReply,
-    handle: (context) => signOutEverywhere(context).then(done),
+    handle: (context) => signOutEverywhere(context, context.actor.id).then(done),
   }),
   route({
     method: 'POST',
@@ -67,6 +70,7 @@ export const workerRoutes = [
     url: '/auth/reset-request',
     summary: 'Ask for a password reset code by mail',
     access: 'public',
+    callLimit: 100,
     body: resetRequestForm,
     reply: emptyReply,
     status: 202,

@@ -2,6 +2,7 @@ import type { Generated, Kysely } from 'kysely';
 
 /** Each feature adds the tables that it owns, in its own `tables.ts`. */
 export interface Tables {
+  attemptCounts: { key: string; attempts: number; resetsAt: Date };
   auditEntries: {
     id: string;
     createdAt: Date;

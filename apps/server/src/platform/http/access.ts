@@ -1,6 +1,6 @@
 import { mayActAs } from '@single-shift/rules';
 import type { FastifyRequest } from 'fastify';
-import type { Actor, Context, SignedIn, StaffActor, WorkerActor } from '../context.ts';
+import type { Context, SignedIn, StaffActor, WorkerActor } from '../context.ts';
 import { failed } from '../problem.ts';
 import type { Access } from './route.ts';
 import { staffCookie } from './staff-cookie.ts';
@@ -34,16 +34,18 @@ function isAllowed(caller: WorkerActor | StaffActor, access: Exclude<Access, 'pu
   return caller.kind === 'staff' && mayActAs(caller.role, access);
 }
 
+/** Sets the request's actor, even one that it turns away, for the log to name. */
 export async function admit(
   visitor: Context,
   request: FastifyRequest,
   access: Access,
   findCaller: FindCaller,
-): Promise<Actor> {
-  if (access === 'public') return visitor.actor;
+): Promise<void> {
+  request.actor = visitor.actor;
+  if (access === 'public') return;
   const token = tokenOf(request);
   const caller = token && (await findCaller(visitor, token));
   if (!caller) throw failed({ code: 'unauthenticated' });
+  request.actor = caller;
   if (!isAllowed(caller, access)) throw failed({ code: 'forbidden' });
-  return caller;
 }

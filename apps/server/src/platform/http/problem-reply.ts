@@ -30,12 +30,18 @@ function toProblem(error: FastifyError | Problem, request: FastifyRequest): Prob
   return failed({ code: 'server_error' });
 }
 
+function logDenial({ log, method, routeOptions, ip, actor }: FastifyRequest, code: string): void {
+  const accountId = actor && 'id' in actor ? actor.id : undefined;
+  log.warn({ code, method, route: routeOptions.url, address: ip, accountId }, 'request denied');
+}
+
 export function sendProblem(
   error: FastifyError | Problem,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
   const { status, facts, describe, inputErrors } = toProblem(error, request);
+  if (status === 403 || status === 429) logDenial(request, facts.code);
   const language = languageOf(request.headers['accept-language']);
   const errors = inputErrors.map((inputError) => ({
     ...inputError,

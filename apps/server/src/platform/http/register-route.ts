@@ -4,15 +4,13 @@ import { type Actor, contextFor, type Services } from '../context.ts';
 import { admit, type FindCaller } from './access.ts';
 import { idempotentRequest, keyHeader } from './idempotency-key.ts';
 import { problemSchema } from './problem-reply.ts';
+import { callLimitOf, spendCall } from './rate-limit.ts';
 import { securityFor } from './reference.ts';
-import type { Access, Route } from './route.ts';
+import type { Route } from './route.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
     actor: Actor;
-  }
-  interface FastifyContextConfig {
-    access?: Access;
   }
 }
 
@@ -24,13 +22,13 @@ export function registerRoute(
 ): void {
   const { method, url, summary, access, params, query, body, status = 200 } = route;
   const { uploadMegabytes, replyType, needsKey } = route;
+  const callLimit = callLimitOf(route);
   const replySchema = replyType
     ? { content: { [replyType]: { schema: route.reply } } }
     : route.reply;
   app.route({
     method,
     url,
-    config: { access },
     bodyLimit: uploadMegabytes && uploadMegabytes * 1024 * 1024,
     schema: {
       summary,
@@ -49,7 +47,9 @@ export function registerRoute(
       const visitor = contextFor(services, { kind: 'visitor' });
       // The app judges deadlines by this date, so it comes from the clock that the rules use.
       reply.headers({ 'cache-control': 'no-store', date: visitor.now.toUTCString() });
-      request.actor = await admit(visitor, request, access, findCaller);
+      await admit(visitor, request, access, findCaller);
+      if (callLimit)
+        await spendCall(contextFor(services, request.actor), route, request.ip, callLimit);
     },
     handler(request, reply) {
       const context = contextFor(services, request.actor);

@@ -49,6 +49,8 @@ export interface Route<
   replyType?: string;
   /** The request moves money, so it is refused without an `Idempotency-Key`. */
   needsKey?: boolean;
+  /** How often one account, or one visitor's address, may call it in 15 minutes. Costs a query. */
+  callLimit?: number;
   /** Only what this names leaves the server. */
   reply: Reply;
   status?: 201 | 202;

@@ -1,5 +1,4 @@
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import type { Services } from '../context.ts';
 import type { Feature } from '../feature.ts';
@@ -10,8 +9,10 @@ import { documentRoutes, serveReference } from './reference.ts';
 import { registerRoute } from './register-route.ts';
 import { logRequests, requestIdOf } from './request-log.ts';
 import { acceptAnyBytes, applyZodSchemas } from './schemas.ts';
+import { securityHeaders } from './security-headers.ts';
 import { serveWebApps } from './web-apps.ts';
 
+const SLOWEST_UPLOAD_MS = 10 * 60_000;
 const BODY_LIMIT_BYTES = 128 * 1024;
 
 /** The routes are added when the server is made ready, so a caller can still add hooks. */
@@ -22,14 +23,17 @@ export function createHttpServer(
 ): FastifyInstance {
   const { config } = services;
   const loggerInstance: FastifyBaseLogger = services.log;
+  const secure = securityHeaders(config);
   const app = fastify({
     loggerInstance,
     // A search's address holds the worker's position.
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: requestIdOf,
     bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: SLOWEST_UPLOAD_MS,
     trustProxy: config.trustedProxies,
-    frameworkErrors: sendProblem,
+    frameworkErrors: (error, request, reply) =>
+      secure(request, reply, () => sendProblem(error, request, reply)),
   });
   app.decorateRequest('actor');
   logRequests(app);
@@ -37,20 +41,8 @@ export function createHttpServer(
   app.setNotFoundHandler((request, reply) => sendProblem(notFound(), request, reply));
   applyZodSchemas(app);
 
+  app.addHook('onRequest', secure);
   app.register(cookie);
-  app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        // The web build reads a photo that it has just taken from a blob address.
-        connectSrc: ["'self'", 'blob:'],
-        imgSrc: ["'self'", 'data:', 'blob:', new URL(config.mapTiles.url).origin],
-        // It would break a demo opened over plain HTTP from a phone on the same network.
-        upgradeInsecureRequests: null,
-      },
-    },
-    // Under `no-referrer` a browser hides the `Origin` that the cross-site guard reads.
-    referrerPolicy: { policy: 'strict-origin' },
-  });
   documentRoutes(app);
 
   for (const { name, routes = [] } of features) {
@@ -63,7 +55,6 @@ export function createHttpServer(
   }
   app.register(async (pages) => {
     pages.addHook('onRoute', (page) => {
-      page.config = { ...page.config, access: 'public' };
       page.schema = { ...page.schema, hide: true };
     });
     await serveReference(pages);

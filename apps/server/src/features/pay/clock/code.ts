@@ -1,9 +1,9 @@
 import { randomInt } from 'node:crypto';
 import { CLOCK_CODE_DIGITS } from '@single-shift/rules';
+import { spendAttempt } from '../../../platform/attempts.ts';
 import type { Context, WorkerActor } from '../../../platform/context.ts';
 import { invalidField } from '../../../platform/problem.ts';
 import { type Tx, write } from '../../../platform/write.ts';
-import { limitRequests } from '../../auth/index.ts';
 import { readPublishedPosting } from '../../shifts/index.ts';
 
 const TRIES_PER_WINDOW = 10;
@@ -29,7 +29,7 @@ export async function issueClockCode(context: Context, postingId: string) {
 
 /** Counted before the write, so that a wrong guess still counts when that rolls back. */
 export const countCodeTry = (context: Context<WorkerActor>) =>
-  limitRequests(context, 'clock code', context.actor.id, TRIES_PER_WINDOW);
+  spendAttempt(context, ['clock code', context.actor.id], TRIES_PER_WINDOW);
 
 export async function checkClockCode({ db }: Tx, postingId: string, code: string): Promise<void> {
   await db
