@@ -14,7 +14,7 @@ test.describe('demo', () => {
     await office.signIn(page, { email: 'admin@example.com', password });
     await page.goto('/docs');
 
-    await expect(page.getByText('Apply for a shift, taking one of its slots')).toBeVisible();
+    await expect(page.getByText('Whether the server and its database answer')).toBeVisible();
     await run(['check', '--demo']);
   });
 });

@@ -6,6 +6,6 @@ test('the API reference is drawn from our own server alone', async ({ page, base
 
   await page.goto('/docs');
 
-  await expect(page.getByText('Apply for a shift, taking one of its slots')).toBeVisible();
+  await expect(page.getByText('Whether the server and its database answer')).toBeVisible();
   expect([...origins]).toEqual([baseURL]);
 });
