@@ -48,7 +48,8 @@ export function PagedList<Item>({ query, keyOf, children, empty, header, inverte
       inverted={inverted}
       keyExtractor={keyOf}
       renderItem={({ item }) => children(item)}
-      ItemSeparatorComponent={Gap}
+      // Inverted, a separator falls on the wrong side of its item, so items bring their own margin.
+      ItemSeparatorComponent={inverted ? undefined : Gap}
       ListHeaderComponent={
         header ? <Column style={{ paddingBottom: space.md }}>{header}</Column> : null
       }

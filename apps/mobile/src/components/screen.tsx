@@ -21,8 +21,8 @@ import { type Freshness, OfflineBanner } from './offline-banner';
 /** A page opened from a link has nothing behind it. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
-/** Five Japanese letters. With less room than that, the actions move under the title. */
-const LEAST_TITLE_WIDTH = 112;
+/** When the title has less room than this, the actions move under it. */
+const LEAST_TITLE_WIDTH = 100;
 
 interface Props {
   title?: string;

@@ -49,6 +49,7 @@ function Bubble({ message }: { message: Message }) {
       style={{
         alignSelf: fromWorker ? 'flex-end' : 'flex-start',
         maxWidth: '88%',
+        marginBottom: space.md,
         padding: space.md,
         borderRadius: radius.card,
         backgroundColor: fromWorker ? colors.info.tint : colors.card,
