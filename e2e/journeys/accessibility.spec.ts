@@ -30,19 +30,36 @@ test.setTimeout(400_000);
 async function appScreens() {
   const files = await fs.readdir(path.join(APPS, 'mobile/src/app'), { recursive: true });
   return files
-    .filter((file) => file.endsWith('.tsx') && !/[_+]/.test(file))
+    .filter((file) => file.endsWith('.tsx') && !/(_layout|\+not-found)\.tsx$/.test(file))
     .map((file) => `/${file.replace(/\(tabs\)\/|\/?index|\.tsx/g, '')}`);
 }
 
 async function officePages() {
   const router = await fs.readFile(path.join(APPS, 'office/src/routes/router.ts'), 'utf8');
-  return [...router.matchAll(/path: '(.+?)'/g)].map(([, pattern]) => pattern);
+  const patterns = [...router.matchAll(/path: '(.+?)'/g)].map(([, pattern]) => pattern);
+  expect(patterns).toHaveLength(router.match(/createRoute\(/g).length);
+  return patterns;
 }
+
+/** Without a real record, only the screen's "not found" would be looked at. */
+const addressOf = (pattern, ids) =>
+  pattern.replace(/\[\w+\]|\$\w+/g, () => {
+    const id = ids[pattern.split('/')[1]];
+    if (!id) throw new Error(`Name a record of the demo with which to visit ${pattern}`);
+    return id;
+  });
+
+const SPINNER = '[role=progressbar]:not([aria-valuenow]), .mantine-Loader-root';
 
 function auditor(page) {
   const faults = [];
+  page.on('response', (response) => {
+    if (response.status() >= 403) faults.push(`${response.status()} from ${response.url()}`);
+  });
   async function audit(screen) {
     await page.waitForLoadState('networkidle');
+    // The one for a list's next page stays, below the fold.
+    await expect(page.locator(SPINNER).filter({ visible: true }).first()).not.toBeInViewport();
     for (const colorScheme of ['light', 'dark']) {
       await page.emulateMedia({ colorScheme });
       // Colours fade from one scheme to the other.
@@ -58,6 +75,8 @@ function auditor(page) {
     await page.goto(address);
     await expect(page.getByRole('heading').first()).toBeVisible();
     await audit(address);
+    // A guard that led elsewhere has left the screen unvisited.
+    expect(new URL(page.url()).pathname.replace(/\/$/, '')).toBe(address.replace(/\/$/, ''));
   }
   return { faults, audit, visit };
 }
@@ -91,7 +110,7 @@ test('axe finds no serious fault on any screen, in light and dark', async ({ pag
   await app.signIn(page, demoAccount('hanako'));
   for (const screen of await appScreens()) {
     if ([...SIGNED_OUT, ...FIRST_RUN].includes(screen)) continue;
-    await visit(`/app${screen.replace('[id]', workerIds[screen.split('/')[1]])}`);
+    await visit(`/app${addressOf(screen, workerIds)}`);
   }
 
   await page.setViewportSize({ width: 1280, height: 800 });
@@ -108,7 +127,7 @@ test('axe finds no serious fault on any screen, in light and dark', async ({ pag
     training: await firstId(admin, '/staff/training'),
   };
   for (const pattern of await officePages()) {
-    await visit(`/office${pattern.replace('$id', officeIds[pattern.split('/')[1]])}`);
+    await visit(`/office${addressOf(pattern, officeIds)}`);
   }
 
   expect(faults).toEqual([]);
