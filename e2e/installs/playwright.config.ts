@@ -7,6 +7,8 @@ export default defineConfig({
   fullyParallel: false,
   workers: 1,
   timeout: 180_000,
+  // Every page is a first load, and the first visit to the reference builds its whole document.
+  expect: { timeout: 30_000 },
   projects: [
     { name: 'tarball', use: { source: 'tarball' } },
     { name: 'git', use: { source: 'git' } },
