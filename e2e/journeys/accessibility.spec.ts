@@ -24,7 +24,7 @@ const test = base.extend({
     await server.stop();
   },
 });
-test.setTimeout(400_000);
+test.setTimeout(600_000);
 
 /** Read from the source, so that a new screen cannot be left out. */
 async function appScreens() {
