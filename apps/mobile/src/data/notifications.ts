@@ -1,5 +1,6 @@
 import { cursorPaging, unwrap } from '@single-shift/api-client';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 import { askForNotifications, notificationPermission, pushToken } from '../device/notifications';
 import { currentLanguage, useLanguage } from '../i18n/language';
 import { api } from './api';
@@ -49,7 +50,8 @@ export const useDeviceRegistration = (enabled: boolean) =>
     queryKey: ['device-registration'],
     async queryFn() {
       const token = await pushToken(CHANNEL_NAME[currentLanguage()]);
-      return token && unwrap(api.PUT('/me/device-token', { body: { token } }));
+      const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+      return token && unwrap(api.PUT('/me/device-token', { body: { token, platform } }));
     },
     staleTime: (query) => (query.state.status === 'success' ? 'static' : 0),
     enabled,

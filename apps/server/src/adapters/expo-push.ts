@@ -26,8 +26,8 @@ const toMessage = ({ token, title, body, data, ...push }: PhonePush): ExpoPushMe
   ttl: push.keptSeconds,
   // The app makes this channel before it asks for a token.
   channelId: 'shifts',
-  // No `collapseId`: Google keeps only four of those for a phone that is out of reach.
-  tag: data.id,
+  // A repeat replaces the first. Google would keep only four collapse ids for a phone out of reach.
+  ...(push.platform === 'ios' ? { collapseId: data.id } : { tag: data.id }),
   ...(push.isUrgent ? { priority: 'high', sound: 'default' } : { priority: 'normal' }),
 });
 

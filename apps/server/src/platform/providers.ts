@@ -35,6 +35,7 @@ export interface Notifier {
 export interface PhonePush {
   id: string;
   token: string;
+  platform: 'ios' | 'android' | null;
   title: string;
   body: string;
   /** The payload, with the id of its notification. */

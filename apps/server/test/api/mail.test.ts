@@ -24,8 +24,10 @@ async function sendThrough(app: App, url: string) {
 const reset = (app: App, email: string, code: string) =>
   app.visitor.post('/auth/reset', { email, code, password: 'a new password' });
 
-async function runMailJobAgain(app: App, worker) {
+async function runMailJobAgain(app: App, worker, { mailed = false } = {}) {
+  await finishJobs(app);
   const [{ id }] = (await ok(worker.get('/notifications'))).items;
+  await app.db.updateTable('notifications').set({ mailed }).where('id', '=', id).execute();
   await app.system.services.jobs.add(app.db, { name: 'mail', subjectId: id });
   await finishJobs(app);
 }
@@ -101,15 +103,20 @@ test('a mail that is refused for good goes to staff at once, without its address
   expect(smtp.mails).toEqual([]);
 });
 
-test('a job that runs again after a crash gives its mail the same id', async ({ app, smtp }) => {
+test('after a crash, only a mail that was not recorded is repeated, under its id', async ({
+  app,
+  smtp,
+}) => {
   const worker = await app.addWorker();
   await worker.book(await app.addPosting());
-  await runMailJobAgain(app, worker);
+  await runMailJobAgain(app, worker, { mailed: true });
+  expect(smtp.mails).toHaveLength(1);
 
+  await runMailJobAgain(app, worker);
   expect(smtp.mails[1].messageId).toBe(smtp.mails[0].messageId);
 });
 
-test('such a job adds nothing to the outbox', async ({ app }) => {
+test('such a repeat adds nothing to the outbox', async ({ app }) => {
   const worker = await app.addWorker();
   await worker.book(await app.addPosting());
   await runMailJobAgain(app, worker);

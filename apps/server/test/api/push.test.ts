@@ -89,6 +89,25 @@ test('a closed app hears of a cancellation, and does not show it again', async (
   expect(await showLocally(await anotherSession(app, phone))).toEqual([]);
 });
 
+test('a push is named as its platform needs, so that a repeat replaces it', async ({
+  app,
+  expo,
+}) => {
+  const worker = await app.addWorker();
+  const tokens = { ios: newPushToken(), android: newPushToken() };
+  for (const [platform, token] of Object.entries(tokens))
+    await ok((await anotherSession(app, worker)).put('/me/device-token', { token, platform }));
+
+  await confirm(app, worker);
+
+  const [[ios], [android]] = Object.values(tokens).map(expo.takenFor);
+  expect([ios.collapseId, android.tag, android.collapseId]).toEqual([
+    ios.data.id,
+    ios.data.id,
+    undefined,
+  ]);
+});
+
 test('a browser and a phone with no token still collect theirs', async ({ app, expo }) => {
   const [phone, tokenless] = [await withToken(await app.addWorker()), await app.addWorker()];
   const browser = await anotherSession(app, phone);

@@ -45,9 +45,16 @@ export const mailJob: Job = {
       .selectFrom('notifications')
       .select(['workerId', 'notice'])
       .where('id', '=', notificationId)
+      .where('mailed', '=', false)
       .executeTakeFirst();
     if (!delivery) return;
     const { workerId, notice } = delivery;
     await sendMail(context, workerId, (language) => wordNotice(notice, language), notificationId);
+    // The queue records jobs a batch at a time, so a crash would otherwise repeat all of one.
+    await context.db
+      .updateTable('notifications')
+      .set({ mailed: true })
+      .where('id', '=', notificationId)
+      .execute();
   },
 };

@@ -2,7 +2,7 @@ import { fields } from '@single-shift/rules';
 import { z } from 'zod';
 import { pageQuery, pageSchema } from '../../platform/db/page.ts';
 import { done, emptyReply, route } from '../../platform/http/route.ts';
-import { saveDeviceToken } from './device-tokens.ts';
+import { deviceSchema, saveDeviceToken } from './device-tokens.ts';
 import { inboxSchema, markRead, readInbox } from './inbox.ts';
 import { mailSchema, readOutbox } from './outbox.ts';
 import { markShown } from './push-queue.ts';
@@ -40,9 +40,9 @@ export const routes = [
     url: '/me/device-token',
     summary: "Register this phone's push token, until it signs out",
     access: 'worker',
-    body: z.object({ token: fields.requiredText(500) }),
+    body: deviceSchema,
     reply: emptyReply,
-    handle: (context, { body }) => saveDeviceToken(context, body.token).then(done),
+    handle: (context, { body }) => saveDeviceToken(context, body).then(done),
   }),
   route({
     method: 'GET',

@@ -1,5 +1,6 @@
 import type { Language } from '@single-shift/rules';
 import type { Generated } from 'kysely';
+import type { PhonePush } from '../../platform/providers.ts';
 import type { Notice } from './notice.ts';
 
 declare module '../../platform/db/tables.ts' {
@@ -20,9 +21,16 @@ declare module '../../platform/db/tables.ts' {
       batchId: string;
       sequence: number;
       notice: Notice;
+      mailed: Generated<boolean>;
       createdAt: Date;
     };
-    deviceTokens: { token: string; workerId: string; sessionId: string; registeredAt: Date };
+    deviceTokens: {
+      token: string;
+      workerId: string;
+      sessionId: string;
+      registeredAt: Date;
+      platform: PhonePush['platform'];
+    };
     phonePushes: {
       id: string;
       notificationId: string;

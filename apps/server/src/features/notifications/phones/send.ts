@@ -19,21 +19,21 @@ async function readUnsent({ db, now }: Context, batchId: string) {
     .innerJoin('recipients', 'recipients.workerId', 'notifications.workerId')
     .innerJoin('phonePushes', 'phonePushes.notificationId', 'notifications.id')
     .innerJoin('deviceTokens', 'deviceTokens.sessionId', 'phonePushes.sessionId')
-    .select(['phonePushes.id', 'notificationId', 'token', 'language', wholeNotice.as('notice')])
+    .select(['phonePushes.id', 'notificationId', 'token', 'platform', 'language'])
+    .select(wholeNotice.as('notice'))
     .where('batchId', '=', batchId)
     .where('state', 'in', ['waiting', 'missed'])
     .whereRef('sequence', '>', 'readSequence')
     .where(mayBePushed(now))
     .execute();
 
-  return rows.map(({ id, notificationId, token, language, notice }) => {
+  return rows.map(({ notificationId, language, notice, ...phone }) => {
     const { title, body } = wordNotice(notice, language);
-    const isUrgent = notice.type !== 'promotion';
-    // A phone that comes back in reach at night must not be woken by a promotion.
+    const isUrgent = notice.type !== 'promotion' && notice.type !== 'match';
+    // A phone that comes back in reach at night must not be woken by a promotion or an alert.
     const keptUntil = isUrgent ? addMs(now, DAY_MS) : quietHoursStart(now);
     return {
-      id,
-      token,
+      ...phone,
       title,
       body: Array.from(body).slice(0, BODY_CHARACTERS).join(''),
       data: { ...payloadSchema.parse(notice), id: notificationId },
