@@ -125,4 +125,6 @@ export type Fault =
   | { code: 'too_many_attempts'; retryAfterSeconds: number }
   | { code: 'request_in_progress' }
   | { code: 'idempotency_key_reused' }
+  | { code: 'unavailable'; retryAfterSeconds: number }
+  | { code: 'storage_full' }
   | { code: 'server_error' };

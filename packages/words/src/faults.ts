@@ -65,6 +65,16 @@ function wording(fault: Fault): Bilingual {
         ja: 'この Idempotency-Key は別のリクエストで使われています。',
         en: 'This Idempotency-Key was used for a different request.',
       };
+    case 'unavailable':
+      return {
+        ja: 'ただいま一時的に利用できません。少し待ってからもう一度お試しください。',
+        en: 'The service is briefly unavailable. Try again in a moment.',
+      };
+    case 'storage_full':
+      return {
+        ja: 'サーバーの空き容量が足りず、保存できませんでした。事務局に知らせるか、時間をおいてお試しください。',
+        en: "The server's storage is full, so this was not saved. Tell the agency, or try again later.",
+      };
     case 'server_error':
       return {
         ja: 'サーバーで問題が起きました。しばらくしてからお試しください。',

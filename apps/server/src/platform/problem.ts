@@ -18,6 +18,8 @@ const FAULT_STATUSES: Record<Fault['code'], number> = {
   idempotency_key_reused: 422,
   too_many_attempts: 429,
   server_error: 500,
+  unavailable: 503,
+  storage_full: 507,
 };
 
 /** An expected failure. Thrown inside a write, it rolls the write back. */

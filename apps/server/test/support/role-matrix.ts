@@ -12,7 +12,7 @@ const ADMIN = ['admin'];
  * that matches decides, so most new routes are covered by the last three.
  */
 const MATRIX: [RegExp, readonly string[]][] = [
-  [/^GET \/($|openapi\.json$|(docs|app|office|health|\.well-known)(\/|$))/, ANYONE],
+  [/^GET \/($|openapi\.json$|(docs|app|office|health|ready|\.well-known)(\/|$))/, ANYONE],
   [/^GET \/(agency|calendar\/:token\/shifts\.ics|videos\/:id\/file\.mp4)$/, ANYONE],
   [/^POST \/auth\/(signup|signin|reset-request|reset)$/, ANYONE],
   [/^POST \/staff\/auth\/(signin|authenticator|authenticator\/confirm)$/, ANYONE],
