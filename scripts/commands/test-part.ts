@@ -9,6 +9,7 @@ import {
 } from '../checks/suites.ts';
 import { attach } from '../process/run.ts';
 import { prepareChromium } from '../setup/chromium.ts';
+import { prepareNginx } from '../setup/nginx.ts';
 import { startPostgres } from '../setup/postgres.ts';
 import { startSeaweedFs } from '../setup/seaweedfs.ts';
 import { buildWebApps } from '../setup/web-builds.ts';
@@ -44,6 +45,7 @@ export async function testInstalls(args: string[]): Promise<void> {
 export async function testLong(args: string[]): Promise<void> {
   await using store = await startSeaweedFs();
   process.env.TEST_S3_URL = store.url;
+  process.env.TEST_NGINX = await prepareNginx();
   await testServer(['--project=long', '--passWithNoTests', ...args]);
   if (args.length === 0) await testInstalls([]);
 }
