@@ -1,4 +1,5 @@
 import { delimiter, dirname, join } from 'node:path';
+import { benchBrowser } from './commands/bench-browser.ts';
 import { bench } from './commands/bench.ts';
 import { cli } from './commands/cli.ts';
 import { format } from './commands/format.ts';
@@ -25,6 +26,7 @@ const commands: Record<string, (args: string[]) => Promise<void>> = {
   build: buildWebApps,
   package: buildPackage,
   bench,
+  'bench:browser': benchBrowser,
   format,
   test: testEverything,
   'test:static': testStatic,

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 const NOT_INPUTS = [
   '**/node_modules',
   '**/*.test.*',
-  '{apps,packages}/*/{dist*,coverage,test,ios,android}',
+  '{apps,bench,packages}/*/{dist*,coverage,test,ios,android}',
 ];
 
 /** Expo and Vite write these settings into what they build. */

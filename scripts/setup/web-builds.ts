@@ -12,7 +12,7 @@ export async function buildWebApps(): Promise<void> {
   await buildIfStale('apps/mobile', 'Build the phone app for the web');
 }
 
-async function buildIfStale(workspace: string, title: string): Promise<void> {
+export async function buildIfStale(workspace: string, title: string): Promise<void> {
   // Inside dist/, so that whatever deletes or rebuilds that folder takes the stamp with it.
   const stamp = join(workspace, 'dist', '.fingerprint');
   const fingerprint = buildFingerprint(process.cwd(), workspace, process.env);

@@ -13,7 +13,7 @@ const BUILDS = {
 /** Both bundlers put a hash of the content in the names of the files in these folders. */
 const HASHED_FILE = /[/\\]dist[/\\](assets|_expo)[/\\]/;
 
-async function serveBuild(pages: FastifyInstance, root: string): Promise<void> {
+export async function serveBuild(pages: FastifyInstance, root: string): Promise<void> {
   await pages.register(staticFiles, {
     root,
     redirect: true,
