@@ -4,9 +4,11 @@ const UNCOMPILED = [
   'expo',
   '@expo',
   '@shopify/flash-list',
+  'kdbush',
   'lucide-react-native',
   'nanoid',
   'standard-navigation',
+  'supercluster',
 ];
 
 const project = (platform) => {

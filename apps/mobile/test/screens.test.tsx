@@ -10,6 +10,8 @@ import { launchCamera } from 'react-native-image-picker';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { api } from '../src/data/api';
 import { DataProvider } from '../src/data/data-provider';
+import { useLocalState } from '../src/data/local-state';
+import { queryClient } from '../src/data/query-client';
 import { setSessionToken } from '../src/data/session';
 import { ClockSheet } from '../src/features/shift-day/clock-sheet';
 import { chooseLanguage } from '../src/i18n/language';
@@ -64,6 +66,38 @@ test('Search filters, and offers the map only where one can be drawn', async () 
 
   await expectText('No shifts match');
 });
+
+test('Search takes words from the keyboard’s own key', async () => {
+  await launch('hanako', '/search');
+  await tap('Search by words');
+  await type('Words', 'ありえない会場');
+  await fireEvent(screen.getByLabelText('Words'), 'submitEditing');
+
+  await expectText('No shifts match');
+});
+
+// Android has no map without a Google key.
+if (Platform.OS === 'ios') {
+  test('the map groups venues that are seen from afar, and searches where it rests', async () => {
+    await launch('hanako', '/search');
+    await screen.findAllByRole('link');
+    await tap('Map');
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    const hokkaido = { latitude: 43, longitude: 142, latitudeDelta: 4, longitudeDelta: 6 };
+
+    await fireEvent(screen.getByTestId('map'), 'regionChangeComplete', hokkaido);
+    await expectText(/\d+ venues/);
+    await tap('Search this area');
+
+    await expectText('No shifts match');
+    expect(useLocalState.getState().filters.bounds).toEqual({
+      south: 41,
+      west: 139,
+      north: 45,
+      east: 145,
+    });
+  });
+}
 
 test('Apply is disabled with its reason: an overlap, and no connection', async () => {
   await launch('hanako');

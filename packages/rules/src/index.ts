@@ -33,6 +33,7 @@ export * from './forms/staff-actions.ts';
 export * from './forms/training.ts';
 export * from './forms/venue.ts';
 export * from './free-time.ts';
+export * from './holidays.ts';
 export * from './hour-limits.ts';
 export * from './identity.ts';
 export * from './japan-time.ts';

@@ -1,4 +1,4 @@
-import holidays from 'japanese-holidays';
+import { isPublicHoliday } from './holidays.ts';
 import {
   addDays,
   addMonths,
@@ -15,7 +15,7 @@ import {
 function isBankDay(day: Day): boolean {
   const isWeekend = weekdayOf(day) === 0 || weekdayOf(day) === 6;
   const isNewYear = day.slice(5) === '12-31' || day.slice(5) <= '01-03';
-  return !isWeekend && !isNewYear && !holidays.isHolidayAt(instantAt(day));
+  return !isWeekend && !isNewYear && !isPublicHoliday(day);
 }
 
 /** A month closes at its end and is paid in the next, early if the banks are shut on the day. */

@@ -3,6 +3,9 @@ import { foldName } from './typed-text.ts';
 export const SEARCH_ORDERS = ['start', 'pay', 'distance'] as const;
 export type SearchOrder = (typeof SEARCH_ORDERS)[number];
 
+/** How many days' postings are counted at a time. */
+export const COUNTED_DAYS = 14;
+
 export const DAY_PARTS = ['morning', 'afternoon', 'evening', 'night'] as const;
 export type DayPart = (typeof DAY_PARTS)[number];
 

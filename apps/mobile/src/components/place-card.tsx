@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useAgency } from '../data/agency';
 import { openDirections } from '../device/links';
+import { frameOf } from '../device/map-props';
 import { canShowMap, PinMap } from '../device/pin-map';
 import { useLanguage } from '../i18n/language';
 import { Button } from '../ui/button';
@@ -19,11 +20,12 @@ export function PlaceCard({ posting }: { posting: Posting }) {
   const tiles = useAgency().data?.mapTiles;
   const { venueId: id, venueName: title, lat, lng } = posting;
   const pins = useMemo(() => [{ id, title, lat, lng }], [id, title, lat, lng]);
+  const frame = useMemo(() => frameOf(pins), [pins]);
   return (
     <Card>
       {canShowMap && tiles && (
         <View style={{ height: 140, borderRadius: space.md, overflow: 'hidden' }}>
-          <PinMap pins={pins} tiles={tiles} />
+          <PinMap pins={pins} frame={frame} tiles={tiles} />
         </View>
       )}
       <Detail

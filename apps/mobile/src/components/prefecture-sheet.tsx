@@ -17,7 +17,8 @@ const REGIONS = [
 ];
 
 interface Props {
-  value: string | null;
+  /** Null is all of Japan. */
+  value: string | null | undefined;
   onPick: (prefecture: string | null) => void;
   onClose: () => void;
 }

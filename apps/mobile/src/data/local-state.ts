@@ -1,6 +1,7 @@
-import type { Category, Day } from '@single-shift/rules';
+import type { Category, Day, DayPart, SearchOrder } from '@single-shift/rules';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import type { Bounds } from '../device/map-props';
 import { storage } from '../device/storage';
 
 export interface Filters {
@@ -9,6 +10,13 @@ export interface Filters {
   /** Unset follows the worker's own prefecture, and null is all of Japan. */
   prefecture?: string | null;
   area?: string;
+  /** An area of the map, which takes the place of the prefecture. */
+  bounds?: Bounds;
+  words?: string;
+  timeOfDay?: DayPart;
+  fitsFreeTime?: boolean;
+  /** Unset is the nearest first while the position is known, and otherwise the soonest. */
+  order?: Exclude<SearchOrder, 'distance'>;
   category?: Category;
   minHourlyYen?: number;
   noExperienceOk?: boolean;

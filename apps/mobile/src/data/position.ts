@@ -1,22 +1,24 @@
 import { MINUTE_MS } from '@single-shift/rules';
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { currentPosition, type Position } from '../device/location';
+import { currentPosition } from '../device/location';
 import { queryClient } from './query-client';
 
+const positionQuery = queryOptions({
+  queryKey: ['position'],
+  queryFn: currentPosition,
+  staleTime: 5 * MINUTE_MS,
+  networkMode: 'always',
+});
+
 /** Held in memory alone. It is in no query's key, which would be saved to disk. */
-export const knownPosition = () =>
-  queryClient.getQueryData<Position | null>(['position']) ?? undefined;
+export const knownPosition = () => queryClient.getQueryData(positionQuery.queryKey) ?? undefined;
+
+export const useHasPosition = () => Boolean(useQuery({ ...positionQuery, enabled: false }).data);
 
 /** Keeps the position fresh while the worker allows it, and reorders searches when it changes. */
 export function useTrackPosition(isAllowed: boolean): void {
-  const { data } = useQuery({
-    queryKey: ['position'],
-    queryFn: currentPosition,
-    enabled: isAllowed,
-    staleTime: 5 * MINUTE_MS,
-    networkMode: 'always',
-  });
+  const { data } = useQuery({ ...positionQuery, enabled: isAllowed });
   useEffect(() => {
     if (!data) return;
     if (!isAllowed) queryClient.setQueryData(['position'], null, { updatedAt: 0 });

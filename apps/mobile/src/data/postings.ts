@@ -1,24 +1,18 @@
-import {
-  type Application,
-  cursorPaging,
-  type paths,
-  type Posting,
-  unwrap,
-} from '@single-shift/api-client';
-import { dayOf } from '@single-shift/rules';
-import { skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { type Application, cursorPaging, type Posting, unwrap } from '@single-shift/api-client';
+import { addDays, COUNTED_DAYS, dayOf, type SearchQuery } from '@single-shift/rules';
+import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { api } from './api';
 import { useNow } from './clock';
-import { type Filters, useLocalState } from './local-state';
+import { useLocalState } from './local-state';
 import { useViewer } from './me';
 import { cachedItems, startingFrom } from './paging';
 import { knownPosition } from './position';
 
-type Search = NonNullable<paths['/postings']['get']['parameters']['query']>;
+export type Search = Omit<SearchQuery, 'lat' | 'lng'>;
 
 /** The saved filters as they apply today: past dates dropped, and the prefecture settled. */
-export function useFilters() {
-  const { dateFrom, dateTo, prefecture, eligibleOnly, ...rest } = useLocalState(
+export function useFilters(): Search {
+  const { dateFrom, dateTo, prefecture, bounds, eligibleOnly, ...rest } = useLocalState(
     (state) => state.filters,
   );
   const { prefecture: ownPrefecture, hasLimits } = useViewer().data ?? {};
@@ -31,8 +25,10 @@ export function useFilters() {
     ...rest,
     ...dates,
     eligibleOnly: (eligibleOnly ?? hasLimits) || undefined,
-    prefecture: (prefecture === undefined ? ownPrefecture : prefecture) ?? undefined,
-  } satisfies Filters;
+    ...(bounds ?? {
+      prefecture: (prefecture === undefined ? ownPrefecture : prefecture) ?? undefined,
+    }),
+  };
 }
 
 export const useSearch = (search: Search) =>
@@ -46,6 +42,31 @@ export const useSearch = (search: Search) =>
         }),
       ),
     ...cursorPaging,
+  });
+
+/** The counts of at least so many days from today. The last ones stay while new ones are coming. */
+export function useDayCounts({ order, ...search }: Search, days: number) {
+  const today = dayOf(useNow());
+  const firstDays = Array.from({ length: Math.ceil(days / COUNTED_DAYS) }, (_, index) =>
+    addDays(today, index * COUNTED_DAYS),
+  );
+  const { data, isPlaceholderData, isPaused } = useQuery({
+    queryKey: ['day-counts', search, firstDays],
+    async queryFn({ signal }) {
+      const calls = firstDays.map((dateFrom) =>
+        unwrap(api.GET('/postings/days', { params: { query: { ...search, dateFrom } }, signal })),
+      );
+      return (await Promise.all(calls)).flatMap(({ items }) => items);
+    },
+    placeholderData: keepPreviousData,
+  });
+  return !data || (isPlaceholderData && isPaused) ? [] : data;
+}
+
+export const useVenuePins = ({ order, ...query }: Search) =>
+  useQuery({
+    queryKey: ['venue-pins', query],
+    queryFn: ({ signal }) => unwrap(api.GET('/postings/pins', { params: { query }, signal })),
   });
 
 const cachedPostings = () =>

@@ -1,47 +1,75 @@
 import Constants from 'expo-constants';
-import { Platform, StyleSheet } from 'react-native';
-import MapView, { Marker } from 'react-native-maps';
-import { useTheme } from '../ui/theme';
-import type { MapProps } from './map-props';
+import { useEffect, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import MapView, { Marker, type Region } from 'react-native-maps';
+import { Text } from '../ui/text';
+import { radius, space, useTheme } from '../ui/theme';
+import { type Bounds, type MapProps, pinColors } from './map-props';
 
 /** Android's map crashes without a Google key. */
 export const canShowMap =
   Platform.OS !== 'android' || Constants.expoConfig?.extra?.hasAndroidMapKey === true;
 
-const SMALLEST_SPAN_DEGREES = 0.008;
+const toRegion = ({ south, west, north, east }: Bounds): Region => ({
+  latitude: (south + north) / 2,
+  longitude: (west + east) / 2,
+  latitudeDelta: north - south,
+  longitudeDelta: east - west,
+});
 
-function extent(values: number[]) {
-  const [low, high] = [Math.min(...values), Math.max(...values)];
-  return { middle: (low + high) / 2, span: Math.max((high - low) * 1.4, SMALLEST_SPAN_DEGREES) };
-}
+const toBounds = ({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): Bounds => ({
+  south: latitude - latitudeDelta / 2,
+  west: longitude - longitudeDelta / 2,
+  north: latitude + latitudeDelta / 2,
+  east: longitude + longitudeDelta / 2,
+});
 
-export function PinMap({ pins, selectedId, onSelect }: MapProps) {
+export function PinMap({ pins, frame, selectedId, onSelect, onMove }: MapProps) {
   const { colors } = useTheme();
-  const lat = extent(pins.map((pin) => pin.lat));
-  const lng = extent(pins.map((pin) => pin.lng));
+  const map = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => {
+    if (isReady) map.current?.animateToRegion(toRegion(frame));
+  }, [isReady, frame]);
+
   return (
     <MapView
-      key={pins.map((pin) => pin.id).join()}
+      ref={map}
       style={StyleSheet.absoluteFill}
-      initialRegion={{
-        latitude: lat.middle,
-        longitude: lng.middle,
-        latitudeDelta: lat.span,
-        longitudeDelta: lng.span,
-      }}
+      initialRegion={toRegion(frame)}
+      onMapReady={() => setIsReady(true)}
+      onRegionChangeComplete={(region) => onMove?.(toBounds(region))}
       pointerEvents={onSelect ? 'auto' : 'none'}
       toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      // Bounds describe only a map that is flat and has north at the top.
+      rotateEnabled={false}
+      pitchEnabled={false}
     >
-      {pins.map(({ id, title, label, ...position }) => (
-        <Marker
-          key={id}
-          coordinate={{ latitude: position.lat, longitude: position.lng }}
-          title={title}
-          description={label}
-          pinColor={id === selectedId ? colors.bad.text : colors.primary}
-          onPress={() => onSelect?.(id)}
-        />
-      ))}
+      {pins.map((pin) => {
+        const { ground, ink } = pinColors(pin, pin.id === selectedId, colors);
+        return (
+          <Marker
+            key={pin.id}
+            coordinate={{ latitude: pin.lat, longitude: pin.lng }}
+            accessibilityLabel={pin.title}
+            pinColor={ground}
+            onPress={() => onSelect?.(pin.id)}
+          >
+            {pin.label ? (
+              <View style={[styles.label, { backgroundColor: ground, borderColor: ink }]}>
+                <Text size="small" bold color={ink}>
+                  {pin.label}
+                </Text>
+              </View>
+            ) : null}
+          </Marker>
+        );
+      })}
     </MapView>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { padding: space.sm, borderRadius: radius.pill, borderWidth: 2 },
+});

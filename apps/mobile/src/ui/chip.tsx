@@ -6,7 +6,8 @@ import { Text } from './text';
 import { radius, space, useTheme } from './theme';
 
 interface Props {
-  label: string;
+  /** A chip with an icon alone needs an `accessibleName`. */
+  label?: string;
   onPress: () => void;
   icon?: Icon;
   selected?: boolean;
@@ -39,19 +40,29 @@ export function Chip({
       ]}
     >
       {Glyph && <Glyph color={ink} size={16} />}
-      <Text bold={selected} color={ink}>
-        {label}
-      </Text>
+      {label ? (
+        <Text bold={selected} color={ink}>
+          {label}
+        </Text>
+      ) : null}
     </Tappable>
   );
 }
 
+interface StripProps {
+  label: string;
+  children: ReactNode;
+  onScroll?: () => void;
+}
+
 /** A row that scrolls sideways to the very edges of the screen. */
-export const Strip = ({ label, children }: { label: string; children: ReactNode }) => (
+export const Strip = ({ label, children, onScroll }: StripProps) => (
   <ScrollView
     role="group"
     aria-label={label}
     horizontal
+    onScroll={onScroll}
+    scrollEventThrottle={100}
     showsHorizontalScrollIndicator={false}
     style={styles.strip}
     contentContainerStyle={styles.stripContent}

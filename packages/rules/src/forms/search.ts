@@ -80,3 +80,5 @@ export const positionQuery = z
     failing({ code: 'required' }, 'lng'),
   );
 export type PositionQuery = z.output<typeof positionQuery>;
+
+export const searchWordsForm = z.object({ words: searchQuery.shape.words });

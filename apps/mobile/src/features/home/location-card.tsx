@@ -44,7 +44,7 @@ export function LocationCard() {
     else deny();
   }
   function pick(prefecture: string | null): void {
-    changeFilters({ prefecture: undefined, area: undefined });
+    changeFilters({ prefecture: undefined, area: undefined, bounds: undefined });
     preferences.mutate({ prefecture });
   }
   return (

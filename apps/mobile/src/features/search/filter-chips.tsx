@@ -4,23 +4,30 @@ import { changeFilters } from '../../data/local-state';
 import { useFilters } from '../../data/postings';
 import { useLanguage } from '../../i18n/language';
 import { Chip, Strip } from '../../ui/chip';
-import { SlidersHorizontalIcon, XIcon } from '../../ui/icons';
+import { SearchIcon, SlidersHorizontalIcon, XIcon } from '../../ui/icons';
 import { FilterSheet } from './filter-sheet';
-import { FILTERS, FLAGS, payFloor } from './filters';
+import { dayPartLabel, FILTERS, FLAGS, ORDER_LABELS, payFloor } from './filters';
+import { BY_WORDS, WordsSheet } from './words-sheet';
 
 export function FilterChips() {
   const { t, language } = useLanguage();
   const filters = useFilters();
-  const [isOpen, setIsOpen] = useState(false);
+  const [sheet, setSheet] = useState<'filters' | 'words'>();
+  const close = () => setSheet(undefined);
   const chosen = {
+    words: filters.words,
     minHourlyYen: filters.minHourlyYen && t(payFloor(filters.minHourlyYen)),
     category: filters.category && t(CATEGORY_LABELS[filters.category]),
     area: filters.area,
+    timeOfDay: filters.timeOfDay && t(dayPartLabel(filters.timeOfDay)),
+    fitsFreeTime: filters.fitsFreeTime && fieldName('fitsFreeTime', language),
+    order: filters.order && t(ORDER_LABELS[filters.order]),
   };
   return (
     <>
       <Strip label={t(FILTERS)}>
-        <Chip icon={SlidersHorizontalIcon} label={t(FILTERS)} onPress={() => setIsOpen(true)} />
+        <Chip icon={SearchIcon} accessibleName={t(BY_WORDS)} onPress={() => setSheet('words')} />
+        <Chip icon={SlidersHorizontalIcon} label={t(FILTERS)} onPress={() => setSheet('filters')} />
         {Object.entries(chosen).map(([filter, label]) =>
           label ? (
             <Chip
@@ -42,7 +49,8 @@ export function FilterChips() {
           />
         ))}
       </Strip>
-      {isOpen && <FilterSheet onClose={() => setIsOpen(false)} />}
+      {sheet === 'filters' && <FilterSheet onClose={close} />}
+      {sheet === 'words' && <WordsSheet words={filters.words} onClose={close} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { addDays, dayOf, type SearchQuery } from '@single-shift/rules';
+import { addDays, COUNTED_DAYS, dayOf, type SearchQuery } from '@single-shift/rules';
 import { type Expression, sql } from 'kysely';
 import { z } from 'zod';
 import type { Context, WorkerActor } from '../../../platform/context.ts';
@@ -17,7 +17,6 @@ import { chordTo, UNTIL_ENOUGH } from './walk.ts';
 
 // Counting stops early, so that it costs the same however many postings there are.
 
-const COUNTED_DAYS = 14;
 const MOST_A_DAY = 50;
 const MOST_PINS = 100;
 const MOST_A_PIN = 9;
