@@ -38,7 +38,7 @@ test('filters outlast a restart, drop past dates, and clear', async ({ page, age
   await expect(card(page, 'Next week')).toBeVisible();
 });
 
-test('a long list loads as it is scrolled', async ({ page, agency }) => {
+test('a long list loads as it is scrolled, and keeps its place', async ({ page, agency }) => {
   const venueId = (await agency.addVenue({ prefecture: '06' })).id;
   for (let day = 1; day <= 25; day++)
     await agency.addPosting({ venueId, title: `Day ${day} of many`, date: inDays(day) });
@@ -50,6 +50,12 @@ test('a long list loads as it is scrolled', async ({ page, agency }) => {
     await page.mouse.wheel(0, 1500);
     await expect(card(page, 'Day 25 of many')).toBeInViewport({ timeout: 500 });
   }).toPass();
+
+  await card(page, 'Day 25 of many').click();
+  await expect(button(page, 'Directions')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(card(page, 'Day 25 of many')).toBeInViewport();
+  expect(await page.getByRole('link').count()).toBeLessThan(25);
 });
 
 test('with the location allowed, the nearest comes first, and the position is not saved', async ({

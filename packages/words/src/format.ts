@@ -20,7 +20,9 @@ function partsOf(day: Day) {
   return { year: day.slice(0, 4), month, monthName: MONTHS[month - 1], date: Number(day.slice(8)) };
 }
 
-export const formatNumber = (value: number): string => value.toLocaleString('en-US');
+const NUMBERS = new Intl.NumberFormat('en-US');
+
+export const formatNumber = (value: number): string => NUMBERS.format(value);
 
 /** `¥8,400` */
 export const formatYen = (yen: number): string =>

@@ -1,4 +1,5 @@
 import type { Category } from '@single-shift/rules';
+import { memo } from 'react';
 import { View } from 'react-native';
 import {
   BedDoubleIcon,
@@ -20,7 +21,7 @@ const ICONS: Record<Category, Icon> = {
   other: BriefcaseIcon,
 };
 
-export function CategoryIcon({ category }: { category: Category }) {
+export const CategoryIcon = memo(function CategoryIcon({ category }: { category: Category }) {
   const { text, tint } = useTheme().colors.category[category];
   const Glyph = ICONS[category];
   return (
@@ -28,4 +29,4 @@ export function CategoryIcon({ category }: { category: Category }) {
       <Glyph color={text} size={26} />
     </View>
   );
-}
+});

@@ -1,5 +1,11 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { focusManager, onlineManager, type Query } from '@tanstack/react-query';
+import {
+  type DehydratedState,
+  focusManager,
+  type InfiniteData,
+  onlineManager,
+  type Query,
+} from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import type { ReactNode } from 'react';
 import { AppState } from 'react-native';
@@ -27,7 +33,7 @@ const SEARCHES_SAVED = 8;
 function isSaved(query: Query): boolean {
   const [kind] = query.queryKey;
   if (query.state.data === undefined || !SAVED_FOR_OFFLINE.includes(kind)) return false;
-  if (kind !== 'postings') return true;
+  if (kind !== 'postings' || query.isActive()) return true;
   const searches = queryClient.getQueryCache().findAll({ queryKey: ['postings'] });
   return (
     searches.filter((other) => other.state.dataUpdatedAt > query.state.dataUpdatedAt).length <
@@ -35,7 +41,23 @@ function isSaved(query: Query): boolean {
   );
 }
 
-const persister = createAsyncStoragePersister({ storage, key: 'cache', throttleTime: 250 });
+/** A long scroll would be written out again for each page, and fetched again at the next start. */
+function withFirstPageOfSearch(query: DehydratedState['queries'][number]) {
+  if (query.queryKey[0] !== 'postings') return query;
+  const { pages, pageParams } = query.state.data as InfiniteData<unknown>;
+  const data = { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+  return { ...query, state: { ...query.state, data } };
+}
+
+const persister = createAsyncStoragePersister({
+  storage,
+  key: 'cache',
+  throttleTime: 250,
+  serialize({ clientState, ...saved }) {
+    const queries = clientState.queries.map(withFirstPageOfSearch);
+    return JSON.stringify({ ...saved, clientState: { ...clientState, queries } });
+  },
+});
 
 onlineManager.setEventListener(watchConnection);
 focusManager.setEventListener((report) => {

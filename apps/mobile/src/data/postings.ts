@@ -1,6 +1,7 @@
 import { type Application, cursorPaging, type Posting, unwrap } from '@single-shift/api-client';
 import { addDays, COUNTED_DAYS, dayOf, type SearchQuery } from '@single-shift/rules';
 import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { api } from './api';
 import { useNow } from './clock';
 import { useLocalState } from './local-state';
@@ -10,28 +11,28 @@ import { knownPosition } from './position';
 
 export type Search = Omit<SearchQuery, 'lat' | 'lng'>;
 
-/** The saved filters as they apply today: past dates dropped, and the prefecture settled. */
+/** The saved filters as they apply today: past dates dropped, and the place settled. */
 export function useFilters(): Search {
-  const { dateFrom, dateTo, prefecture, bounds, eligibleOnly, ...rest } = useLocalState(
-    (state) => state.filters,
-  );
+  const saved = useLocalState((state) => state.filters);
   const { prefecture: ownPrefecture, hasLimits } = useViewer().data ?? {};
   const today = dayOf(useNow());
-  const dates =
-    dateFrom && dateTo && dateTo >= today
-      ? { dateFrom: dateFrom < today ? today : dateFrom, dateTo }
-      : {};
-  return {
-    ...rest,
-    ...dates,
-    eligibleOnly: (eligibleOnly ?? hasLimits) || undefined,
-    ...(bounds ?? {
-      prefecture: (prefecture === undefined ? ownPrefecture : prefecture) ?? undefined,
-    }),
-  };
+  return useMemo(() => {
+    const { dateFrom, dateTo, prefecture = ownPrefecture, bounds, eligibleOnly, ...rest } = saved;
+    const dates =
+      dateFrom && dateTo && dateTo >= today
+        ? { dateFrom: dateFrom < today ? today : dateFrom, dateTo }
+        : {};
+    return {
+      ...rest,
+      ...dates,
+      ...(bounds ?? { prefecture: prefecture ?? undefined }),
+      eligibleOnly: (eligibleOnly ?? hasLimits) || undefined,
+    };
+  }, [saved, ownPrefecture, hasLimits, today]);
 }
 
-export const useSearch = (search: Search) =>
+/** With `keepsLast`, the results of the last search stand in while those of a new one are coming. */
+export const useSearch = (search: Search, { keepsLast = false } = {}) =>
   useInfiniteQuery({
     queryKey: ['postings', search],
     queryFn: ({ pageParam: cursor, signal }) =>
@@ -42,6 +43,7 @@ export const useSearch = (search: Search) =>
         }),
       ),
     ...cursorPaging,
+    placeholderData: keepsLast ? keepPreviousData : undefined,
   });
 
 /** The counts of at least so many days from today. The last ones stay while new ones are coming. */

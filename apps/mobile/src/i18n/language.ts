@@ -1,5 +1,6 @@
 import type { Language } from '@single-shift/rules';
 import type { Bilingual } from '@single-shift/words';
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { deviceLanguage } from '../device/locale';
@@ -13,14 +14,18 @@ export const useLanguageChoice = create(
   }),
 );
 
-const resolve = ({ chosen }: { chosen: Language | null }): Language => chosen ?? deviceLanguage();
+// Asking the device is too slow to do for every text. Android can change it under a running app.
+const useDeviceLanguage = create(deviceLanguage);
+AppState.addEventListener('change', () => useDeviceLanguage.setState(deviceLanguage(), true));
 
-export const currentLanguage = (): Language => resolve(useLanguageChoice.getState());
+export const currentLanguage = (): Language =>
+  useLanguageChoice.getState().chosen ?? useDeviceLanguage.getState();
 
 export const chooseLanguage = (chosen: Language) => useLanguageChoice.setState({ chosen });
 
 /** Texts stand beside the code that shows them, in both languages, and `t` picks one. */
 export function useLanguage() {
-  const language = useLanguageChoice(resolve);
+  const onDevice = useDeviceLanguage();
+  const language = useLanguageChoice().chosen ?? onDevice;
   return { language, t: (text: Bilingual): string => text[language] };
 }

@@ -1,4 +1,4 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space, useTheme } from './theme';
 
 interface Props extends ViewProps {
@@ -8,7 +8,7 @@ interface Props extends ViewProps {
 }
 
 export const Column = ({ gap = 'md', fill, style, ...rest }: Props) => (
-  <View {...rest} style={[gap !== 'none' && { gap: space[gap] }, fill && { flex: 1 }, style]} />
+  <View {...rest} style={[GAPS[gap], fill && styles.fill, style]} />
 );
 
 export const Row = ({
@@ -21,12 +21,7 @@ export const Row = ({
   <Column
     {...rest}
     gap={gap}
-    style={[
-      { flexDirection: 'row', alignItems: 'center' },
-      wrap && { flexWrap: 'wrap' },
-      spread && { justifyContent: 'space-between' },
-      style,
-    ]}
+    style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
   />
 );
 
@@ -34,3 +29,19 @@ export function Divider() {
   const { colors } = useTheme();
   return <View style={{ height: 1, backgroundColor: colors.line }} />;
 }
+
+const GAPS = StyleSheet.create({
+  none: {},
+  xs: { gap: space.xs },
+  sm: { gap: space.sm },
+  md: { gap: space.md },
+  lg: { gap: space.lg },
+  xl: { gap: space.xl },
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+});

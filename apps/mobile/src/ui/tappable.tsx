@@ -1,4 +1,10 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 import { TARGET } from './theme';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
@@ -10,10 +16,8 @@ export const Tappable = ({ style, ...rest }: TappableProps) => (
   <Pressable
     role="button"
     {...rest}
-    style={({ pressed }) => [
-      { minHeight: TARGET, minWidth: TARGET },
-      style,
-      pressed && { opacity: 0.65 },
-    ]}
+    style={({ pressed }) => [styles.target, style, pressed && { opacity: 0.65 }]}
   />
 );
+
+const styles = StyleSheet.create({ target: { minHeight: TARGET, minWidth: TARGET } });

@@ -26,10 +26,11 @@ export function Text({ size = 'body', bold, quiet, center, fill, color, style, .
       {...rest}
       style={[
         SIZES[size],
-        { color: color ?? (quiet ? colors.quiet : colors.text), flexShrink: 1 },
-        bold && { fontWeight: '700' },
-        center && { textAlign: 'center' },
-        fill && { flex: 1 },
+        styles.text,
+        bold && styles.bold,
+        center && styles.center,
+        fill && styles.fill,
+        { color: color ?? (quiet ? colors.quiet : colors.text) },
         style,
       ]}
     />
@@ -37,3 +38,10 @@ export function Text({ size = 'body', bold, quiet, center, fill, color, style, .
 }
 
 export const Heading = (props: Props) => <Text role="heading" size="large" bold {...props} />;
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  bold: { fontWeight: '700' },
+  center: { textAlign: 'center' },
+  fill: { flex: 1 },
+});

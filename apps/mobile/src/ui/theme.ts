@@ -1,5 +1,5 @@
 import type { Category } from '@single-shift/rules';
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
 export interface Tint {
   text: string;
@@ -78,7 +78,12 @@ export const TARGET = 44;
 /** On a tablet or a desktop the app keeps to a phone's column. */
 export const COLUMN = { width: '100%', maxWidth: 560, alignSelf: 'center' } as const;
 
-export function useTheme() {
-  const isDark = useColorScheme() === 'dark';
-  return { isDark, colors: isDark ? DARK : LIGHT };
-}
+export const THEMES = {
+  light: { isDark: false, colors: LIGHT },
+  dark: { isDark: true, colors: DARK },
+};
+
+/** Given once at the root. Every text would otherwise keep a listener of its own on the device. */
+export const ThemeContext = createContext(THEMES.light);
+
+export const useTheme = () => use(ThemeContext);

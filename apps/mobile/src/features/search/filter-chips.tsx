@@ -1,5 +1,5 @@
 import { CATEGORY_LABELS, fieldName } from '@single-shift/words';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { changeFilters } from '../../data/local-state';
 import { useFilters } from '../../data/postings';
 import { useLanguage } from '../../i18n/language';
@@ -9,7 +9,7 @@ import { FilterSheet } from './filter-sheet';
 import { dayPartLabel, FILTERS, FLAGS, ORDER_LABELS, payFloor } from './filters';
 import { BY_WORDS, WordsSheet } from './words-sheet';
 
-export function FilterChips() {
+export const FilterChips = memo(function FilterChips() {
   const { t, language } = useLanguage();
   const filters = useFilters();
   const [sheet, setSheet] = useState<'filters' | 'words'>();
@@ -53,4 +53,4 @@ export function FilterChips() {
       {sheet === 'words' && <WordsSheet words={filters.words} onClose={close} />}
     </>
   );
-}
+});

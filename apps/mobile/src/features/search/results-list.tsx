@@ -1,10 +1,16 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import type { Posting } from '@single-shift/api-client';
+import { hashKey } from '@tanstack/react-query';
+import { memo, useDeferredValue, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import { PagedList } from '../../components/paged-list';
 import { PostingCard } from '../../components/posting-card';
+import { useIsOnline } from '../../data/connection';
 import { type Search, useSearch } from '../../data/postings';
 import { useLanguage } from '../../i18n/language';
 import { Button } from '../../ui/button';
 import { SearchIcon } from '../../ui/icons';
+import { Column } from '../../ui/layout';
 import { Placeholder } from '../../ui/placeholder';
 import { CLEAR, clearFilters } from './filters';
 
@@ -16,21 +22,33 @@ const TEXT = {
   },
 };
 
-export function ResultsList({ search }: { search: Search }) {
+const idOf = (posting: Posting) => posting.id;
+const cardOf = (posting: Posting) => <PostingCard posting={posting} />;
+
+/** One search's cards are filled in again for the next, which is far quicker than making new ones. */
+export const ResultsList = memo(function ResultsList({ search }: { search: Search }) {
   const { t } = useLanguage();
+  const shown = useDeferredValue(search);
+  const results = useSearch(shown, { keepsLast: useIsOnline() });
+  const shownKey = hashKey([shown]);
+  const isOutdated = results.isPlaceholderData || shownKey !== hashKey([search]);
+
+  const list = useRef<FlashListRef<Posting>>(null);
+  // oxlint-disable-next-line react/exhaustive-effect-dependencies -- each search starts at its top
+  useEffect(() => list.current?.scrollToTop(), [shownKey]);
+
   const empty = (
     <Placeholder icon={SearchIcon} title={t(TEXT.none)} body={t(TEXT.widen)}>
       <Button kind="secondary" label={t(CLEAR)} onPress={clearFilters} />
     </Placeholder>
   );
   return (
-    <PagedList<Posting>
-      key={JSON.stringify(search)}
-      query={useSearch(search)}
-      keyOf={(posting) => posting.id}
-      empty={empty}
-    >
-      {(posting) => <PostingCard posting={posting} />}
-    </PagedList>
+    <Column fill aria-hidden={isOutdated} style={isOutdated && styles.outdated}>
+      <PagedList ref={list} query={results} keyOf={idOf} empty={empty}>
+        {cardOf}
+      </PagedList>
+    </Column>
   );
-}
+});
+
+const styles = StyleSheet.create({ outdated: { opacity: 0.5, pointerEvents: 'none' } });

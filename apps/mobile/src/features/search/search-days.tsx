@@ -1,6 +1,6 @@
 import type { Day } from '@single-shift/rules';
 import { fieldName } from '@single-shift/words';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { DateStrip, DAYS_SHOWN } from '../../components/date-strip';
 import { changeFilters, useLocalState } from '../../data/local-state';
 import { type Search, useDayCounts } from '../../data/postings';
@@ -15,7 +15,11 @@ function toggleDay(day: Day): void {
   changeFilters({ dateFrom: only, dateTo: only });
 }
 
-export function SearchDays({ search: { dateFrom, dateTo, ...rest } }: { search: Search }) {
+export const SearchDays = memo(function SearchDays({
+  search: { dateFrom, dateTo, ...rest },
+}: {
+  search: Search;
+}) {
   const { language } = useLanguage();
   const [daysCounted, setDaysCounted] = useState(DAYS_IN_SIGHT);
   return (
@@ -28,4 +32,4 @@ export function SearchDays({ search: { dateFrom, dateTo, ...rest } }: { search: 
       onScroll={() => setDaysCounted(DAYS_SHOWN)}
     />
   );
-}
+});

@@ -1,6 +1,7 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { useColorScheme } from 'react-native';
 import { NoDataYet } from '../../components/query-view';
 import { DataProvider } from '../../data/data-provider';
 import { useLocalState } from '../../data/local-state';
@@ -9,7 +10,7 @@ import { useSession } from '../../data/session';
 import { useIsReady } from '../../data/use-ready';
 import { keepShellOffline } from '../../device/offline-shell';
 import { Column } from '../../ui/layout';
-import { useTheme } from '../../ui/theme';
+import { ThemeContext, THEMES, useTheme } from '../../ui/theme';
 import { SignedInUpkeep } from './signed-in-upkeep';
 import { useSharedPosting } from './use-shared-posting';
 
@@ -100,9 +101,14 @@ function Navigator() {
   );
 }
 
-export const Root = () => (
-  <DataProvider>
-    <StatusBar />
-    <Navigator />
-  </DataProvider>
-);
+export function Root() {
+  const theme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  return (
+    <ThemeContext value={theme}>
+      <DataProvider>
+        <StatusBar />
+        <Navigator />
+      </DataProvider>
+    </ThemeContext>
+  );
+}
