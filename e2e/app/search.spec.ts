@@ -133,7 +133,9 @@ test('time of day and free time narrow the list, and pay orders it', async ({ pa
   await button(page, 'Filters').click();
   await expect(page.getByRole('radio', { name: 'Nearest' })).toBeHidden();
   await page.getByRole('checkbox', { name: 'Fits my free time' }).click();
-  await button(page, 'Show shifts').click();
+  await button(page, 'Set my free time').click();
+  await expect(page).toHaveURL(/free-time/);
+  await page.goBack();
   await expect(cards).toHaveText([/Breakfast/]);
 });
 

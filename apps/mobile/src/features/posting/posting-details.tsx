@@ -6,6 +6,7 @@ import { HourMeters } from '../../components/hour-meters';
 import { PlaceCard } from '../../components/place-card';
 import { PostingTags } from '../../components/posting-tags';
 import { useLanguage } from '../../i18n/language';
+import { AfterFirstPaint } from '../../ui/after-first-paint';
 import { Card } from '../../ui/card';
 import { Column } from '../../ui/layout';
 import { Detail } from '../../ui/rows';
@@ -31,15 +32,17 @@ export function PostingDetails({ posting, children }: { posting: Posting; childr
         <Text quiet>{dotted(posting.venueName, t(CATEGORY_LABELS[posting.category]))}</Text>
       </Column>
       <PayCard posting={posting} />
-      {children}
-      <HourMeters day={posting.date} onPress={() => router.push('/hours')} />
-      <Card>
-        {Object.entries(details).map(([field, value]) => (
-          <Detail key={field} label={fieldName(field, language)} value={value} />
-        ))}
-      </Card>
-      <VenueRatingLine venueId={posting.venueId} />
-      <PlaceCard posting={posting} />
+      <AfterFirstPaint>
+        {children}
+        <HourMeters day={posting.date} onPress={() => router.push('/hours')} />
+        <Card>
+          {Object.entries(details).map(([field, value]) => (
+            <Detail key={field} label={fieldName(field, language)} value={value} />
+          ))}
+        </Card>
+        <VenueRatingLine venueId={posting.venueId} />
+        <PlaceCard posting={posting} />
+      </AfterFirstPaint>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { type Bilingual, formatYen } from '@single-shift/words';
 import { changeFilters, useLocalState } from '../../data/local-state';
 import { useHasPosition } from '../../data/position';
 import type { Bounds } from '../../device/map-props';
+import { DAY_PART_NAMES } from '../../i18n/search';
 
 export const FILTERS = { ja: '条件', en: 'Filters' };
 export const CLEAR = { ja: '条件をクリア', en: 'Clear filters' };
@@ -14,13 +15,6 @@ export const ORDER_LABELS: Record<SearchOrder, Bilingual> = {
   start: { ja: '開始が早い順', en: 'Soonest' },
   pay: { ja: '時給が高い順', en: 'Best hourly pay' },
   distance: { ja: '近い順', en: 'Nearest' },
-};
-
-const DAY_PART_NAMES: Record<DayPart, Bilingual> = {
-  morning: { ja: '朝', en: 'Morning' },
-  afternoon: { ja: '昼', en: 'Afternoon' },
-  evening: { ja: '夕方', en: 'Evening' },
-  night: { ja: '夜', en: 'Night' },
 };
 
 export function dayPartLabel(part: DayPart): Bilingual {
