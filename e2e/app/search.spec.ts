@@ -4,7 +4,8 @@ import { inDays } from '../support/agency.ts';
 import { expect, test } from '../support/test.ts';
 import { button, card, choose, field, openTab, searchIn, signIn, text } from './steps.ts';
 
-const day = (page, offset) => page.getByRole('checkbox', { name: formatDay(inDays(offset), 'en') });
+const dayCell = (page, offset) =>
+  page.getByRole('checkbox', { name: formatDay(inDays(offset), 'en') });
 
 async function filterBy(page, choice) {
   await button(page, 'Filters').click();
@@ -20,7 +21,7 @@ test('filters outlast a restart, drop past dates, and clear', async ({ page, age
   });
   await signIn(page, await agency.addWorker());
   await searchIn(page, 'Akita');
-  await day(page, 1).click();
+  await dayCell(page, 1).click();
   await page.getByRole('checkbox', { name: 'No experience OK' }).click();
   await page.reload();
   await expect(text(page, 'No shifts match')).toBeVisible();
@@ -193,21 +194,21 @@ test('the date strip counts under the filters, and marks a holiday', async ({
     await agency.addPosting({ venueId, date: inDays(days), dailyPayOk });
   await signIn(page, await agency.addWorker());
   await searchIn(page, 'Tokushima');
-  await day(page, 1).click();
-  await expect(day(page, 1)).toHaveAccessibleName(/ 0 shifts/);
-  await expect(day(page, 2)).toHaveAccessibleName(/ 2 shifts/);
+  await dayCell(page, 1).click();
+  await expect(dayCell(page, 1)).toHaveAccessibleName(/ 0 shifts/);
+  await expect(dayCell(page, 2)).toHaveAccessibleName(/ 2 shifts/);
 
   await page.getByRole('checkbox', { name: 'Daily pay OK' }).click();
-  await expect(day(page, 2)).toHaveAccessibleName(/ 1 shift$/);
-  await day(page, 30).scrollIntoViewIfNeeded();
-  await expect(day(page, 30)).toHaveAccessibleName(/ 1 shift$/);
+  await expect(dayCell(page, 2)).toHaveAccessibleName(/ 1 shift$/);
+  await dayCell(page, 30).scrollIntoViewIfNeeded();
+  await expect(dayCell(page, 30)).toHaveAccessibleName(/ 1 shift$/);
 
   let holiday = 1;
   while (!isPublicHoliday(inDays(holiday))) holiday++;
   await daysAgo(1 - holiday, async () => {
     await page.reload();
-    await expect(day(page, holiday)).toHaveAccessibleName(/public holiday/);
-    await expect(day(page, holiday)).toContainText('Hol');
+    await expect(dayCell(page, holiday)).toHaveAccessibleName(/public holiday/);
+    await expect(dayCell(page, holiday)).toContainText('Hol');
   });
 });
 

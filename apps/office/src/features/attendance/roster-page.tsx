@@ -1,6 +1,6 @@
 import { Button, Checkbox, Group } from '@mantine/core';
 import type { StaffPosting } from '@single-shift/api-client';
-import { fullName, sumOf, takesClocking } from '@single-shift/rules';
+import { sumOf, takesClocking } from '@single-shift/rules';
 import { dotted, formatDay, formatHours, formatYen } from '@single-shift/words';
 import { useParams, useSearch } from '@tanstack/react-router';
 import { AnnounceDialog, CrewActions } from '../../components/crew-actions.tsx';
