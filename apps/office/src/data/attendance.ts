@@ -1,7 +1,9 @@
 import { type RosterLine, unwrap } from '@single-shift/api-client';
 import type { Approval, Correction, ManualClock } from '@single-shift/rules';
 import { api, asJson, byId, once } from './api.ts';
-import { FRESH, LIVE, usePaged } from './use-paged.ts';
+import { postingQuery } from './postings.ts';
+import { queryClient } from './query-client.ts';
+import { FRESH, LIVE, pagedQuery, usePaged } from './use-paged.ts';
 
 const rosterPage = (id: string, cursor?: string, wholeEvent?: boolean) =>
   api.GET('/staff/postings/{id}/roster', {
@@ -10,6 +12,18 @@ const rosterPage = (id: string, cursor?: string, wholeEvent?: boolean) =>
 
 export const useRoster = (id: string, wholeEvent: boolean) =>
   usePaged(['roster', id, wholeEvent], (cursor) => rosterPage(id, cursor, wholeEvent), LIVE);
+
+/** Asks for both while the page's code is still on its way. The page reports any failure. */
+export function preloadRoster(id: string, wholeEvent: boolean): void {
+  const staleTime = LIVE.refetchInterval;
+  const roster = pagedQuery(['roster', id, wholeEvent], (cursor) =>
+    rosterPage(id, cursor, wholeEvent),
+  );
+  void Promise.allSettled([
+    queryClient.query({ ...postingQuery(id), staleTime }),
+    queryClient.infiniteQuery({ ...roster, staleTime }),
+  ]);
+}
 
 export async function wholeRoster(id: string, cursor?: string): Promise<RosterLine[]> {
   const { items, nextCursor } = await unwrap(rosterPage(id, cursor));

@@ -1,6 +1,6 @@
 import { unwrap } from '@single-shift/api-client';
 import type { PostingCancellation, HeadCountCut, PostingInput } from '@single-shift/rules';
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { api, asJson, byId, once, type QueryOf } from './api.ts';
 import { FRESH, usePaged } from './use-paged.ts';
 
@@ -14,12 +14,14 @@ export const usePostings = (filter: QueryOf<'/staff/postings'>) =>
 /** A posting and the other roles of its event. */
 export const useRoles = (id: string) => usePostings({ eventOf: id, limit: 100 });
 
-export const usePosting = (id: string) =>
-  useQuery({
+export const postingQuery = (id: string) =>
+  queryOptions({
     queryKey: ['posting', id],
     queryFn: () => unwrap(api.GET('/staff/postings/{id}', byId(id))),
     ...FRESH,
   });
+
+export const usePosting = (id: string) => useQuery(postingQuery(id));
 
 export const createPosting = (posting: PostingInput & { draft: boolean }, key: string) =>
   unwrap(api.POST('/staff/postings', { body: asJson(posting), ...once(key) }));

@@ -1,5 +1,6 @@
 import { cursorPaging, itemsOf, type Page, type Problem, unwrap } from '@single-shift/api-client';
 import {
+  infiniteQueryOptions,
   keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -11,15 +12,25 @@ export const FRESH = { refetchInterval: 15_000 };
 
 type Call<Reply> = Promise<{ data?: Reply; error?: Problem; response: Response }>;
 
-export function usePaged<Item, Extra = unknown>(
+type FetchPage<Reply> = (cursor: string | undefined) => Call<Reply>;
+
+export const pagedQuery = <Reply extends Page<unknown>>(
   queryKey: unknown[],
-  fetchPage: (cursor: string | undefined) => Call<Page<Item> & Extra>,
-  options?: typeof LIVE,
-) {
-  const query = useInfiniteQuery({
+  fetchPage: FetchPage<Reply>,
+) =>
+  infiniteQueryOptions({
     queryKey,
     queryFn: ({ pageParam }) => unwrap(fetchPage(pageParam)),
     ...cursorPaging,
+  });
+
+export function usePaged<Item, Extra = unknown>(
+  queryKey: unknown[],
+  fetchPage: FetchPage<Page<Item> & Extra>,
+  options?: typeof LIVE,
+) {
+  const query = useInfiniteQuery({
+    ...pagedQuery(queryKey, fetchPage),
     placeholderData: keepPreviousData,
     ...options,
   });

@@ -1,6 +1,7 @@
 import { APPLICATION_STATUSES, fields, type StaffRole, yearAndMonth } from '@single-shift/rules';
 import { createRootRoute, createRoute, createRouter } from '@tanstack/react-router';
 import { z } from 'zod';
+import { preloadRoster } from '../data/attendance.ts';
 import { NotFound, PageFailure } from '../features/shell/dead-ends.tsx';
 import { Shell } from '../features/shell/shell.tsx';
 import { lazy } from './lazy.ts';
@@ -78,6 +79,8 @@ const pages = [
     getParentRoute,
     path: '/attendance/$id',
     validateSearch: z.object({ wholeEvent: optional(z.boolean()) }),
+    loaderDeps: ({ search }) => search,
+    loader: ({ params, deps }) => preloadRoster(params.id, deps.wholeEvent ?? false),
     component: lazy(() => import('../features/attendance/roster-page.tsx'), 'RosterPage'),
   }),
   createRoute({

@@ -1,5 +1,5 @@
 import { Button, Table, Text, VisuallyHidden } from '@mantine/core';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 import type { Paged } from '../data/use-paged.ts';
 import { useLanguage } from '../i18n/language.ts';
 import classes from './paged-table.module.css';
@@ -20,6 +20,37 @@ interface Layout<Item> {
   columns: (Column<Item> | false)[];
 }
 
+function Row<Item>({ item, columns }: { item: Item } & Pick<Layout<Item>, 'columns'>) {
+  const shown = columns.filter((column) => column !== false);
+  return (
+    <Table.Tr>
+      {shown.map(({ header, cell, kind }, index) => (
+        <Table.Td
+          key={header}
+          className={kind && classes[kind]}
+          data-label={index === 0 || kind === 'actions' ? undefined : header}
+        >
+          {cell(item)}
+        </Table.Td>
+      ))}
+    </Table.Tr>
+  );
+}
+
+/** While a long table keeps the same `columns`, only a row whose item changes is drawn again. */
+const KeptRow = memo(Row) as typeof Row;
+
+/** Of more rows than this, those in sight are painted without waiting for the rest. */
+const MANY_ROWS = 50;
+const ROWS_IN_SIGHT = 12;
+
+function Rows<Item>({ items, keyOf, columns }: { items: Item[] } & Layout<Item>) {
+  const count = useDeferredValue(Infinity, items.length > MANY_ROWS ? ROWS_IN_SIGHT : Infinity);
+  return items
+    .slice(0, count)
+    .map((item) => <KeptRow key={keyOf(item)} item={item} columns={columns} />);
+}
+
 function ItemTable<Item>({ items, keyOf, columns }: Layout<Item> & { items: Item[] }) {
   const shown = columns.filter((column) => column !== false);
   return (
@@ -34,19 +65,7 @@ function ItemTable<Item>({ items, keyOf, columns }: Layout<Item> & { items: Item
         </Table.Tr>
       </Table.Thead>
       <Table.Tbody>
-        {items.map((item) => (
-          <Table.Tr key={keyOf(item)}>
-            {shown.map(({ header, cell, kind }, index) => (
-              <Table.Td
-                key={header}
-                className={kind && classes[kind]}
-                data-label={index === 0 || kind === 'actions' ? undefined : header}
-              >
-                {cell(item)}
-              </Table.Td>
-            ))}
-          </Table.Tr>
-        ))}
+        <Rows items={items} keyOf={keyOf} columns={columns} />
       </Table.Tbody>
     </Table>
   );

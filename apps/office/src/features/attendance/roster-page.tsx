@@ -1,4 +1,4 @@
-import { Button, Checkbox, Group } from '@mantine/core';
+import { Button } from '@mantine/core';
 import type { StaffPosting } from '@single-shift/api-client';
 import { sumOf, takesClocking } from '@single-shift/rules';
 import { dotted, formatDay, formatHours, formatYen } from '@single-shift/words';
@@ -7,29 +7,24 @@ import { AnnounceDialog, CrewActions } from '../../components/crew-actions.tsx';
 import { EventLink } from '../../components/event-link.tsx';
 import { fillOf } from '../../components/fill.ts';
 import { TextLink } from '../../ui/links.tsx';
-import { WorkerCell } from '../../components/worker-cell.tsx';
 import { useRoster } from '../../data/attendance.ts';
 import { useNow } from '../../data/clock.ts';
 import { usePosting, useRoles } from '../../data/postings.ts';
 import { useMay } from '../../data/session.ts';
-import { COMMON, PAGES } from '../../i18n/common.ts';
+import { PAGES } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { ActionButton } from '../../ui/action-button.tsx';
 import { Figures, Page, Section, TwoLines } from '../../ui/page.tsx';
 import { PagedTable } from '../../ui/paged-table.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
-import { ClockCell } from './clock-cell.tsx';
-import { HoursCell } from './hours-cell.tsx';
 import { printSheets } from './print-sheet.ts';
-import { RowActions } from './row-actions.tsx';
-import { RowStatus } from './row-status.tsx';
 import { SetTimesDialog } from './set-times-dialog.tsx';
+import { useRosterColumns } from './use-roster-columns.tsx';
 import { type SheetRow, useRosterSheet } from './use-roster-sheet.ts';
 
 const TEXT = {
   booked: { ja: '確定', en: 'Booked' },
   present: { ja: '出勤', en: 'Clocked in' },
-  clock: { ja: '打刻', en: 'Clock' },
   print: { ja: 'QRコードと出勤簿を印刷', en: 'Print code and roster' },
   selectAll: { ja: '全員を選ぶ', en: 'Select all' },
   selectNone: { ja: '選択を外す', en: 'Select none' },
@@ -37,16 +32,10 @@ const TEXT = {
   openPay: { ja: '承認待ちの給与', en: 'Pay to approve' },
   selected: (count: number) => ({ ja: `${count}名を選択中`, en: `${count} selected` }),
   approveAll: (yen: string) => ({ ja: `まとめて承認 ${yen}`, en: `Approve selected ${yen}` }),
-  hours: { ja: '出勤・退勤・休憩（分）', en: 'In, out, break (min)' },
   nobody: { ja: '確定したワーカーはいません。', en: 'Nobody is booked.' },
 };
 
 const payOf = (rows: SheetRow[]) => formatYen(sumOf(rows, (row) => row.yen ?? 0));
-
-function shownPay({ isOpen, yen, line }: SheetRow): string {
-  const shown = isOpen ? yen : line.application.approvedYen;
-  return typeof shown === 'number' ? formatYen(shown) : '—';
-}
 
 /** With `roles`, it is the roster of the posting's whole event. */
 function Roster({ posting, roles }: { posting: StaffPosting; roles?: StaffPosting[] }) {
@@ -61,6 +50,14 @@ function Roster({ posting, roles }: { posting: StaffPosting; roles?: StaffPostin
   const { rowOf, approve } = useRosterSheet(now, presentCount > 0);
   const rows = roster.items.map(rowOf);
   const [open, ticked] = [rows.filter((row) => row.isOpen), rows.filter((row) => row.isTicked)];
+  const columns = useRosterColumns({
+    showsRoles: roles !== undefined,
+    mayManage,
+    mayRecord,
+    showsClock: presentCount > 0 || takesClocking(posting, now),
+    approve: approve.mutate,
+  });
+  const soFar = (figure: number | string) => `${figure}${roster.query.hasNextPage ? '+' : ''}`;
 
   const bulk = mayRecord &&
     open.length > 0 && {
@@ -84,29 +81,6 @@ function Roster({ posting, roles }: { posting: StaffPosting; roles?: StaffPostin
         </>
       ),
     };
-  const nameCell = ({ line: { application }, isOpen, isTicked, tick }: SheetRow) => (
-    <Group gap="sm" wrap="nowrap">
-      {mayRecord && (
-        <Checkbox
-          aria-label={fullName(application.worker)}
-          disabled={!isOpen}
-          checked={isTicked}
-          onChange={({ target }) => tick(target.checked)}
-        />
-      )}
-      <TwoLines
-        under={
-          roles && (
-            <TextLink to="/attendance/$id" params={{ id: application.postingId }} fw={400}>
-              {application.posting.title}
-            </TextLink>
-          )
-        }
-      >
-        <WorkerCell worker={application.worker} on={posting.date} />
-      </TwoLines>
-    </Group>
-  );
   return (
     <Page
       title={roles ? posting.eventName : `${posting.title} ${formatHours(posting, language)}`}
@@ -131,9 +105,9 @@ function Roster({ posting, roles }: { posting: StaffPosting; roles?: StaffPostin
       <Figures
         figures={[
           [t(TEXT.booked), `${confirmed} / ${slots}`],
-          [t(TEXT.present), presentCount],
-          [t(TEXT.open), open.length],
-          [t(TEXT.openPay), payOf(open)],
+          [t(TEXT.present), soFar(presentCount)],
+          [t(TEXT.open), soFar(open.length)],
+          [t(TEXT.openPay), soFar(payOf(open))],
         ]}
       />
       <Section {...bulk}>
@@ -141,24 +115,7 @@ function Roster({ posting, roles }: { posting: StaffPosting; roles?: StaffPostin
           list={{ query: roster.query, items: rows }}
           empty={t(TEXT.nobody)}
           keyOf={(row) => row.id}
-          columns={[
-            { header: t(COMMON.worker), cell: nameCell },
-            (presentCount > 0 || takesClocking(posting, now)) && {
-              header: t(TEXT.clock),
-              cell: (row) => <ClockCell application={row.line.application} mayRecord={mayManage} />,
-            },
-            {
-              header: t(TEXT.hours),
-              cell: (row) => <HoursCell row={row} isEditable={mayRecord} />,
-            },
-            { header: t(COMMON.pay), kind: 'figure', cell: (row) => <b>{shownPay(row)}</b> },
-            { header: t(COMMON.status), cell: (row) => <RowStatus row={row} /> },
-            mayRecord && {
-              header: t(COMMON.actions),
-              kind: 'actions',
-              cell: (row) => <RowActions row={row} onApprove={() => approve.mutate([row])} />,
-            },
-          ]}
+          columns={columns}
         />
       </Section>
     </Page>

@@ -6,6 +6,7 @@ import {
   type Language,
   PAY_LINES,
   payDue,
+  type Span,
   sumOf,
   timeOf,
   withTimesOfDay,
@@ -47,10 +48,19 @@ export function payFor(
   return sumOf(PAY_LINES, (line) => due[line]);
 }
 
-export function readHours(line: RosterLine, typed: TypedHours, language: Language) {
-  const { data: approval, error } = withTimesOfDay(
-    line.application.posting,
-    attendanceForm,
-  ).safeParse(typed, errorsIn(language));
-  return { approval, yen: approval && payFor(line, approval), problem: error?.issues[0]?.message };
+const formFor = (planned: Span) => withTimesOfDay(planned, attendanceForm);
+
+/** Lines with the same plan share a schema, which takes far longer to make than to use. */
+export function hoursReader(language: Language) {
+  const forms: Record<string, ReturnType<typeof formFor>> = {};
+  return (line: RosterLine, typed: TypedHours) => {
+    const { posting } = line.application;
+    const form = (forms[`${posting.startsAt} ${posting.endsAt}`] ??= formFor(posting));
+    const { data: approval, error } = form.safeParse(typed, errorsIn(language));
+    return {
+      approval,
+      yen: approval && payFor(line, approval),
+      problem: error?.issues[0]?.message,
+    };
+  };
 }

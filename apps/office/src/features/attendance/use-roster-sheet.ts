@@ -1,10 +1,10 @@
 import type { RosterLine } from '@single-shift/api-client';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { approveHours } from '../../data/attendance.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { useErrorText } from '../../ui/query-view.tsx';
-import { readHours, type TypedHours, typedHoursOf } from './typed-hours.ts';
+import { hoursReader, type TypedHours, typedHoursOf } from './typed-hours.ts';
 
 interface Edit {
   /** Only what was typed, so that the rest follows the clock. */
@@ -14,44 +14,74 @@ interface Edit {
   refusal?: string;
 }
 
-export type SheetRow = ReturnType<ReturnType<typeof useRosterSheet>['rowOf']>;
+interface Sheet {
+  isClocked: boolean;
+  readHours: ReturnType<typeof hoursReader>;
+  edit: (id: string, change: Edit) => void;
+}
+
+export type SheetRow = ReturnType<typeof sheetRow>;
+
+function sheetRow(
+  line: RosterLine,
+  own: Edit | undefined,
+  isOver: boolean,
+  { isClocked, readHours, edit }: Sheet,
+) {
+  const { id, status, dayNotice, clockedOutAt } = line.application;
+  // The plan is a fair guess only once the shift is over, on a crew that does not clock, and not
+  // for someone who sent a notice.
+  const isKnown = clockedOutAt !== null || (isOver && !isClocked && dayNotice === null);
+  const { typed: changes, isTicked = isKnown, refusal } = own ?? {};
+  const typed = { ...typedHoursOf(line), ...changes };
+  const { approval, yen, problem } = readHours(line, typed);
+  const isOpen = status === 'confirmed';
+  return {
+    id,
+    line,
+    isOpen,
+    typed,
+    approval,
+    yen,
+    problem: isOpen ? (problem ?? refusal) : undefined,
+    isTicked: isOpen && isTicked && approval !== undefined,
+    type: (change: Partial<TypedHours>) =>
+      edit(id, { typed: { ...changes, ...change }, refusal: undefined }),
+    tick: (ticked: boolean) => edit(id, { isTicked: ticked }),
+  };
+}
+
+/** Gives the same row until its line or its edit changes, so that a keystroke redraws one row. */
+function rowKeeper(sheet: Sheet) {
+  const kept = new WeakMap<RosterLine, { own: Edit | undefined; isOver: boolean; row: SheetRow }>();
+  return (line: RosterLine, own: Edit | undefined, isOver: boolean): SheetRow => {
+    const last = kept.get(line);
+    if (last?.isOver === isOver && last.own === own) return last.row;
+    const row = sheetRow(line, own, isOver, sheet);
+    kept.set(line, { own, isOver, row });
+    return row;
+  };
+}
 
 /** The hours that are being typed into a roster, and their approval. */
 export function useRosterSheet(now: Date, isClocked: boolean) {
   const { language } = useLanguage();
   const errorText = useErrorText();
   const [edits, setEdits] = useState<Record<string, Edit>>({});
-  const edit = (id: string, change: Edit) =>
-    setEdits((all) => ({ ...all, [id]: { ...all[id], ...change } }));
-
-  function rowOf(line: RosterLine) {
-    const { id, status, dayNotice, clockedOutAt, posting } = line.application;
-    const isOver = new Date(posting.endsAt) <= now;
-    // The plan is a fair guess only once the shift is over, on a crew that does not clock, and not
-    // for someone who sent a notice.
-    const isKnown = clockedOutAt !== null || (isOver && !isClocked && dayNotice === null);
-    const { typed: changes, isTicked = isKnown, refusal } = edits[id] ?? {};
-    const typed = { ...typedHoursOf(line), ...changes };
-    const { approval, yen, problem } = readHours(line, typed, language);
-    const isOpen = status === 'confirmed';
-    return {
-      id,
-      line,
-      isOpen,
-      typed,
-      approval,
-      yen,
-      problem: isOpen ? (problem ?? refusal) : undefined,
-      isTicked: isOpen && isTicked && approval !== undefined,
-      type: (change: Partial<TypedHours>) =>
-        edit(id, { typed: { ...changes, ...change }, refusal: undefined }),
-      tick: (ticked: boolean) => edit(id, { isTicked: ticked }),
-    };
-  }
+  const edit = useCallback(
+    (id: string, change: Edit) => setEdits((all) => ({ ...all, [id]: { ...all[id], ...change } })),
+    [],
+  );
+  const keptRow = useMemo(
+    () => rowKeeper({ isClocked, readHours: hoursReader(language), edit }),
+    [isClocked, language, edit],
+  );
+  const rowOf = (line: RosterLine) =>
+    keptRow(line, edits[line.application.id], new Date(line.application.posting.endsAt) <= now);
 
   // Each is a write of its own, so that one refusal does not hold back everyone else's pay.
   const approve = useMutation({
-    async mutationFn(rows: ReturnType<typeof rowOf>[]) {
+    async mutationFn(rows: SheetRow[]) {
       for (const { id, approval } of rows) {
         if (approval)
           await approveHours(id, approval).catch((error: unknown) =>
