@@ -4,7 +4,6 @@ import {
   addMonths,
   type Day,
   dayOf,
-  instantAt,
   monthStartOf,
   type TimeOfDay,
   timeOf,
