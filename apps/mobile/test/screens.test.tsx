@@ -83,17 +83,17 @@ if (Platform.OS === 'ios') {
     await screen.findAllByRole('link');
     await tap('Map');
     await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-    const hokkaido = { latitude: 43, longitude: 142, latitudeDelta: 4, longitudeDelta: 6 };
+    const openSea = { latitude: 30, longitude: 142, latitudeDelta: 4, longitudeDelta: 6 };
 
-    await fireEvent(screen.getByTestId('map'), 'regionChangeComplete', hokkaido);
+    await fireEvent(screen.getByTestId('map'), 'regionChangeComplete', openSea);
     await expectText(/\d+ venues/);
     await tap('Search this area');
 
     await expectText('No shifts match');
     expect(useLocalState.getState().filters.bounds).toEqual({
-      south: 41,
+      south: 28,
       west: 139,
-      north: 45,
+      north: 32,
       east: 145,
     });
   });
