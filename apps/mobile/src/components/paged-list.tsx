@@ -23,7 +23,7 @@ import { NoDataYet } from './query-view';
 
 interface Props<Item> {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
-  keyOf: (item: Item) => string;
+  keyOf: (item: Item, index: number) => string;
   /** While it is the same function, only an item that changes is drawn again. */
   children: (item: Item) => ReactElement;
   empty: ReactElement | null;

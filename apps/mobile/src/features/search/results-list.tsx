@@ -22,7 +22,8 @@ const TEXT = {
   },
 };
 
-const idOf = (posting: Posting) => posting.id;
+/** Keyed by id, reordered cards would only be moved, and a screen reader would keep the old order. */
+const placeOf = (_posting: Posting, index: number) => String(index);
 const cardOf = (posting: Posting) => <PostingCard posting={posting} />;
 
 /** One search's cards are filled in again for the next, which is far quicker than making new ones. */
@@ -44,7 +45,7 @@ export const ResultsList = memo(function ResultsList({ search }: { search: Searc
   );
   return (
     <Column fill aria-hidden={isOutdated} style={isOutdated && styles.outdated}>
-      <PagedList ref={list} query={results} keyOf={idOf} empty={empty}>
+      <PagedList ref={list} query={results} keyOf={placeOf} empty={empty}>
         {cardOf}
       </PagedList>
     </Column>
