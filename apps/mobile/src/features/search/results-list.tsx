@@ -5,6 +5,7 @@ import { memo, useDeferredValue, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { PagedList } from '../../components/paged-list';
 import { PostingCard } from '../../components/posting-card';
+import { SaveSearchButton } from '../../components/save-search-button';
 import { useIsOnline } from '../../data/connection';
 import { type Search, useSearch } from '../../data/postings';
 import { useLanguage } from '../../i18n/language';
@@ -45,7 +46,13 @@ export const ResultsList = memo(function ResultsList({ search }: { search: Searc
   );
   return (
     <Column fill aria-hidden={isOutdated} style={isOutdated && styles.outdated}>
-      <PagedList ref={list} query={results} keyOf={placeOf} empty={empty}>
+      <PagedList
+        ref={list}
+        query={results}
+        keyOf={placeOf}
+        header={<SaveSearchButton />}
+        empty={empty}
+      >
         {cardOf}
       </PagedList>
     </Column>
