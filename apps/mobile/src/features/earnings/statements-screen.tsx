@@ -21,8 +21,8 @@ const TEXT = {
     en: `Pay and tax withheld in ${year}`,
   }),
   note: {
-    ja: '1月1日から12月31日までに支払われた分です。非課税の交通費は含みません。',
-    en: 'What was paid from 1 January to 31 December. Transport is not taxed, and is left out.',
+    ja: '1月1日から12月31日までに支払われた分です。非課税の交通費は含みません。源泉徴収票ではありません。',
+    en: 'What was paid from 1 January to 31 December. Transport is not taxed, and is left out. This is not the statutory withholding slip.',
   },
   print: { ja: '印刷・PDFで保存', en: 'Print or save as PDF' },
   none: { ja: '支払い済みの給与はまだありません', en: 'Nothing has been paid yet' },
