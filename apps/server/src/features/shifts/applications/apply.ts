@@ -22,12 +22,13 @@ function writeApplication(context: Context<WorkerActor>, postingId: string): Pro
     const refusal = refusalToApply({ worker, posting, ...schedule }, now);
     if (refusal) throw refused(refusal);
     await checkNotDeclined(tx, worker.id, postingId);
-    const hasOffer = await takeOutOfLine(tx, worker.id, postingId);
+    const offerEnd = await takeOutOfLine(tx, worker.id, postingId);
+    if (offerEnd && offerEnd <= now && posting.status === 'full') throw refused({ code: 'full' });
 
     const application = await openApplication(tx, worker, posting);
     if (await confirmsItself(tx, worker, posting)) await confirmLocked(tx, application);
     // Last, because everyone else in a rush waits on the posting's row from here to the commit.
-    if (!hasOffer) await takeSlot(tx, posting);
+    if (!offerEnd) await takeSlot(tx, posting);
     return application.id;
   });
 }

@@ -28,9 +28,9 @@ export const bookReplacement = (
     if (refusal) throw refused(refusal);
     await checkNotDeclined(tx, workerId, postingId);
 
-    const hasOffer = await takeOutOfLine(tx, workerId, postingId);
+    const offerEnd = await takeOutOfLine(tx, workerId, postingId);
     const id = await confirmLocked(tx, await openApplication(tx, worker, posting));
-    if (hasOffer) return id;
+    if (offerEnd) return id;
     const taken = await tx.db
       .updateTable('postings')
       .set((row) => ({ filled: row('filled', '+', 1), slots: sql`greatest(slots, filled + 1)` }))

@@ -38,17 +38,21 @@ export const joinLine = (context: Context<WorkerActor>, postingId: string) =>
     return postingId;
   });
 
-/** Ends a locked worker's wait, and says whether they held an offer, whose slot is then the caller's. */
-export async function takeOutOfLine(tx: Tx, workerId: string, postingId: string): Promise<boolean> {
+/** Ends a locked worker's wait, and gives the expiry of their offer, if any, whose slot is then the caller's. */
+export async function takeOutOfLine(
+  tx: Tx,
+  workerId: string,
+  postingId: string,
+): Promise<Date | null> {
   const entry = await tx.db
     .deleteFrom('waitlistEntries')
     .where((row) => row.and({ workerId, postingId }))
     .returning('offerExpiresAt')
     .executeTakeFirst();
-  if (!entry) return false;
+  if (!entry) return null;
   if (entry.offerExpiresAt) await releaseTime(tx, workerId, postingId);
   else await adjustCounts(tx, postingId, { inLine: -1 });
-  return entry.offerExpiresAt !== null;
+  return entry.offerExpiresAt;
 }
 
 async function giveUpPlace(tx: Tx, workerId: string, postingId: string): Promise<string> {

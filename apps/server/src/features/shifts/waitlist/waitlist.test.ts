@@ -62,6 +62,20 @@ test('an offer lasts an hour or until the morning, then passes on, and at last t
   expect((await (await app.addWorker()).apply(posting)).status).toBe(201);
 });
 
+test('an offer lapses on time also for someone who has applied before', async ({ app }) => {
+  const { posting, holder, free } = await fullPosting(app, 0);
+  await free();
+  const other = await app.addWorker();
+  const { id } = await ok(other.apply(posting));
+  await ok(holder.post(`/postings/${posting.id}/waitlist`));
+  await ok(other.post(`/applications/${id}/withdraw`));
+  await expect.poll(async () => (await ok(holder.get('/waitlist'))).items[0].place).toBe(0);
+
+  app.setTime('2027-01-06T10:00+09:00');
+
+  expect((await holder.apply(posting)).body.code).toBe('full');
+});
+
 test('someone who can no longer take it is passed, and keeps their place', async ({ app }) => {
   const { line, places, free } = await fullPosting(app, 2);
   await ok(line[0].apply(await app.addPosting()));
