@@ -30,6 +30,7 @@ export default defineConfig({
           ...shared,
           name: 'long',
           include: ['test/long/*.test.ts'],
+          globalSetup: 'test/support/postgres-template.ts',
           testTimeout: 3_600_000,
           fileParallelism: false,
         },
