@@ -20,6 +20,8 @@ export interface Postgres extends AsyncDisposable {
   url: string;
   /** The folder of its programs, such as pgbench. */
   programs: string;
+  /** Keeps it down while `meanwhile` runs. `immediate` is a crash, which it must recover from. */
+  restart(mode: 'fast' | 'immediate', meanwhile: () => Promise<void>): Promise<void>;
 }
 
 /** Starts PostgreSQL on loopback. Disposing of it stops it, and deletes the data of a test. */
@@ -58,20 +60,27 @@ export async function startPostgres(purpose: keyof typeof SETTINGS): Promise<Pos
     'unix_socket_directories=',
     ...SETTINGS[purpose],
   ];
-  await withProgress('Start PostgreSQL', async () => {
-    const access = ['--username=postgres', '--pwfile=password', '--auth=scram-sha-256'];
-    if (isNew) await run('initdb', ...access, '--encoding=UTF8', '--no-sync');
+  async function start(): Promise<void> {
     const options = settings.map((setting) => `--options=-c ${setting}`);
     await run('pg_ctl', 'start', '--log=log', ...options).catch(async (cause: unknown) => {
       throw new Failure(await readFile(join(folder, 'log'), 'utf8'), { cause });
     });
+  }
+  await withProgress('Start PostgreSQL', async () => {
+    const access = ['--username=postgres', '--pwfile=password', '--auth=scram-sha-256'];
+    if (isNew) await run('initdb', ...access, '--encoding=UTF8', '--no-sync');
+    await start();
   });
   cleanUp.defer(async () => {
     await run('pg_ctl', 'stop', purpose === 'bench' ? '--mode=fast' : '--mode=immediate');
   });
 
   const url = `postgres://postgres:${password}@${LOOPBACK}:${port}/postgres`;
-  return Object.assign(cleanUp.move(), { url, programs });
+  const restart: Postgres['restart'] = async (mode, meanwhile) => {
+    await run('pg_ctl', 'stop', `--mode=${mode}`);
+    await meanwhile().finally(start);
+  };
+  return Object.assign(cleanUp.move(), { url, programs, restart });
 }
 
 /** One for each checkout. The benchmark's data takes minutes to make. */

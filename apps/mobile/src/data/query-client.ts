@@ -1,4 +1,4 @@
-import { ApiError } from '@single-shift/api-client';
+import { shouldReadAgain } from '@single-shift/api-client';
 import { DAY_MS } from '@single-shift/rules';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 
@@ -15,7 +15,7 @@ export const queryClient: QueryClient = new QueryClient({
     queries: {
       staleTime: 5000,
       gcTime: CACHE_LIFETIME_MS,
-      retry: (failures, error) => failures < 1 && !(error instanceof ApiError),
+      retry: shouldReadAgain,
     },
     // Otherwise a write made offline would wait, and be sent later by itself.
     mutations: { networkMode: 'always' },

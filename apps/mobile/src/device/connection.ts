@@ -4,7 +4,8 @@ import { serverAddress } from './server-address';
 // NetInfo would otherwise ask Google whether there is a way out.
 NetInfo.configure({
   reachabilityUrl: `${serverAddress}/health`,
-  reachabilityTest: async (response) => response.ok,
+  // A server whose database is away has been reached, and says so better than "offline" would.
+  reachabilityTest: async (response) => response.ok || response.status === 503,
 });
 
 export const watchConnection = (report: (isOnline: boolean) => void): (() => void) =>

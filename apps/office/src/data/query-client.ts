@@ -1,3 +1,4 @@
+import { shouldReadAgain } from '@single-shift/api-client';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { problemOf } from './api.ts';
 
@@ -12,7 +13,7 @@ export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
     queries: {
       networkMode: 'always',
-      retry: (failures, error) => failures < 1 && !problemOf(error),
+      retry: shouldReadAgain,
     },
     // Otherwise a write made offline would wait, and be sent later by itself.
     mutations: { networkMode: 'always' },

@@ -16,7 +16,7 @@ export function createOutside() {
   const transfers = new Map<string, Partial<Transfer> & { status?: string }>();
   const answers: { payoutId: string; status: string }[] = [];
 
-  async function through(provider, work = () => undefined) {
+  async function through(provider, work = (): unknown => undefined) {
     const result = health[provider] === 'down' ? undefined : await work();
     if (health[provider] === 'up') return result;
     outside.failures++;

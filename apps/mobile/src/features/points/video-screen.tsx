@@ -72,7 +72,7 @@ function Viewing({ video, earnedToday, onRestart }: Props) {
       <WriteButton
         label={t(COMMON.retry)}
         write={complete}
-        onPress={problemOf(complete.error) ? onRestart : finish}
+        onPress={(problemOf(complete.error)?.status ?? 500) < 500 ? onRestart : finish}
       />
     ) : (
       <Button label={t(COMMON.done)} busy={complete.isPending} onPress={goBack} />

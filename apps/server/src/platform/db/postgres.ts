@@ -24,6 +24,8 @@ export async function connectToPostgres(connectionString: string, log: Log): Pro
     const options = settings.map((setting) => `-c ${setting}`).join(' ');
     const opened = new pg.Pool({ connectionString, types, options, max });
     opened.on('error', (error) => log.warn({ err: error }, 'idle database connection lost'));
+    // The pool does not listen to a connection that is in use, and an unheard error ends the process.
+    opened.on('connect', (client) => client.on('error', () => undefined));
     return opened;
   }
   const pool = openPool(SETTINGS, 10);

@@ -2,6 +2,7 @@ import { STATUS_CODES } from 'node:http';
 import { describeInputError, languageOf } from '@single-shift/words';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { faultBehind } from '../outages.ts';
 import { failed, Problem } from '../problem.ts';
 import { REQUEST_ID_HEADER } from './request-log.ts';
 
@@ -27,7 +28,7 @@ function toProblem(error: FastifyError | Problem, request: FastifyRequest): Prob
 
   // The route's pattern, since the address itself may hold a worker's position.
   request.log.error({ err: error, method: request.method, route: url }, 'request failed');
-  return failed({ code: 'server_error' });
+  return failed(faultBehind(error));
 }
 
 function logDenial({ log, method, routeOptions, ip, actor }: FastifyRequest, code: string): void {
@@ -48,7 +49,7 @@ export function sendProblem(
     message: describeInputError(inputError, language),
   }));
 
-  if (facts.code === 'too_many_attempts') reply.header('retry-after', facts.retryAfterSeconds);
+  if ('retryAfterSeconds' in facts) reply.header('retry-after', facts.retryAfterSeconds);
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   reply
     .status(status)

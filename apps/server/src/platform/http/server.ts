@@ -15,6 +15,14 @@ import { serveWebApps } from './web-apps.ts';
 const SLOWEST_UPLOAD_MS = 10 * 60_000;
 const BODY_LIMIT_BYTES = 128 * 1024;
 
+/** Closing drops only the connections that are idle just then, and waits for the rest to time out. */
+function hangUpWhenStopping(app: FastifyInstance): void {
+  app.addHook('preClose', async () => {
+    const timer = setInterval(() => app.server.closeIdleConnections(), 100).unref();
+    app.server.once('close', () => clearInterval(timer));
+  });
+}
+
 /** The routes are added when the server is made ready, so a caller can still add hooks. */
 export function createHttpServer(
   services: Services,
@@ -34,12 +42,15 @@ export function createHttpServer(
     trustProxy: config.trustedProxies,
     frameworkErrors: (error, request, reply) =>
       secure(request, reply, () => sendProblem(error, request, reply)),
+    // A request that arrives on an open connection while we stop is still served.
+    return503OnClosing: false,
   });
   app.decorateRequest('actor');
   logRequests(app);
   app.setErrorHandler(sendProblem);
   app.setNotFoundHandler((request, reply) => sendProblem(notFound(), request, reply));
   applyZodSchemas(app);
+  hangUpWhenStopping(app);
 
   app.addHook('onRequest', secure);
   app.register(cookie);
