@@ -76,3 +76,17 @@ test('a request that cannot be read gets a problem too', async ({ app }) => {
     code: 'not_found',
   });
 });
+
+test('a NUL in a clock code, and a fraction in a cursor, are named as bad input', async ({
+  app,
+}) => {
+  const worker = await app.addWorker();
+  const { id, postingId } = await worker.book(await app.addPosting({ date: '2027-01-06' }));
+  const cursor = Buffer.from('[0.5]').toString('base64url');
+
+  const clocked = await worker.post(`/applications/${id}/clock`, { direction: 'in', code: '12\0' });
+  const listed = await app.staff.get(`/staff/postings/${postingId}/waitlist?cursor=${cursor}`);
+
+  expect(clocked.body.errors).toMatchObject([{ field: 'code', code: 'unprintable' }]);
+  expect(listed.body.errors).toMatchObject([{ field: 'cursor', code: 'invalid' }]);
+});

@@ -32,9 +32,9 @@ function breakingAt(db, statement) {
   });
 }
 
-async function outcomeInProduct(useCase) {
+async function outcomeInProduct(inProduct) {
   try {
-    return { code: 'ok', result: await useCase() };
+    return { code: 'ok', result: await inProduct() };
   } catch (error) {
     if (error instanceof Problem) return { code: error.facts.code };
     if (error instanceof Outage) return { code: 'broken off' };
@@ -101,13 +101,13 @@ export async function openWorld(connection: Connection, seed: number) {
   let keys = 0;
 
   /** Has someone do a thing in the product and in the model, which must answer alike. */
-  async function attempt(actor, useCase, inModel) {
+  async function attempt(actor, inProduct, inModel) {
     const context = as(actor);
     const isRetried = dice.chance(0.05);
     if (isRetried) context.idempotent = { callerId: actor.id, key: `${keys++}`, fingerprint: '' };
     else if (dice.chance(0.05)) context.db = breakingAt(db, dice.between(1, 25));
 
-    const { code, result } = await outcomeInProduct(() => useCase(context));
+    const { code, result } = await outcomeInProduct(() => inProduct(context));
     if (code === 'broken off') {
       books.count('a write is broken off');
       return code;
@@ -115,7 +115,7 @@ export async function openWorld(connection: Connection, seed: number) {
     const expected = outcomesInModel(() => inModel(result));
     assert(expected.includes(code), `The product says ${code}, the model ${expected.join(' or ')}`);
     if (isRetried && code === 'ok') {
-      const again = await outcomeInProduct(() => useCase(context));
+      const again = await outcomeInProduct(() => inProduct(context));
       assert.deepEqual(again, { code, result }, 'A retry is not answered as its first try was');
       books.count('a retry is replayed');
     }
@@ -133,8 +133,8 @@ export async function openWorld(connection: Connection, seed: number) {
     jobs: [],
     as,
     staff: { kind: 'staff', ...admin },
-    asWorker: ({ id }, useCase, inModel) => attempt({ kind: 'worker', id }, useCase, inModel),
-    asStaff: (useCase, inModel) => attempt({ kind: 'staff', ...admin }, useCase, inModel),
+    asWorker: ({ id }, inProduct, inModel) => attempt({ kind: 'worker', id }, inProduct, inModel),
+    asStaff: (inProduct, inModel) => attempt({ kind: 'staff', ...admin }, inProduct, inModel),
     /** Mostly one that suits, so that things move on, and now and then one that may not. */
     choose(items, suits = (_item) => true) {
       return dice.pick(dice.chance(0.9) ? items.filter(suits) : items.slice(-40));

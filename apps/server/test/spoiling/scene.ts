@@ -22,6 +22,9 @@ const { PASSWORD, QUIZ, TRAINING, uniqueEmail } = samples;
 const [WORKED_ON, TODAY, AHEAD] = ['2027-01-05', '2027-01-06', '2027-01-09'];
 const HOURS = hoursOn(WORKED_ON, '10:00', '15:30');
 const PHOTO = fs.readFileSync(samples.PHOTO_FILE);
+const SHEET =
+  Buffer.from(`title,venue,category,date,start time,end time,break minutes,hourly pay,slots
+配膳,迎賓館,bridal,${AHEAD},10:00,15:00,0,1400,3`);
 
 /** What a field of each name takes, where its schema alone does not tell. */
 const VALUES = {
@@ -133,11 +136,14 @@ export async function setScene(app: App) {
   const full = await addOthers(app);
   await ok(worker.post(`/postings/${full.postingId}/waitlist`));
   await addHardCase(app);
+  await app.addVenue({ name: '迎賓館' });
   await ok(
     staff.put('/staff/rates/minimum-wages', { ...VALUES, effectiveFrom: AHEAD, hourlyYen: 1300 }),
   );
   await app.addPosting({ draft: true });
-  await app.addPosting();
+  const { id: postingId } = await app.addPosting();
+  await ok(staff.post('/staff/posting-templates', { name: '披露宴', postingId }));
+  await ok(worker.post('/saved-searches', { prefecture: '13' }));
 
   const addSession = (startsAt) => ok(staff.post('/staff/training', { ...TRAINING, startsAt }));
   await ok(worker.post(`/training/${(await addSession('2027-01-20T10:00')).id}/book`));
@@ -173,12 +179,12 @@ export async function setScene(app: App) {
   return {
     callers,
     ids: await idsByTable(app),
-    files: [PHOTO, fs.readFileSync(samples.VIDEO_FILE)],
+    files: [PHOTO, fs.readFileSync(samples.VIDEO_FILE), SHEET],
     /** Each is tried in turn, until a route accepts one. */
     valueSets: [
       VALUES,
       { ...VALUES, email: worker.email, code, token: path.split('/')[2], points: 500, minutes: 5 },
-      { ...VALUES, email: colleague.email, code, month: '2026-11' },
+      { ...VALUES, email: colleague.email, code, month: '2026-11', ids: postingId },
     ],
   };
 }

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { STAFF_ROLES } from '../staff-roles.ts';
 import { normaliseCode } from '../typed-text.ts';
-import { email, requiredText, typed } from './fields.ts';
+import { email, freeText, requiredText, typed } from './fields.ts';
 
 export const MINIMUM_PASSWORD_LENGTH = 8;
 export const RESET_CODE_DIGITS = 8;
 
 const newPassword = z.string().min(MINIMUM_PASSWORD_LENGTH).max(128);
 
-const code = typed(normaliseCode, z.string().min(1).max(32));
+const code = typed(normaliseCode, requiredText(32));
 
 export const signUpForm = z.object({ email, password: newPassword });
 
@@ -21,7 +21,7 @@ export const resetForm = z.object({ email, code, password: newPassword });
 export const codeForm = z.object({ code });
 
 export const staffSignInForm = signInForm.extend({
-  code: typed(normaliseCode, z.string().max(32)).optional(),
+  code: typed(normaliseCode, freeText(32)).optional(),
 });
 
 export const staffRoleForm = z.object({ role: z.enum(STAFF_ROLES) });

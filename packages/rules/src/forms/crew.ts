@@ -26,7 +26,7 @@ const direction = z.enum(['in', 'out']);
 
 export const clockForm = z.object({
   direction,
-  code: typed(normaliseCode, z.string().min(1).max(64)),
+  code: typed(normaliseCode, requiredText(64)),
 });
 export type ClockInput = z.output<typeof clockForm>;
 

@@ -49,7 +49,7 @@ export async function listWaiters(db: Db, postingId: string, request: PageReques
     selectPlaces(db).where('postingId', '=', postingId),
     {
       direction: 'asc',
-      keys: [{ column: sql.ref('sequence'), type: KEY.number, of: (entry) => entry.sequence }],
+      keys: [{ column: sql.ref('sequence'), type: KEY.integer, of: (entry) => entry.sequence }],
     },
     request,
   );
