@@ -6,3 +6,5 @@ rewriteSource({
   right: ".whereRef('filled', '<', 'slots')",
   wrong: '',
 });
+// The shortcut for a rush goes too, since it would often hide that the guard is missing.
+rewriteSource({ file: '/applications/admit.ts', right: 'freeSlots === null', wrong: 'true' });
