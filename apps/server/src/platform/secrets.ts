@@ -1,5 +1,7 @@
 import { argon2, hash, randomBytes, timingSafeEqual } from 'node:crypto';
+import { availableParallelism } from 'node:os';
 import { promisify } from 'node:util';
+import { limitFunction } from 'p-limit';
 
 export const newToken = (): string => randomBytes(32).toString('base64url');
 
@@ -9,8 +11,13 @@ export const digest = (value: string | Buffer): string => hash('sha256', value, 
 // OWASP's minimum for Argon2id. Each hash records its cost, so this can be raised later.
 const COST = { memory: 19_456, passes: 2, parallelism: 1 };
 
+// A storm of sign-ins must leave cores, and threads for file work, to everyone else.
+const hashInTurn = limitFunction(promisify(argon2), {
+  concurrency: availableParallelism() < 4 ? 1 : 2,
+});
+
 const derive = (password: string, nonce: Buffer, cost: typeof COST): Promise<Buffer> =>
-  promisify(argon2)('argon2id', {
+  hashInTurn('argon2id', {
     // A password typed in full-width letters on one keyboard must work on another.
     message: password.normalize('NFKC'),
     nonce,
