@@ -46,6 +46,6 @@ export async function testLong(args: string[]): Promise<void> {
   await using store = await startSeaweedFs();
   process.env.TEST_S3_URL = store.url;
   process.env.TEST_NGINX = await prepareNginx();
-  await testServer(['--project=long', '--passWithNoTests', ...args]);
+  await testServer(['--project=long', ...args]);
   if (args.length === 0) await testInstalls([]);
 }
