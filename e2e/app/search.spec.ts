@@ -86,7 +86,9 @@ test('with the location allowed, the nearest comes first, and the position is no
   await button(page, 'Map').click();
   await page.getByTitle('Far <b>inn</b>').click();
   await expect(page.getByRole('link', { name: /Sooner|Nearer/ })).toHaveText([/Sooner/]);
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/26\.21[78]|127\.69/);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(
+    /26\.21[78]|127\.69|distanceMeters/,
+  );
 });
 
 test('with the location refused, Home asks for a prefecture instead', async ({ page, agency }) => {

@@ -49,13 +49,17 @@ function withFirstPageOfSearch(query: DehydratedState['queries'][number]) {
   return { ...query, state: { ...query.state, data } };
 }
 
+/** Distances to three venues would tell where the worker stood. */
+const withoutDistance = (key: string, value: unknown) =>
+  key === 'distanceMeters' ? undefined : value;
+
 const persister = createAsyncStoragePersister({
   storage,
   key: 'cache',
   throttleTime: 250,
   serialize({ clientState, ...saved }) {
     const queries = clientState.queries.map(withFirstPageOfSearch);
-    return JSON.stringify({ ...saved, clientState: { ...clientState, queries } });
+    return JSON.stringify({ ...saved, clientState: { ...clientState, queries } }, withoutDistance);
   },
 });
 

@@ -22,6 +22,8 @@ export const HOW_ALERTS_COME = {
   en: 'New shifts that you can take come bundled in one alert, and never between 21:00 and 08:00.',
 };
 
+export const payFloor = (yen: number) => ({ ja: `${formatYen(yen)}〜`, en: `${formatYen(yen)}+` });
+
 const FLAGS = ['fitsFreeTime', 'dailyPayOk', 'noExperienceOk', 'featured'] as const;
 
 /** `Tokyo · Cafe · ¥1,400+` */
@@ -35,7 +37,7 @@ export function describeSearch(filters: SavedFilters, language: Language): strin
     category && CATEGORY_LABELS[category][language],
     days.join('–'),
     timeOfDay && DAY_PART_NAMES[timeOfDay][language],
-    minHourlyYen !== undefined && formatYen(minHourlyYen) + { ja: '〜', en: '+' }[language],
+    minHourlyYen !== undefined && payFloor(minHourlyYen)[language],
     ...FLAGS.map((flag) => filters[flag] && fieldName(flag, language)),
   );
 }

@@ -3,10 +3,11 @@ import { memo, useState } from 'react';
 import { changeFilters } from '../../data/local-state';
 import { useFilters } from '../../data/postings';
 import { useLanguage } from '../../i18n/language';
+import { payFloor } from '../../i18n/search';
 import { Chip, Strip } from '../../ui/chip';
 import { SearchIcon, SlidersHorizontalIcon, XIcon } from '../../ui/icons';
 import { FilterSheet } from './filter-sheet';
-import { dayPartLabel, FILTERS, FLAGS, ORDER_LABELS, payFloor } from './filters';
+import { dayPartLabel, FILTERS, FLAGS, ORDER_LABELS } from './filters';
 import { BY_WORDS, WordsSheet } from './words-sheet';
 
 export const FilterChips = memo(function FilterChips() {

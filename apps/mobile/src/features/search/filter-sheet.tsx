@@ -5,6 +5,7 @@ import { DateStrip } from '../../components/date-strip';
 import { changeFilters } from '../../data/local-state';
 import { useAreas, useFilters } from '../../data/postings';
 import { useLanguage } from '../../i18n/language';
+import { payFloor } from '../../i18n/search';
 import { Button } from '../../ui/button';
 import { CheckRow } from '../../ui/check-row';
 import { OneOf } from '../../ui/choices';
@@ -17,7 +18,6 @@ import {
   FILTERS,
   FLAGS,
   ORDER_LABELS,
-  payFloor,
   SHOW,
   useOrder,
 } from './filters';

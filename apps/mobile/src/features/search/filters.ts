@@ -1,5 +1,5 @@
 import { DAY_PART_HOURS, type DayPart, type SearchOrder } from '@single-shift/rules';
-import { type Bilingual, formatYen } from '@single-shift/words';
+import type { Bilingual } from '@single-shift/words';
 import { changeFilters, useLocalState } from '../../data/local-state';
 import { useHasPosition } from '../../data/position';
 import type { Bounds } from '../../device/map-props';
@@ -21,8 +21,6 @@ export function dayPartLabel(part: DayPart): Bilingual {
   const [{ ja, en }, { from, until }] = [DAY_PART_NAMES[part], DAY_PART_HOURS[part]];
   return { ja: `${ja} ${from}〜${until}時`, en: `${en} ${from}–${until}` };
 }
-
-export const payFloor = (yen: number) => ({ ja: `${formatYen(yen)}〜`, en: `${formatYen(yen)}+` });
 
 /** The prefecture is where the worker lives more than a filter, and the order hides nothing. */
 export const clearFilters = () =>
