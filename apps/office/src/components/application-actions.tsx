@@ -77,7 +77,7 @@ export function ApplicationActions({ application }: { application: StaffApplicat
       {(status === 'confirmed' || documentsNeeded.length > 0) && (
         <ThreadDialog application={application} />
       )}
-      <ConditionsMenu versions={conditions} />{' '}
+      <ConditionsMenu versions={conditions} />
       {status === 'confirmed' && (
         <FormDialog
           label={t(TEXT.cancel)}

@@ -43,7 +43,7 @@ export function HoursCell({ row, isEditable }: { row: SheetRow; isEditable: bool
           checked={row.typed.sentHomeEarly}
           onChange={({ target }) => row.type({ sentHomeEarly: target.checked })}
         />
-      )}{' '}
+      )}
       {row.problem && (
         <Input.Error role="alert" mt={4} maw={240}>
           {row.problem}

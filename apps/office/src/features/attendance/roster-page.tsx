@@ -48,7 +48,10 @@ function Roster({ posting, roles }: { posting: StaffPosting; roles?: StaffPostin
   const presentCount = roster.items.filter(({ application }) => application.clockedInAt).length;
   const { rowOf, approve } = useRosterSheet(now, presentCount > 0);
   const rows = roster.items.map(rowOf);
-  const [open, ticked] = [rows.filter((row) => row.isOpen), rows.filter((row) => row.isTicked)];
+  const [open, ticked] = [
+    rows.filter((row) => row.awaitsApproval),
+    rows.filter((row) => row.isTicked),
+  ];
   const columns = useRosterColumns({
     showsRoles: roles !== undefined,
     mayManage,

@@ -14,10 +14,10 @@ const TEXT = {
   overpaid: (yen: string) => ({ ja: `過払い ${yen}`, en: `${yen} overpaid` }),
 };
 
-export function RowStatus({ row: { line, isOpen, approval } }: { row: SheetRow }) {
+export function RowStatus({ row: { line, awaitsApproval, approval } }: { row: SheetRow }) {
   const { t, language } = useLanguage();
   const { application, payslip } = line;
-  if (!isOpen) {
+  if (!awaitsApproval) {
     const standing =
       payslip &&
       (payslip.unpaidYen < 0

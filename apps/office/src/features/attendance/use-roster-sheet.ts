@@ -1,4 +1,5 @@
 import type { RosterLine } from '@single-shift/api-client';
+import type { Span } from '@single-shift/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
 import { approveHours } from '../../data/attendance.ts';
@@ -20,18 +21,25 @@ interface Sheet {
   edit: (id: string, change: Edit) => void;
 }
 
+type Phase = 'ahead' | 'begun' | 'over';
+
+function phaseOf({ startsAt, endsAt }: Span, now: Date): Phase {
+  if (new Date(endsAt) <= now) return 'over';
+  return new Date(startsAt) <= now ? 'begun' : 'ahead';
+}
+
 export type SheetRow = ReturnType<typeof sheetRow>;
 
 function sheetRow(
   line: RosterLine,
   own: Edit | undefined,
-  isOver: boolean,
+  phase: Phase,
   { isClocked, readHours, edit }: Sheet,
 ) {
   const { id, status, dayNotice, clockedOutAt } = line.application;
   // The plan is a fair guess only once the shift is over, on a crew that does not clock, and not
   // for someone who sent a notice.
-  const isKnown = clockedOutAt !== null || (isOver && !isClocked && dayNotice === null);
+  const isKnown = clockedOutAt !== null || (phase === 'over' && !isClocked && dayNotice === null);
   const { typed: changes, isTicked = isKnown, refusal } = own ?? {};
   const typed = { ...typedHoursOf(line), ...changes };
   const { approval, yen, problem } = readHours(line, typed);
@@ -40,6 +48,7 @@ function sheetRow(
     id,
     line,
     isOpen,
+    awaitsApproval: isOpen && phase !== 'ahead',
     typed,
     approval,
     yen,
@@ -53,12 +62,12 @@ function sheetRow(
 
 /** Gives the same row until its line or its edit changes, so that a keystroke redraws one row. */
 function rowKeeper(sheet: Sheet) {
-  const kept = new WeakMap<RosterLine, { own: Edit | undefined; isOver: boolean; row: SheetRow }>();
-  return (line: RosterLine, own: Edit | undefined, isOver: boolean): SheetRow => {
+  const kept = new WeakMap<RosterLine, { own: Edit | undefined; phase: Phase; row: SheetRow }>();
+  return (line: RosterLine, own: Edit | undefined, phase: Phase): SheetRow => {
     const last = kept.get(line);
-    if (last?.isOver === isOver && last.own === own) return last.row;
-    const row = sheetRow(line, own, isOver, sheet);
-    kept.set(line, { own, isOver, row });
+    if (last?.phase === phase && last.own === own) return last.row;
+    const row = sheetRow(line, own, phase, sheet);
+    kept.set(line, { own, phase, row });
     return row;
   };
 }
@@ -77,7 +86,7 @@ export function useRosterSheet(now: Date, isClocked: boolean) {
     [isClocked, language, edit],
   );
   const rowOf = (line: RosterLine) =>
-    keptRow(line, edits[line.application.id], new Date(line.application.posting.endsAt) <= now);
+    keptRow(line, edits[line.application.id], phaseOf(line.application.posting, now));
 
   // Each is a write of its own, so that one refusal does not hold back everyone else's pay.
   const approve = useMutation({

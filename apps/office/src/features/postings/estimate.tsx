@@ -55,7 +55,6 @@ export function Estimate() {
   const shutOut = refusalOfMinors(posting);
   return (
     <>
-      {' '}
       <Callout tone="info">
         {dotted(
           t(

@@ -47,7 +47,7 @@ export function PostingActions({ posting }: { posting: StaffPosting }) {
           <Text>{title}</Text>
         </ConfirmDialog>
       )}
-      {filled > 0 && <CancelDialogs posting={posting} />}{' '}
+      {filled > 0 && <CancelDialogs posting={posting} />}
       {status !== 'draft' && (
         <ButtonLink {...PLAIN} to="/attendance/$id" params={{ id }}>
           {t(COMMON.roster)}

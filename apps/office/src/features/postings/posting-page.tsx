@@ -95,7 +95,7 @@ export function PostingPage() {
           />
           {posting.overtakenByYen !== null && (
             <Callout tone="bad">{t(TEXT.overtaken(formatYen(posting.overtakenByYen)))}</Callout>
-          )}{' '}
+          )}
           <Section
             title={t(PAGES.applicants)}
             actions={may('coordinator') && <CrewActions posting={posting} />}

@@ -97,7 +97,7 @@ export function WorkerPage() {
           <Section title={t(TEXT.profile)} actions={<IdTag status={worker.idStatus} />}>
             {worker.deleted ? <Text>{t(TEXT.deleted)}</Text> : <WorkerFacts worker={worker} />}
           </Section>
-          <LimitsSection worker={worker} />{' '}
+          <LimitsSection worker={worker} />
           <Section title={t(TEXT.applications)}>
             <ApplicationTable list={applications} about="worker" empty={t(TEXT.noApplications)} />
           </Section>

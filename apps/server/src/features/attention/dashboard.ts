@@ -30,41 +30,44 @@ const medianHours = (interval: Expression<unknown>) =>
     number | null
   >`round((percentile_cont(0.5) within group (order by extract(epoch from ${interval})) / 3600)::numeric, 1)::float8`;
 
-function readWeek({ db, now }: Context, firstDay: Day) {
+function selectWeek({ db, now }: Context, firstDay: Day) {
   const [from, end] = [instantAt(firstDay), instantAt(addDays(firstDay, 7))];
   // A posting that was called off is no failure to fill it.
   const isWanted = sql`(publication = 'open' or publication = 'closed' and filled > 0)`;
   const isInWeek = sql`postings.starts_at >= ${from} and postings.starts_at < ${end < now ? end : now} and ${isWanted}`;
-  return db
-    .selectNoFrom([
-      sql<
-        number | null
-      >`(select round(100.0 * sum(filled) / sum(slots), 1)::float8 from postings where ${isInWeek})`.as(
-        'fillPercent',
-      ),
-      sql<number | null>`(
+  return db.selectNoFrom([
+    sql<Day>`${firstDay}::text`.as('firstDay'),
+    sql<
+      number | null
+    >`(select round(100.0 * sum(filled) / sum(slots), 1)::float8 from postings where ${isInWeek})`.as(
+      'fillPercent',
+    ),
+    sql<number | null>`(
         select ${medianHours(sql`(select max(created_at) from applications where posting_id = postings.id) - opened_at`)}
         from postings where ${isInWeek} and filled = slots)`.as('hoursToFill'),
-      sql<number>`(
+    sql<number>`(
         select count(*) from applications
         where status = 'no_show' and starts_at >= ${from} and starts_at < ${end})`.as('noShows'),
-      sql<number | null>`(
+    sql<number | null>`(
         select ${medianHours(sql`(
           select min(settled_at) from payout_taxes join payouts on payouts.id = payout_id
           where application_id = attendances.application_id and status = 'paid') - check_out`)}
         from attendances where work_date >= ${firstDay} and work_date < ${addDays(firstDay, 7)})`.as(
-        'hoursToPay',
-      ),
-    ])
-    .executeTakeFirstOrThrow();
+      'hoursToPay',
+    ),
+  ]);
 }
 
 /** By the week in which the shifts fell, the oldest first. */
 export async function readDashboard(context: Context) {
-  const weeks = [];
-  for (let back = WEEKS_SHOWN - 1; back >= 0; back--) {
-    const firstDay = addDays(weekStartOf(dayOf(context.now)), -7 * back);
-    weeks.push({ firstDay, ...(await readWeek(context, firstDay)) });
-  }
-  return { weeks };
+  const thisWeek = weekStartOf(dayOf(context.now));
+  const weeks = Array.from({ length: WEEKS_SHOWN }, (_, back) =>
+    selectWeek(context, addDays(thisWeek, -7 * back)),
+  );
+  return {
+    weeks: await weeks
+      .reduce((all, week) => all.unionAll(week))
+      .orderBy('firstDay')
+      .execute(),
+  };
 }

@@ -86,11 +86,15 @@ export async function countByDay(context: Context<WorkerActor>, search: SearchQu
   return tallies.map(({ group, count, more }) => ({ date: group.day, count, more }));
 }
 
-const middleOf = (a: Expression<number>, b: Expression<number>) => sql<number>`(${a} + ${b}) / 2`;
+const middleOf = (a: Expression<number>, b: Expression<number>, otherwise: Expression<number>) =>
+  sql<number>`coalesce((${a} + ${b}) / 2, ${otherwise})`;
 
 const foundByVenue = perShape((shape) =>
   prepare(FILTERS, (db, asked) => {
-    const chord = chordTo(middleOf(asked.south, asked.north), middleOf(asked.west, asked.east));
+    const chord = chordTo(
+      middleOf(asked.south, asked.north, asked.lat),
+      middleOf(asked.west, asked.east, asked.lng),
+    );
     const nearest = matchingVenues(db, asked)
       .select(['name', 'lat', 'lng', chord.as('chord')])
       .orderBy('chord')
@@ -109,7 +113,7 @@ const foundByVenue = perShape((shape) =>
   }),
 );
 
-/** The venues with a match, from the middle of the bounds outward. */
+/** The venues with a match, outward from the middle of the bounds, or else from the position. */
 export async function countByVenue(context: Context<WorkerActor>, search: SearchQuery) {
   const filters = await narrowToVenues(context, await filtersOf(context, search));
   const venues = await foundByVenue(filters).planAndRun(context, filters);

@@ -12,6 +12,8 @@ export const FILTERS = {
   prefecture: 'text',
   area: 'text',
   venueIds: 'uuid[]',
+  lat: 'float8',
+  lng: 'float8',
   south: 'float8',
   west: 'float8',
   north: 'float8',

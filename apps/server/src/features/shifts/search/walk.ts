@@ -23,8 +23,6 @@ import { narrowToVenues } from './narrow.ts';
 
 const WALK = {
   ...FILTERS,
-  lat: 'float8',
-  lng: 'float8',
   afterRank: 'float8',
   afterStart: 'timestamptz',
   afterId: 'uuid',
