@@ -14,7 +14,7 @@ test('the toggles reach the server, and location off takes the position out of s
   const search = (withPosition) =>
     page.waitForRequest(
       (request) =>
-        request.url().includes('/postings?') && request.url().includes('lat=') === withPosition,
+        request.url().includes('/suggestions') && request.url().includes('lat=') === withPosition,
     );
   const toggle = (name) => page.getByRole('switch', { name }).click();
   await signIn(page, worker);

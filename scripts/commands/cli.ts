@@ -3,7 +3,7 @@ import { Failure } from '../failure.ts';
 import { interruption } from '../process/interruption.ts';
 import { buildWebApps } from '../setup/web-builds.ts';
 
-const ENTRY = 'apps/server/src/cli/main.ts';
+const ENTRY = 'apps/server/src/cli/bin.ts';
 const COMMANDS_THAT_SERVE_PAGES = new Set(['demo', 'serve']);
 
 /** Becomes the server's program, so that its streams, signals and exit code are the user's own. */

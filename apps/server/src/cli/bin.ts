@@ -1,10 +1,15 @@
 #!/usr/bin/env node
-// The installed program starts here, in a file that any Node can parse.
+// The program starts here, in a file that any Node can parse.
 import crypto from 'node:crypto';
 import manifest from '../../../../package.json' with { type: 'json' };
+import { NODE_FLAGS } from './node-flags.ts';
 
 // Of all that the server needs from Node, its password hash is the newest.
 if ('argon2' in crypto) {
+  const { execPath, execArgv, argv, env } = process;
+  // Node takes them only at its start.
+  if (!NODE_FLAGS.every((flag) => execArgv.includes(flag)))
+    process.execve?.(execPath, [execPath, ...NODE_FLAGS, ...execArgv, ...argv.slice(1)], env);
   await import('./main.ts');
 } else {
   console.error(

@@ -2,6 +2,7 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import readline from 'node:readline';
+import { NODE_FLAGS } from '../../src/cli/node-flags.ts';
 
 const MAIN = path.join(import.meta.dirname, '../../src/cli/main.ts');
 const SHIFTABLE_CLOCK = path.join(import.meta.dirname, 'shiftable-clock.ts');
@@ -33,7 +34,7 @@ export async function startServer(
   preloads: string[] = [],
 ) {
   const imports = [SHIFTABLE_CLOCK, ...preloads].map((file) => `--import=${file}`);
-  const child = spawn(process.execPath, [...imports, MAIN, command], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, ...imports, MAIN, command], {
     env: environment(settings),
     // The fullest log is for a test to read, and would drown the rest on screen.
     stdio: ['ignore', 'pipe', settings.LOG_LEVEL === 'debug' ? 'pipe' : 'inherit', 'ipc'],
