@@ -12,7 +12,7 @@ import { preparePostgresPrograms } from './postgres-programs.ts';
 /** Tests trade durability for speed. The benchmark runs as a real installation would. */
 const SETTINGS = {
   test: ['max_connections=200', 'fsync=off', 'full_page_writes=off'],
-  bench: ['max_connections=200', 'shared_buffers=1GB'],
+  bench: ['max_connections=200', 'shared_buffers=3GB'],
 };
 
 export interface Postgres extends AsyncDisposable {

@@ -22,7 +22,14 @@ export async function connectToPostgres(connectionString: string, log: Log): Pro
 
   function openPool(settings: string[], max: number): pg.Pool {
     const options = settings.map((setting) => `-c ${setting}`).join(' ');
-    const opened = new pg.Pool({ connectionString, types, options, max });
+    // A new connection has no plans and cold caches, so idle ones are kept.
+    const opened = new pg.Pool({
+      connectionString,
+      types,
+      options,
+      max,
+      idleTimeoutMillis: 240_000,
+    });
     opened.on('error', (error) => log.warn({ err: error }, 'idle database connection lost'));
     // The pool does not listen to a connection that is in use, and an unheard error ends the process.
     opened.on('connect', (client) => client.on('error', () => undefined));

@@ -15,8 +15,8 @@ import { walk } from './walk.ts';
 
 const EARTH_RADIUS_METERS = 6_371_000;
 
-/** Read beyond the page, so that a few unsuitable postings cost no second query. */
-const SPARE_ROWS = 2;
+/** Read beyond the page, so that an unsuitable posting costs no second query. */
+const SPARE_ROWS = 1;
 /** After the last of these a page is given short, so that no search holds a request up. */
 const FURTHER_READS = [50, 150, 800];
 
