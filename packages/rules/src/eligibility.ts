@@ -104,13 +104,17 @@ function dayOffRefusal(shift: Shift, heldTimes: readonly HeldTime[]): WorkRefusa
 }
 
 /** Time held for this very posting is left out, so a standing booking can be checked again. */
-export function lawRefusal({ worker, posting, ...schedule }: Candidacy<Shift>): WorkRefusal | null {
+export function lawRefusal(candidacy: Candidacy<Shift>): WorkRefusal | null {
+  const { worker, posting, otherJobs, schoolHolidays } = candidacy;
   const allowedFrom = firstWorkingDay(worker.birthDate);
   if (posting.date < allowedFrom) return { code: 'too_young', allowedFrom };
-  const heldTimes = schedule.heldTimes.filter((held) => held.subjectId !== posting.id);
+  const heldTimes = candidacy.heldTimes.filter((held) => held.subjectId !== posting.id);
   return (
     (isMinorOn(worker, posting.date) ? refusalOfMinors(posting) : null) ??
-    hoursRefusal(posting, limitsOn(posting.date, worker, { ...schedule, heldTimes })) ??
+    hoursRefusal(
+      posting,
+      limitsOn(posting.date, worker, { heldTimes, otherJobs, schoolHolidays }),
+    ) ??
     dayOffRefusal(posting, heldTimes)
   );
 }

@@ -35,7 +35,11 @@ export class Problem extends Error {
     describe: (language: Language) => string,
     inputErrors: InputError[] = [],
   ) {
+    // Nobody reads an expected failure's stack, and in a rush taking it costs more than the answer.
+    const { stackTraceLimit } = Error;
+    Error.stackTraceLimit = 0;
     super(describe('en'));
+    Error.stackTraceLimit = stackTraceLimit;
     this.status = status;
     this.facts = facts;
     this.describe = describe;

@@ -116,5 +116,7 @@ export const prefecture = z
   .refine((code) => PREFECTURES.includes(code))
   .describe('A JIS code, from `01` to `47`. `13` is Tokyo.');
 
+const booleanText = z.stringbool();
+
 /** A boolean in a query string. */
-export const flag = typed((text) => z.stringbool().safeParse(text).data ?? text, z.boolean());
+export const flag = typed((text) => booleanText.safeParse(text).data ?? text, z.boolean());

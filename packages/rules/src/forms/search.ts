@@ -13,8 +13,16 @@ import {
 } from './fields.ts';
 import { failing } from './input-error.ts';
 
-const latitude = decimal(z.number().min(-90).max(90));
-const longitude = decimal(z.number().min(-180).max(180));
+/** To a centimetre. The database's arithmetic fails on a number that is all but zero. */
+const degrees = (limit: number) =>
+  decimal(
+    z
+      .number()
+      .min(-limit)
+      .max(limit)
+      .overwrite((value) => Number(value.toFixed(7))),
+  );
+const [latitude, longitude] = [degrees(90), degrees(180)];
 
 const GIVEN_TOGETHER = [
   ['lat', 'lng'],

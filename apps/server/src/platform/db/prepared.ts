@@ -89,26 +89,31 @@ export function prepare<const Types extends Signature, Row>(
 export function prepareLookUp<const Types extends Signature, Value>(
   types: Types,
   find: (db: Db, key: Placeholders<Types>) => Expression<Value>,
+  { maxBatchSize = Infinity } = {},
 ) {
-  type Key = Required<Values<Types>>;
+  type Key = Values<Types>;
   const bind = compileOnce((db) => {
-    const lists = Object.entries(types).map(([name, type]) => slot(name, `${type}[]`));
-    const names = Object.keys(types).map((name) => sql.ref(name));
-    const key = placeholdersFor(types, (name) => sql.ref(`asked.${name}`));
+    const columns = Object.entries(types).map(([name, type]) => sql.raw(`"${name}" ${type}`));
+    const key = placeholdersFor(types, (name) => sql.raw(`asked."${name}"`));
     const query = sql<{ found: Value }>`
       select ${find(db, key)} as found
-      from unnest(${sql.join(lists)}) with ordinality as asked(${sql.join(names)}, place)
-      order by place`;
+      from rows from (json_to_recordset(${slot('keys', 'text')}::json) as (${sql.join(columns)})) with ordinality asked
+      order by ordinality`;
     return { compile: () => query.compile(db) };
   });
 
+  const names = Object.keys(types);
   const loaders = new WeakMap<RunPrepared, DataLoader<Key, Value>>();
   function loaderFor({ db, runPrepared }: Reader) {
     async function findEach(keys: readonly Key[]) {
-      const rows = await runPrepared(...bind(db, (name) => keys.map((key) => key[name])));
+      const rows = await runPrepared(...bind(db, () => JSON.stringify(keys, names)));
       return (rows as { found: Value }[]).map((row) => row.found);
     }
-    const loader = new DataLoader(findEach, { cache: false, batchScheduleFn: setImmediate });
+    const loader = new DataLoader(findEach, {
+      cache: false,
+      batchScheduleFn: setImmediate,
+      maxBatchSize,
+    });
     loaders.set(runPrepared, loader);
     return loader;
   }

@@ -6,7 +6,7 @@ import { idempotentRequest, keyHeader } from './idempotency-key.ts';
 import { problemSchema } from './problem-reply.ts';
 import { callLimitOf, spendCall } from './rate-limit.ts';
 import { securityFor } from './reference.ts';
-import type { Route } from './route.ts';
+import { type Route, WrittenJson } from './route.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -51,18 +51,21 @@ export function registerRoute(
       if (callLimit)
         await spendCall(contextFor(services, request.actor), route, request.ip, callLimit);
     },
-    handler(request, reply) {
+    async handler(request, reply) {
       const context = contextFor(services, request.actor);
       context.language = languageOf(request.headers['accept-language']);
       context.idempotent = idempotentRequest(request, request.actor);
       reply.status(status);
       if (replyType) reply.type(replyType);
-      return route.handle(context, {
+      const result = await route.handle(context, {
         params: request.params,
         query: request.query,
         body: request.body,
         http: { request, reply },
       });
+      if (!(result instanceof WrittenJson)) return result;
+      reply.type('application/json; charset=utf-8');
+      return result.bytes;
     },
   });
 }

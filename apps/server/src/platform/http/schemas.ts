@@ -2,7 +2,6 @@ import { inputErrorOf } from '@single-shift/rules';
 import type { FastifyInstance } from 'fastify';
 import type { z } from 'zod';
 import { invalidInput, notFound } from '../problem.ts';
-import { WrittenJson } from './route.ts';
 
 /** A form submits its untouched fields as `name=`. */
 const withoutBlanks = (query: object) =>
@@ -22,7 +21,7 @@ export function applyZodSchemas(app: FastifyInstance): void {
   app.setSerializerCompiler<z.ZodType>(
     ({ schema }) =>
       (reply) =>
-        reply instanceof WrittenJson ? reply.toString() : JSON.stringify(schema.parse(reply)),
+        JSON.stringify(schema.parse(reply)),
   );
 
   // Many clients name JSON on every POST, also on an action that has nothing to send.

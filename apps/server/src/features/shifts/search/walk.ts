@@ -2,7 +2,12 @@ import type { SearchOrder } from '@single-shift/rules';
 import { type Expression, sql } from 'kysely';
 import { NIL as BEFORE_EVERY_ID } from 'uuid';
 import type { Context } from '../../../platform/context.ts';
-import { type Placeholders, prepare, type Values } from '../../../platform/db/prepared.ts';
+import {
+  type Placeholders,
+  prepare,
+  prepareLookUp,
+  type Values,
+} from '../../../platform/db/prepared.ts';
 import type { Db } from '../../../platform/db/tables.ts';
 import { selectPostings } from '../postings/view.ts';
 import { detailsJson, factsJson } from './card.ts';
@@ -100,31 +105,48 @@ function pageOfIds(db: Db, asked: Asked, order: SearchOrder, shape: Shape, isSho
     order by 1, 2, 3 limit ${asked.rows})`;
 }
 
-const walkFor = (order: SearchOrder, isShort: boolean) =>
+/** The whole page as one text: a line for each posting, with tabs, which JSON never holds bare. */
+function pageText(db: Db, asked: Asked, ids: ReturnType<typeof pageOfIds>) {
+  const posting = selectPostings(db)
+    .select(chordTo(asked.lat, asked.lng).as('chord'))
+    .where('postings.id', '=', sql.ref<string>('page.id'))
+    // Keeps the planner from trading these look-ups for joins of whole tables.
+    .offset(sql.lit(0));
+  const cells = [sql`page.rank`, sql`chord`, factsJson('posting'), detailsJson('posting')];
+  return sql<string>`array_to_string(array(
+    select (select concat(${sql.join(cells, sql`, chr(9), `)}) from ${posting} posting)
+    from ${ids} page order by page.rank, page.starts_at, page.id), chr(10))`;
+}
+
+function rowsOf(page = '') {
+  return (page ? page.split('\n') : []).map((line) => {
+    const [rank, chord, facts = '', details = ''] = line.split('\t');
+    return { rank: Number(rank), chord: chord ? Number(chord) : null, facts, details };
+  });
+}
+
+/** Searches that come together share a query, but only a few, so that they spread over the cores. */
+const shortWalk = (order: SearchOrder) =>
   perShape((shape) =>
-    prepare(WALK, (db, asked) => {
-      const posting = selectPostings(db)
-        .select(chordTo(asked.lat, asked.lng).as('chord'))
-        .where('postings.id', '=', sql.ref<string>('page.id'))
-        // Keeps the planner from trading these look-ups for joins of whole tables.
-        .offset(sql.lit(0));
-      return db
-        .selectFrom(pageOfIds(db, asked, order, shape, isShort).as('page'))
-        .crossJoinLateral(posting.as('posting'))
-        .select(['page.rank', sql<number | null>`chord`.as('chord')])
-        .select([factsJson('posting').as('facts'), detailsJson('posting').as('details')])
-        .orderBy('page.rank')
-        .orderBy('page.startsAt')
-        .orderBy('page.id');
-    }),
+    prepareLookUp(
+      WALK,
+      (db, asked) => pageText(db, asked, pageOfIds(db, asked, order, shape, true)),
+      { maxBatchSize: 4 },
+    ),
   );
 
-const SHORT_WALKS = { start: walkFor('start', true), distance: walkFor('distance', true) };
+const fullWalk = (order: SearchOrder) =>
+  perShape((shape) =>
+    prepare(WALK, (db, asked) =>
+      db.selectNoFrom(pageText(db, asked, pageOfIds(db, asked, order, shape, false)).as('page')),
+    ),
+  );
 
+const SHORT_WALKS = { start: shortWalk('start'), distance: shortWalk('distance') };
 const FULL_WALKS = {
-  start: walkFor('start', false),
-  pay: walkFor('pay', false),
-  distance: walkFor('distance', false),
+  start: fullWalk('start'),
+  pay: fullWalk('pay'),
+  distance: fullWalk('distance'),
 };
 
 const beyondShortWalk = perShape((shape) =>
@@ -144,12 +166,13 @@ const beyondShortWalk = perShape((shape) =>
  */
 export async function walk(context: Context, order: SearchOrder, values: Values<typeof WALK>) {
   if (order !== 'pay' && !shapeOf(values).byVenue) {
-    const rows = await SHORT_WALKS[order](values).run(context, values);
+    const rows = rowsOf(await SHORT_WALKS[order](values)(context, values));
     if (rows.length === values.rows) return rows;
     if (order === 'start' && (await beyondShortWalk(values).run(context, values)).length === 0)
       return rows;
   }
   const narrowed = order === 'distance' ? await narrowToVenues(context, values) : values;
   if (narrowed.venueIds?.length === 0) return [];
-  return FULL_WALKS[order](narrowed).planAndRun(context, narrowed);
+  const [found] = await FULL_WALKS[order](narrowed).planAndRun(context, narrowed);
+  return rowsOf(found?.page);
 }
