@@ -96,8 +96,8 @@ function hoursRefusal(shift: Shift, limits: HourLimit[]): WorkRefusal | null {
 
 /** Labour Standards Act, art. 35. */
 function dayOffRefusal(shift: Shift, heldTimes: readonly HeldTime[]): WorkRefusal | null {
+  if (heldTimes.length < 6) return null;
   const workDays = new Set([shift.date, ...workOf(heldTimes).map((work) => work.date)]);
-  if (workDays.size < 7) return null;
   return sevenDaysFrom(weekStartOf(shift.date)).every((day) => workDays.has(day))
     ? { code: 'no_day_off' }
     : null;

@@ -23,8 +23,13 @@ export const dayOf = (instant: Instant): Day => wallClock(instant).slice(0, 10);
 
 export const timeOf = (instant: Instant): TimeOfDay => wallClock(instant).slice(11, 16);
 
+const ZERO = '0'.charCodeAt(0);
+
+const twoDigitsAt = (text: string, at: number): number =>
+  (text.charCodeAt(at) - ZERO) * 10 + text.charCodeAt(at + 1) - ZERO;
+
 export const minutesAfterMidnight = (time: TimeOfDay): number =>
-  Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+  twoDigitsAt(time, 0) * 60 + twoDigitsAt(time, 3);
 
 /** Hours past 24 run into the next day: `25:00` is 01:00. */
 export const instantAt = (day: Day, time: TimeOfDay = '00:00'): Date =>

@@ -1,14 +1,16 @@
 // Loaded into a server process ahead of the program, so that its parent can move its clock.
 
-let offsetMs = 0;
+const RealDate = Date;
 
-globalThis.Date = new Proxy(Date, {
-  construct: (RealDate, given) =>
-    Reflect.construct(RealDate, given.length > 0 ? given : [RealDate.now() + offsetMs]),
-});
+const dateAheadBy = (ms: number) =>
+  new Proxy(RealDate, {
+    construct: (_date, given) =>
+      Reflect.construct(RealDate, given.length > 0 ? given : [RealDate.now() + ms]),
+  });
 
+// The proxy is slow, so a server whose clock is right has none.
 process.on('message', (ms) => {
-  offsetMs = Number(ms);
+  globalThis.Date = ms === 0 ? RealDate : dateAheadBy(Number(ms));
   process.send?.('set');
 });
 // A test run that dies must not leave its server behind.

@@ -1,4 +1,4 @@
-import { estimatedYen, postingStatus } from '@single-shift/rules';
+import { estimatedYen, type PostingStatus, postingStatus } from '@single-shift/rules';
 import { sql } from 'kysely';
 import { columnsOf, isoInstant, jsonOf } from '../../../platform/db/expressions.ts';
 import { type PostingRow, postingSchema } from '../postings/view.ts';
@@ -43,9 +43,13 @@ export type Candidate = ReturnType<typeof toCandidate>;
 
 /** What the rules need to know of an open posting. */
 export function toCandidate(factsText: string) {
-  const facts = JSON.parse(factsText) as Facts;
-  const status = postingStatus({ publication: 'open', slots: facts.slots, filled: facts.filled });
-  return Object.assign(facts, { status });
+  const posting = JSON.parse(factsText) as Facts & { status: PostingStatus };
+  posting.status = postingStatus({
+    publication: 'open',
+    slots: posting.slots,
+    filled: posting.filled,
+  });
+  return posting;
 }
 
 export interface Match {
