@@ -89,7 +89,7 @@ export function prepare<const Types extends Signature, Row>(
 export function prepareLookUp<const Types extends Signature, Value>(
   types: Types,
   find: (db: Db, key: Placeholders<Types>) => Expression<Value>,
-  { maxBatchSize = Infinity } = {},
+  { maxBatchSize = 50 } = {},
 ) {
   type Key = Values<Types>;
   const bind = compileOnce((db) => {
