@@ -19,7 +19,8 @@ const freeSlotsFor = prepareLookUp(
   },
 );
 
-const underWayByPosting = new Map<string, Set<Promise<unknown>>>();
+/** The applications under way for each posting. */
+const waves = new Map<string, { size: number; end: PromiseWithResolvers<void> }>();
 
 /**
  * In a rush, lets only as many applications start as there are slots, and tells the rest "full"
@@ -37,15 +38,16 @@ export async function admitApplication(
     if (freeSlots === null) return application();
     if (freeSlots === 0) throw refused({ code: 'full' });
 
-    const underWay = underWayByPosting.get(postingId) ?? new Set();
-    if (underWay.size < freeSlots * perSlot) {
-      const started = application().finally(() => {
-        underWay.delete(started);
-        if (underWay.size === 0) underWayByPosting.delete(postingId);
+    const wave = waves.get(postingId) ?? { size: 0, end: Promise.withResolvers<void>() };
+    if (wave.size < freeSlots * perSlot) {
+      waves.set(postingId, wave);
+      wave.size++;
+      return application().finally(() => {
+        if (--wave.size > 0) return;
+        waves.delete(postingId);
+        wave.end.resolve();
       });
-      underWayByPosting.set(postingId, underWay.add(started));
-      return started;
     }
-    await Promise.allSettled(underWay);
+    await wave.end.promise;
   }
 }
