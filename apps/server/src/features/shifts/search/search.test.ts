@@ -73,6 +73,7 @@ test.for([
   ['lat=34.7&lng=135.5', ['midnight', 'late', 'day wage', 'full']],
   [`${TOKYO_STATION}&dailyPayOk=true`, ['late', 'midnight']],
   [`${TOKYO_STATION}&prefecture=13&area=表参道`, ['late']],
+  [`lat=89.9999999&lng=0.${'0'.repeat(320)}1&prefecture=27`, ['midnight']],
   ['timeOfDay=morning', ['day wage', 'full']],
   ['timeOfDay=night', ['late', 'midnight']],
   ['timeOfDay=evening', []],
