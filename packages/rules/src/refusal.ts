@@ -78,6 +78,7 @@ export type Refusal =
   | { code: 'too_late_to_cancel' }
   | { code: 'shift_not_started' }
   | { code: 'shift_already_started' }
+  | { code: 'work_has_begun'; workerName: string }
   | { code: 'edit_breaks_booking'; workerName: string; reason: WorkRefusal }
   | { code: 'profile_breaks_booking'; date: Day; reason: WorkRefusal }
   | { code: 'slots_below_filled'; filled: number }

@@ -121,6 +121,11 @@ function wording(refusal: Refusal): Bilingual {
       return { ja: 'このシフトはまだ始まっていません。', en: 'This shift has not started yet.' };
     case 'shift_already_started':
       return { ja: 'このシフトはすでに始まっています。', en: 'This shift has already started.' };
+    case 'work_has_begun':
+      return {
+        ja: `${refusal.workerName}さんは出勤済みのため、キャンセルできません。働いた時間を承認してください。`,
+        en: `${refusal.workerName} has clocked in, and cannot be cancelled. Approve the hours that they worked.`,
+      };
     case 'edit_breaks_booking': {
       const reason = wording(refusal.reason);
       return {

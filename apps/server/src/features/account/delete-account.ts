@@ -3,7 +3,7 @@ import type { Context, WorkerActor } from '../../platform/context.ts';
 import type { Job } from '../../platform/feature.ts';
 import { refused } from '../../platform/problem.ts';
 import { write } from '../../platform/write.ts';
-import { askForPassword, eraseAccount, lockAccount } from '../auth/index.ts';
+import { askForPassword, eraseAccount, lockIfSamePassword } from '../auth/index.ts';
 import { dropFeed } from '../calendar/index.ts';
 import { eraseFeedback } from '../feedback/index.ts';
 import { eraseIdentity } from '../identity/index.ts';
@@ -42,10 +42,10 @@ export async function deleteAccount(
   password: string,
   address: string,
 ) {
-  await askForPassword(context, password, address);
+  const account = await askForPassword(context, password, address);
   const workerId = context.actor.id;
   return write(context, 'account.delete', async (tx) => {
-    const { email } = await lockAccount(tx, workerId);
+    const { email } = await lockIfSamePassword(tx, account);
     await lockWorkers(tx, [workerId]);
     const { ties } = await previewDeletion(tx.db, workerId);
     if (tiesLeft(ties).length > 0) throw refused({ code: 'deletion_blocked', ...ties });

@@ -19,3 +19,15 @@ test('a new password needs the old one, and signs out every other phone', async 
     { type: 'password_changed' },
   ]);
 });
+
+test('a password that is replaced while it is being checked changes nothing', async ({ app }) => {
+  const worker = await app.addWorker();
+
+  const replies = await Promise.all(
+    ['the first secret', 'the second secret'].map((newPassword) =>
+      worker.post('/auth/password', { password: PASSWORD, newPassword }),
+    ),
+  );
+
+  expect(new Set(replies.map(({ status }) => status))).toEqual(new Set([200, 422]));
+});

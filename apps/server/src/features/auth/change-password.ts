@@ -1,12 +1,11 @@
-import { passwordChangeForm } from '@single-shift/rules';
+import type { passwordChangeForm } from '@single-shift/rules';
 import type { z } from 'zod';
 import type { Context, SignedIn, StaffActor, WorkerActor } from '../../platform/context.ts';
-import { hashNewPassword } from './new-password.ts';
 import { write } from '../../platform/write.ts';
 import { notify } from '../notifications/index.ts';
-import { lockAccount } from './accounts.ts';
+import { hashNewPassword } from './new-password.ts';
 import { endOtherSessions } from './sessions.ts';
-import { askForPassword, wrongPassword } from './sign-in.ts';
+import { askForPassword, lockIfSamePassword, wrongPassword } from './sign-in.ts';
 import { staffWithPassword } from './staff-sign-in.ts';
 import { readStaff } from './staff-view.ts';
 
@@ -16,11 +15,11 @@ export async function changePassword(
   { password, newPassword }: z.output<typeof passwordChangeForm>,
   address: string,
 ) {
-  await askForPassword(context, password, address);
+  const account = await askForPassword(context, password, address);
   const passwordHash = await hashNewPassword(newPassword, 'newPassword');
   const { id: workerId, sessionId } = context.actor;
   return write(context, 'password.change', async (tx) => {
-    await lockAccount(tx, workerId);
+    await lockIfSamePassword(tx, account);
     await tx.db.updateTable('accounts').set({ passwordHash }).where('id', '=', workerId).execute();
     await tx.db.deleteFrom('resetCodes').where('workerId', '=', workerId).execute();
     await endOtherSessions(tx, { workerId }, sessionId);

@@ -7,7 +7,7 @@ import { workerRoutes } from './worker-routes.ts';
 
 export { eraseAccount, findAccount, lockAccount, readAccount } from './accounts.ts';
 export { findCaller } from './sessions.ts';
-export { askForPassword } from './sign-in.ts';
+export { askForPassword, lockIfSamePassword } from './sign-in.ts';
 export { signUp } from './sign-up.ts';
 export { addApiToken, addStaff, resetAuthenticator } from './staff-accounts.ts';
 export { hasAdmin, readStaffByEmail } from './staff-view.ts';

@@ -1,7 +1,7 @@
 import type { Context, WorkerActor } from '../../platform/context.ts';
 import { failed, invalidField } from '../../platform/problem.ts';
 import { verifyPassword } from '../../platform/secrets.ts';
-import { write } from '../../platform/write.ts';
+import { type Tx, write } from '../../platform/write.ts';
 import { findAccount, readAccount } from './accounts.ts';
 import { startWorkerSession } from './sessions.ts';
 import { type Guess, throttled } from './throttle.ts';
@@ -41,8 +41,19 @@ export async function askForPassword(
   address: string,
 ) {
   const { email } = await readAccount(context.db, context.actor.id);
-  if (!(await workerWithPassword(context, { email, password }, address))) throw wrongPassword();
+  const account = await workerWithPassword(context, { email, password }, address);
+  if (!account) throw wrongPassword();
+  return account;
 }
+
+/** Locks the account that `askForPassword` gave. A reset that has run since the check stands. */
+export const lockIfSamePassword = ({ db }: Tx, account: { id: string; passwordHash: string }) =>
+  db
+    .selectFrom('accounts')
+    .select('email')
+    .where((row) => row.and(account))
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(wrongPassword);
 
 export async function signInWorker(context: Context, credentials: Credentials, address: string) {
   const account = await workerWithPassword(context, credentials, address);

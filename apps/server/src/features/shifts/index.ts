@@ -31,6 +31,7 @@ export { forgetApplications } from './applications/forget.ts';
 export { lockApplication, type LockedApplication } from './applications/lock.ts';
 export { checkBooked } from './applications/move.ts';
 export { noticeAbout, shiftSummary } from './applications/notice.ts';
+export { barsApplyingAgain } from './applications/open.ts';
 export { reviseWorker } from './applications/revise-worker.ts';
 export {
   listStaffApplications,

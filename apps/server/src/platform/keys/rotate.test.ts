@@ -1,10 +1,13 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { addMs, MINUTE_MS } from '@single-shift/rules';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { appCode } from '../../../test/support/app-code.ts';
 import { ok } from '../../../test/support/caller.ts';
 import { submitId } from '../../../test/support/pay.ts';
-import { PASSWORD } from '../../../test/support/samples.ts';
+import { PASSWORD, uniqueEmail } from '../../../test/support/samples.ts';
+import { setUpAuthenticator } from '../../../test/support/staff.ts';
 import {
   brokenIn,
   filesIn,
@@ -53,6 +56,21 @@ test('after two rotations all reads as before, the old key opens nothing, and no
   expect((await giveCode(app, await app.addWorker(), 'GONE-1234-5678')).body.code).toBe(
     'code_already_given',
   );
+});
+
+test("an authenticator app's codes and a recovery code still sign in after a rotation", async () => {
+  const app = await ownApp();
+  const credentials = { email: uniqueEmail(), password: PASSWORD };
+  await ok(app.staff.post('/staff/accounts', { name: '小林', role: 'payroll', ...credentials }));
+  const { secret, recoveryCodes } = await setUpAuthenticator(app.visitor, credentials, app.now());
+
+  await rotateKey(app.system.services, SECOND_KEY);
+
+  app.setTime(addMs(app.now(), MINUTE_MS));
+  for (const code of [appCode(secret, app.now()), recoveryCodes[0]]) {
+    const { status } = await app.visitor.post('/staff/auth/signin', { ...credentials, code });
+    expect(status).toBe(200);
+  }
 });
 
 test('photos that arrive or are reviewed during a rotation are neither lost nor left behind', async () => {

@@ -1,5 +1,5 @@
 import { dateAt, monthOf, refuseIf } from './books.ts';
-import { draftPayout, isHeld, isWorthPaying, open, settle } from './payouts.ts';
+import { dispatch, draftPayout, isHeld, isWorthPaying, open, settle } from './payouts.ts';
 import { unpaid } from './wages.ts';
 
 export const transfersIn = (books, file) =>
@@ -37,9 +37,10 @@ export function runClose(books, newIdFor) {
     if (worker.account && !isHeld(draft)) open(books, { ...draft, id: newIdFor(worker) });
     else books.count('a close leaves a worker over');
   }
-  for (const payout of books.payouts) {
+  for (const payout of books.payouts.toReversed()) {
     if (payout.kind !== 'payday' || payout.status !== 'requested' || isHeld(payout)) continue;
-    Object.assign(payout, { status: 'processing', file });
+    dispatch(books, payout);
+    payout.file = file;
   }
   books.months.set(file.month, 'closed');
   file.status = 'ready';

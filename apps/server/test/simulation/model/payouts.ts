@@ -74,10 +74,21 @@ export function settleByHand(books, payout, status, moneyMoved) {
   refuseIf({ wrong_payout_status: payout.status !== status });
 }
 
+/** A payout's tax is worked out again as it leaves, unless nothing would be left to send. */
+export function dispatch(books, payout) {
+  const { worker, entries } = payout;
+  const others = worker.payouts.filter((other) => other !== payout);
+  const lines = taxLines(books, { ...worker, payouts: others }, entries).map((line, index) =>
+    line.taxYen === null ? payout.lines[index] : line,
+  );
+  if (netYen({ ...payout, lines }) > 0) payout.lines = lines;
+  payout.status = 'processing';
+}
+
 export function handToBank(books) {
   for (const payout of books.payouts) {
     const isDue = payout.kind === 'same_day' && payout.requestedAt < books.now;
-    if (isDue && payout.status === 'requested' && !isHeld(payout)) payout.status = 'processing';
+    if (isDue && payout.status === 'requested' && !isHeld(payout)) dispatch(books, payout);
   }
 }
 

@@ -65,7 +65,8 @@ function checkHours(books, application, { from, to }, status) {
     wrong_status: application.status !== status,
     shift_not_started: status === 'confirmed' && books.now < terms.start,
     month_closed: isLocked(books, application),
-    invalid_input: to <= terms.start || from >= terms.end || worker.approved.some(clashes),
+    invalid_input:
+      to <= terms.start || from >= terms.end || to > books.now || worker.approved.some(clashes),
   });
 }
 

@@ -101,6 +101,27 @@ test('a draft alerts when published, and a closed posting when opened again', as
   expect(await after(staff('publish'))).toEqual([[id], [id]]);
 });
 
+test('a posting that opens again alerts nobody who may not apply again', async ({ app }) => {
+  const { fan: declined, post, venueId } = await fanOfNewVenue(app);
+  const [compensated, withdrawn] = [
+    await watcher(app, { venueId }),
+    await watcher(app, { venueId }),
+  ];
+  const posting = { id: await post() };
+  const end = ({ id }, action: string) =>
+    ok(app.staff.post(`/staff/applications/${id}/${action}`, { reason: '人数の変更' }));
+  await end(await ok(declined.apply(posting)), 'decline');
+  await end(await compensated.book(posting), 'cancel');
+  await ok(withdrawn.post(`/applications/${(await ok(withdrawn.apply(posting))).id}/withdraw`));
+
+  for (const step of ['close', 'publish'])
+    await ok(app.staff.post(`/staff/postings/${posting.id}/${step}`));
+  await letPass(app);
+
+  const alerted = [declined, compensated, withdrawn].map((fan) => fan.alertedIds());
+  expect(await Promise.all(alerted)).toEqual([[], [], [[posting.id]]]);
+});
+
 test('a run of postings is one alert, and the next waits half an hour', async ({ app }) => {
   const { fan, post } = await fanOfNewVenue(app);
   const ids = [];

@@ -19,7 +19,7 @@ import type { Db, Tables } from '../../../platform/db/tables.ts';
 import { write } from '../../../platform/write.ts';
 import { type Notice, notifyEach } from '../../notifications/index.ts';
 import { lookUpCommitments } from '../../schedule/index.ts';
-import { shiftSummary } from '../../shifts/index.ts';
+import { barsApplyingAgain, shiftSummary } from '../../shifts/index.ts';
 import { selectFacts, withStatus } from '../posting-facts.ts';
 import { isDue, lockWaves } from './waves.ts';
 
@@ -53,11 +53,18 @@ function interestOf(searches: { filters: SavedFilters }[], commitments: Commitme
 async function draftAlerts(context: Context, due: Tables['alertStates'][], opened: Opened[]) {
   const { db, now } = context;
   const workerIds = due.map((state) => state.workerId);
-  const [searches, commitments] = await Promise.all([
+  const [searches, bars, commitments] = await Promise.all([
     db
       .selectFrom('savedSearches')
       .select(['workerId', 'filters'])
       .where(isAnyOf('workerId', workerIds))
+      .execute(),
+    db
+      .selectFrom('applications')
+      .innerJoin('openedPostings', 'openedPostings.postingId', 'applications.postingId')
+      .select(['workerId', 'applications.postingId'])
+      .where(isAnyOf('workerId', workerIds))
+      .where(barsApplyingAgain)
       .execute(),
     // These look-ups share one query.
     Promise.all(workerIds.map((id) => lookUpCommitments(context, id, dayOf(now)))),
@@ -68,9 +75,11 @@ async function draftAlerts(context: Context, due: Tables['alertStates'][], opene
   for (const [index, { workerId, checkedWave }] of due.entries()) {
     if (!commitments[index]) continue;
     const interests = interestOf(searchesOf.get(workerId) ?? [], commitments[index], now);
+    const barredIds = bars.filter((bar) => bar.workerId === workerId).map((bar) => bar.postingId);
     const matches = opened
       .values()
       .filter((posting) => posting.wave > checkedWave && interests(posting))
+      .filter((posting) => !barredIds.includes(posting.id))
       .take(MAX_POSTINGS_IN_ALERT)
       .toArray();
     if (matches[0]) {

@@ -1,6 +1,7 @@
 import type { Category } from '@single-shift/rules';
 import { sql } from 'kysely';
 import type { Db } from '../../../platform/db/tables.ts';
+import { barsApplyingAgain } from '../../shifts/index.ts';
 import { chordFrom, type Leads } from './shortlist.ts';
 
 /** Older ones say little about what someone wants now, and would cost more the longer they work. */
@@ -11,13 +12,13 @@ interface Recent {
   venue: string;
   category: Category;
   worked: boolean;
-  declined: boolean | null;
+  barred: boolean | null;
 }
 
 const recentApplications = sql<Recent[]>`(
   select coalesce(json_agg(json_build_object(
     'posting', posting_id, 'venue', venue_id, 'category', category,
-    'worked', status = 'completed', 'declined', end_cause = 'agency') order by latest.id desc), '[]')
+    'worked', status = 'completed', 'barred', ${barsApplyingAgain}) order by latest.id desc), '[]')
   from (
     select * from applications where applications.worker_id = workers.id
     order by id desc limit ${sql.lit(LATEST_APPLICATIONS)}) latest
@@ -48,7 +49,7 @@ export async function readBackground(db: Db, workerId: string, position: Leads['
   const worked = found.recent.filter((application) => application.worked);
   return {
     prefecture: found.prefecture ?? undefined,
-    declinedIds: found.recent.filter(({ declined }) => declined).map(({ posting }) => posting),
+    barredIds: found.recent.filter(({ barred }) => barred).map(({ posting }) => posting),
     favouriteVenueIds: found.favouriteVenueIds,
     workedVenueIds: worked.map(({ venue }) => venue),
     knownCategories: [...found.experienceTags, ...worked.map(({ category }) => category)],

@@ -69,6 +69,11 @@ test('only what the worker can take is suggested, and each job once', async ({ a
   await ok((await app.addWorker()).apply(await post('full', { date: '2027-01-12', slots: 1 })));
   const declined = await ok(worker.apply(await post('declined', { date: '2027-01-13' })));
   await ok(app.staff.post(`/staff/applications/${declined.id}/decline`, { reason: '.' }));
+  const compensated = await worker.book(await post('compensated', { date: '2027-01-13' }), {
+    ageCertificate: true,
+    guardianConsent: true,
+  });
+  await ok(app.staff.post(`/staff/applications/${compensated.id}/cancel`, { reason: '.' }));
   for (const date of ['2027-01-14', '2027-01-15']) await post('open', { date });
 
   expect(await home()).toEqual(['open: available']);

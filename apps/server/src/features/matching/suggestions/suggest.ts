@@ -27,13 +27,13 @@ export async function suggestShifts(context: Context<WorkerActor>, { lat, lng }:
   ]);
   if (!commitments || !background) return [];
 
-  const { prefecture, declinedIds, ...liked } = background;
+  const { prefecture, barredIds, ...liked } = background;
   const freeTime = commitments.freeTime ?? NO_FREE_TIME_SET;
   const knownVenueIds = [...new Set([...liked.favouriteVenueIds, ...liked.workedVenueIds])];
   const shortlist = await readShortlist(context, { position, prefecture, freeTime, knownVenueIds });
   const open = shortlist.filter(
     (posting) =>
-      !declinedIds.includes(posting.id) && !refusalToApply({ ...commitments, posting }, now),
+      !barredIds.includes(posting.id) && !refusalToApply({ ...commitments, posting }, now),
   );
   const chosen = suggestAmong(open, { ...liked, freeTime }).map(({ posting, reasons }) => ({
     postingId: posting.id,

@@ -9,6 +9,7 @@ import { type Tx, write } from '../../../platform/write.ts';
 import { notifyAll } from '../../notifications/index.ts';
 import { fileWaiting, isInNoPayout, openPayouts, waitsForFile } from '../../pay/index.ts';
 import { quotePayday } from './quote.ts';
+
 const WORKERS_PER_BATCH = 100;
 /** The rest follow in the next sweep, so that stopping the server never waits long. */
 const BATCHES_PER_SWEEP = 50;
@@ -54,7 +55,6 @@ async function payWorkers(tx: Tx, close: Close, workerIds: string[]): Promise<vo
     .where((row) => row.and({ closeId: close.id, status: 'building' }))
     .executeTakeFirstOrThrow();
   const payees = await quotePayday(tx, workerIds, close.month, file.transferOn);
-  await fileWaiting(tx, workerIds, file);
   await openPayouts(
     tx,
     payees
@@ -66,6 +66,8 @@ async function payWorkers(tx: Tx, close: Close, workerIds: string[]): Promise<vo
         method: { kind: 'payday', provider: null, bankAccountId, bankFileId: file.id },
       })),
   );
+  // Second, since it may change the tax that those quotes took as withheld.
+  await fileWaiting(tx, workerIds, file);
 
   const leftOvers = payees.flatMap(({ worker, quoted, obstacle }) =>
     obstacle

@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 import { type App, test } from '../../../../test/support/app.ts';
 import { ok } from '../../../../test/support/caller.ts';
+import { hoursOn } from '../../../../test/support/pay.ts';
 
 const AFTERWARDS = '2027-01-20T09:00+09:00';
 
@@ -89,4 +90,24 @@ test('times that make no sense are refused by name, and the booking stands', asy
     status: 'confirmed',
     approvedYen: null,
   });
+});
+
+test('hours that are not yet worked cannot be approved, corrected to or claimed', async ({
+  app,
+}) => {
+  const worker = await app.addWorker();
+  const { id } = await worker.book(await app.addPosting());
+  const until = (time: string) => ({ ...hoursOn('2027-01-09', '10:00', time), reason: '延長' });
+  const inFuture = [{ field: 'checkOut', message: 'Check-out is in the future.' }];
+  app.setTime('2027-01-09T12:00:10+09:00');
+
+  const early = await app.staff.post(`/staff/applications/${id}/approve`, until('12:02'));
+  expect(early.body.errors).toMatchObject(inFuture);
+  await ok(app.staff.post(`/staff/applications/${id}/approve`, until('12:01')));
+
+  for (const { body } of [
+    await app.staff.post(`/staff/applications/${id}/correct`, until('15:00')),
+    await worker.post(`/applications/${id}/dispute`, until('15:00')),
+  ])
+    expect(body.errors).toMatchObject(inFuture);
 });

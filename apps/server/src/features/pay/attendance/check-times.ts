@@ -1,4 +1,4 @@
-import { overlaps, type RecordedTimes } from '@single-shift/rules';
+import { addMs, MINUTE_MS, overlaps, type RecordedTimes } from '@single-shift/rules';
 import { invalidField } from '../../../platform/problem.ts';
 import type { Tx } from '../../../platform/write.ts';
 import type { LockedApplication } from '../../shifts/index.ts';
@@ -6,10 +6,17 @@ import { attendancesAround } from './nearby.ts';
 
 const spanOf = ({ checkIn, checkOut }: RecordedTimes) => ({ startsAt: checkIn, endsAt: checkOut });
 
-/** Catches a mistyped date, and minutes that would be paid for twice. */
-export async function checkTimes({ db }: Tx, application: LockedApplication, times: RecordedTimes) {
+/** Catches a mistyped date, and minutes that are not yet worked or would be paid for twice. */
+export async function checkTimes(
+  { db, now }: Tx,
+  application: LockedApplication,
+  times: RecordedTimes,
+) {
   if (!overlaps(spanOf(times), application))
     throw invalidField('checkIn', { code: 'outside_shift' });
+  // The minute that has begun is paid whole.
+  if (times.checkOut >= addMs(now, MINUTE_MS))
+    throw invalidField('checkOut', { code: 'in_future' });
 
   const others = await attendancesAround(db, [application.workerId], application.posting.date, 3)
     .where('applicationId', '<>', application.id)

@@ -8,6 +8,9 @@ import { lockApplication, noticeAbout } from '../../shifts/index.ts';
 import { checkTimes } from '../attendance/check-times.ts';
 import { correctLocked } from '../attendance/correct.ts';
 
+/** The ledger never changes, so the worker's own words would outlast the deletion of their account. */
+const UPHELD = '本人の申し立てによる訂正 (Dispute upheld)';
+
 /** What was approved stays payable meanwhile. */
 export const disputeHours = (
   context: Context<WorkerActor>,
@@ -43,7 +46,7 @@ async function closeDispute(
     .updateTable('hourDisputes')
     .set(outcome)
     .where((dispute) => dispute.and({ id, status: 'open' }))
-    .returning(['checkIn', 'checkOut', 'breakMinutes', 'reason'])
+    .returning(['checkIn', 'checkOut', 'breakMinutes'])
     .executeTakeFirstOrThrow(() => refused({ code: 'edited_elsewhere' }));
   return { application, claim };
 }
@@ -51,7 +54,7 @@ async function closeDispute(
 export const upholdDispute = (context: Context, id: string) =>
   write(context, 'dispute.uphold', async (tx) => {
     const { application, claim } = await closeDispute(tx, id, { status: 'upheld', answer: null });
-    return correctLocked(tx, application, { ...claim, extraYen: null });
+    return correctLocked(tx, application, { ...claim, extraYen: null, reason: UPHELD });
   });
 
 export const refuseDispute = (context: Context, id: string, reason: string) =>

@@ -2,26 +2,35 @@ import type { Day } from '@single-shift/rules';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../../platform/db/expressions.ts';
 import type { Tx } from '../../../platform/write.ts';
-import { holds } from './holds.ts';
+import { isUnheld } from './holds.ts';
+import { retax } from './retax.ts';
 
-// What a bank file does to payouts. The workers must be locked.
+// What a bank file does to payouts.
 
-/** Puts into a file the payday transfers that were waiting, and that nothing holds any more. */
+export const waitsForFile = sql<boolean>`kind = 'payday' and status = 'requested'`;
+
+/** Files the payday transfers of these locked workers that wait, and that nothing holds any more. */
 export async function fileWaiting(
-  { db }: Tx,
+  tx: Tx,
   workerIds: string[],
   file: { id: string; transferOn: Day },
 ) {
-  await db
-    .updateTable('payouts')
-    .set({ status: 'processing', bankFileId: file.id, expectedOn: file.transferOn })
+  const waiting = await tx.db
+    .selectFrom('payouts')
+    .select('id')
     .where(isAnyOf('workerId', workerIds))
     .where(waitsForFile)
-    .where(sql`cardinality(${holds})`, '=', 0)
+    .where(isUnheld)
+    .execute();
+  if (waiting.length === 0) return;
+  const ids = waiting.map(({ id }) => id);
+  await retax(tx, ids, file.transferOn);
+  await tx.db
+    .updateTable('payouts')
+    .set({ status: 'processing', bankFileId: file.id, expectedOn: file.transferOn })
+    .where(isAnyOf('id', ids))
     .execute();
 }
-
-export const waitsForFile = sql<boolean>`kind = 'payday' and status = 'requested'`;
 
 export async function takeOutOfFile({ db }: Tx, bankFileId: string): Promise<void> {
   await db

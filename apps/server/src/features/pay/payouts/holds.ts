@@ -15,6 +15,8 @@ export const holds = sql<PayoutHold[]>`array_remove(array[
   ) then 'dispute' end
 ], null)`;
 
+export const isUnheld = sql<boolean>`cardinality(${holds}) = 0`;
+
 /** For a query over `payouts`: those that staff still have to see to one by one. */
 export const waitingPayouts = sql<boolean>`(
   payouts.settled_at is null and payouts.bank_file_id is null or payouts.disputed)`;

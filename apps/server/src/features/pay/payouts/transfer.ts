@@ -1,18 +1,19 @@
-import { addMs } from '@single-shift/rules';
-import { sql } from 'kysely';
+import { addMs, dayOf } from '@single-shift/rules';
 import type { Context } from '../../../platform/context.ts';
 import type { Job } from '../../../platform/feature.ts';
 import { notFound, refused } from '../../../platform/problem.ts';
 import { type Tx, write } from '../../../platform/write.ts';
 import { unsealBankAccount } from '../../identity/index.ts';
-import { holds } from './holds.ts';
+import { isUnheld, waitingPayouts } from './holds.ts';
 import { checkNotHeld, checkStatus, lockPayout, type PayoutRow, readPayoutRow } from './lock.ts';
+import { retax } from './retax.ts';
 import { recordProviderResult } from './settle.ts';
 
 const BATCH_SIZE = 200;
 
-async function markProcessing({ db }: Tx, id: string): Promise<string> {
-  await db.updateTable('payouts').set({ status: 'processing' }).where('id', '=', id).execute();
+async function markProcessing(tx: Tx, id: string): Promise<string> {
+  await retax(tx, [id], dayOf(tx.now));
+  await tx.db.updateTable('payouts').set({ status: 'processing' }).where('id', '=', id).execute();
   return id;
 }
 
@@ -72,10 +73,11 @@ export async function exchangeWithProvider(context: Context): Promise<void> {
   const due = await context.db
     .selectFrom('payouts')
     .select('id')
-    .where('settledAt', 'is', null)
+    .where(waitingPayouts)
     .where((payout) => payout.and({ status: 'requested', provider: provider.name }))
     .where('requestedAt', '<=', addMs(context.now, -provider.takesAfterMs))
-    .where(sql`cardinality(${holds})`, '=', 0)
+    .where(isUnheld)
+    .orderBy('requestedAt')
     .limit(BATCH_SIZE)
     .execute();
   for (const { id } of due) await handToProvider(context, id);

@@ -5,11 +5,12 @@ import { workDaysFor } from './employment.ts';
 
 /** Tax is withheld for each day's work for each employer. */
 interface TaxUnit {
+  workerId: string;
   employerId: string;
   workDate: Day;
 }
 
-export interface TaxLine extends TaxUnit {
+export interface TaxLine extends Omit<TaxUnit, 'workerId'> {
   applicationId: string;
   taxableYen: number;
   /** Null when the daily table does not apply, until payroll enters it. */
@@ -17,18 +18,16 @@ export interface TaxLine extends TaxUnit {
 }
 
 interface Entry extends TaxUnit {
-  workerId: string;
   applicationId: string;
   amountYen: number;
   transportYen: number;
 }
 
-const jobOf = ({ workerId, employerId }: { workerId: string; employerId: string }): string =>
-  `${workerId} ${employerId}`;
-const unitOf = (unit: TaxUnit & { workerId: string }): string => `${jobOf(unit)} ${unit.workDate}`;
+const jobOf = ({ workerId, employerId }: TaxUnit): string => `${workerId} ${employerId}`;
+export const unitOf = (unit: TaxUnit): string => `${jobOf(unit)} ${unit.workDate}`;
 
-const distinct = (entries: Entry[], field: 'workerId' | 'employerId' | 'workDate') => [
-  ...new Set(entries.map((entry) => entry[field])),
+const distinct = (units: TaxUnit[], field: keyof TaxUnit) => [
+  ...new Set(units.map((unit) => unit[field])),
 ];
 
 const bandsOn = (db: Db, day: Day) =>
@@ -44,46 +43,57 @@ const bandsOn = (db: Db, day: Day) =>
     .orderBy('fromYen')
     .execute();
 
-const linesAlreadyPaid = (db: Db, entries: Entry[]) =>
+const linesAlreadyPaid = (db: Db, units: TaxUnit[]) =>
   db
     .selectFrom('payoutTaxes')
     .innerJoin('payouts', 'payouts.id', 'payoutId')
     .selectAll('payoutTaxes')
     .select('workerId')
-    .where(isAnyOf('workerId', distinct(entries, 'workerId')))
+    .where(isAnyOf('workerId', distinct(units, 'workerId')))
     .where('status', '<>', 'failed')
-    .where(isAnyOf('workDate', distinct(entries, 'workDate')))
+    .where(isAnyOf('workDate', distinct(units, 'workDate')))
     .execute();
 
-/** The tax on all that will then have been paid for each day, less what was withheld before. */
+/**
+ * Gives, for any of these units, the tax on all that is paid for it once `addedYen` more is, less
+ * what is already withheld. That is null where the daily table does not apply.
+ */
+export async function taxStillDue(db: Db, units: TaxUnit[], paidOn: Day) {
+  const [bands, paid, workDays] = await Promise.all([
+    bandsOn(db, paidOn),
+    linesAlreadyPaid(db, units),
+    workDaysFor(db, distinct(units, 'workerId'), distinct(units, 'employerId')),
+  ]);
+  const paidByUnit = Map.groupBy(paid, unitOf);
+  const daysByJob = Map.groupBy(workDays, jobOf);
+
+  return (unit: TaxUnit, addedYen: number): number | null => {
+    const days = (daysByJob.get(jobOf(unit)) ?? []).map((work) => work.workDate);
+    if (bands.length === 0 || unit.workDate >= dailyTableEnd(days, unit.workDate)) return null;
+    const before = paidByUnit.get(unitOf(unit)) ?? [];
+    const taxYen = dailyTaxYen(bands, addedYen + sumOf(before, (line) => line.taxableYen));
+    return taxYen - sumOf(before, (line) => line.taxYen ?? 0);
+  };
+}
+
+/** What a payout of these entries would withhold, with a line for each unit. */
 export async function taxLinesFor(
   db: Db,
   entries: Entry[],
   paidOn: Day,
-): Promise<(TaxLine & { workerId: string })[]> {
+): Promise<(TaxLine & TaxUnit)[]> {
   if (entries.length === 0) return [];
-  const [bands, paid, workDays] = await Promise.all([
-    bandsOn(db, paidOn),
-    linesAlreadyPaid(db, entries),
-    workDaysFor(db, distinct(entries, 'workerId'), distinct(entries, 'employerId')),
-  ]);
-  const paidByUnit = Map.groupBy(paid, unitOf);
-  const daysByJob = Map.groupBy(workDays, jobOf);
+  const dueOn = await taxStillDue(db, entries, paidOn);
   const entriesByUnit = Map.groupBy(entries, unitOf);
   const lastOfEachUnit = new Map(entries.map((entry) => [unitOf(entry), entry]));
 
   return [...lastOfEachUnit].map(([unit, last]) => {
     const { workerId, employerId, workDate, applicationId } = last;
-    const before = paidByUnit.get(unit) ?? [];
     const taxableYen = sumOf(
       entriesByUnit.get(unit) ?? [],
       (entry) => entry.amountYen - entry.transportYen,
     );
-    const dayTaxYen = dailyTaxYen(bands, taxableYen + sumOf(before, (line) => line.taxableYen));
-
-    const days = (daysByJob.get(jobOf(last)) ?? []).map((work) => work.workDate);
-    const tableApplies = bands.length > 0 && workDate < dailyTableEnd(days, workDate);
-    const taxYen = tableApplies ? dayTaxYen - sumOf(before, (line) => line.taxYen ?? 0) : null;
+    const taxYen = dueOn(last, taxableYen);
     return { workerId, employerId, workDate, applicationId, taxableYen, taxYen };
   });
 }

@@ -2,6 +2,7 @@ import {
   atLeastMinimum,
   type Cancellation,
   cancellationYen,
+  fullName,
   workerMayCancel,
 } from '@single-shift/rules';
 import { sql } from 'kysely';
@@ -16,7 +17,7 @@ import { acceptedConditions } from './terms.ts';
 import { markUnseen } from './unseen.ts';
 
 /** The percentage is the one that the worker's notice promised. */
-export async function costOfCancelling(tx: Tx, application: LockedApplication) {
+async function costOfCancelling(tx: Tx, application: LockedApplication) {
   const { terms, compensationPercent } = await acceptedConditions(tx, application);
   const { minimumYen } = await tx.db
     .selectNoFrom(
@@ -26,6 +27,14 @@ export async function costOfCancelling(tx: Tx, application: LockedApplication) {
   return { terms, yen: cancellationYen(atLeastMinimum(terms, minimumYen), compensationPercent) };
 }
 
+/** A cancellation cannot be undone, so hours that were worked could never be recorded or paid. */
+async function checkWorkNotBegun({ db, now }: Tx, { id, startsAt, worker }: LockedApplication) {
+  if (now <= startsAt) return;
+  const clocking = db.selectFrom('clockings').selectAll().where('applicationId', '=', id);
+  if (await clocking.executeTakeFirst())
+    throw refused({ code: 'work_has_begun', workerName: fullName(worker) });
+}
+
 /** Ends a booking, posts what the worker is owed for that, and gives the amount. */
 export async function cancelBooking(
   tx: Tx,
@@ -33,6 +42,7 @@ export async function cancelBooking(
   ending: Ending,
 ): Promise<number> {
   checkMove(application, 'cancelled');
+  if (!application.awaitsAcceptance) await checkWorkNotBegun(tx, application);
   const { id, worker, posting } = application;
   let compensationYen = 0;
   if (ending.cause === 'employer') {

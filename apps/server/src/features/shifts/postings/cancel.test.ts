@@ -138,3 +138,24 @@ test('someone sent home early is paid to the planned end, on a line of its own',
     approvedYen: 2800,
   });
 });
+
+test('work that has begun is approved and paid before the rest can be cancelled', async ({
+  app,
+}) => {
+  const { first, second, ids, act } = await crewOfThree(app);
+  const onBooking = (action, body) =>
+    app.staff.post(`/staff/applications/${ids[0]}/${action}`, body);
+  const disaster = { cause: 'disaster', reason: '地震' };
+  app.setTime('2027-01-09T12:00+09:00');
+  await ok(onBooking('clock', { direction: 'in', at: '2027-01-09T09:50' }));
+
+  for (const { body } of [await act('cancel', disaster), await onBooking('cancel', disaster)])
+    expect(body).toMatchObject({ code: 'work_has_begun', workerName: '佐藤 花子' });
+
+  await ok(onBooking('approve', hoursOn('2027-01-09', '10:00', '12:00')));
+  await ok(act('cancel', disaster));
+  expect([await earningsOf(first), await earningsOf(second)]).toMatchObject([
+    [{ approvedYen: 5300 }],
+    [],
+  ]);
+});
