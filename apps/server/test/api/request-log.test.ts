@@ -22,6 +22,9 @@ async function logOf(app: App, level: string, url: string, headers = {}) {
   const log = pino({ level }, { write: (line) => lines.push(JSON.parse(line)) });
   const features = [{ name: 'planted', routes: [broken] }];
   await using http = createHttpServer({ ...app.system.services, log }, features, findCaller);
+  await http.ready();
+  // The start warns when the web apps are not built.
+  lines.length = 0;
   const reply = await http.inject({ url, headers });
   return { lines, reqId: reply.headers['x-request-id'] };
 }

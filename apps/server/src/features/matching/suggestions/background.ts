@@ -18,9 +18,9 @@ interface Recent {
 const recentApplications = sql<Recent[]>`(
   select coalesce(json_agg(json_build_object(
     'posting', posting_id, 'venue', venue_id, 'category', category,
-    'worked', status = 'completed', 'barred', ${barsApplyingAgain}) order by latest.id desc), '[]')
+    'worked', status = 'completed', 'barred', barred) order by latest.id desc), '[]')
   from (
-    select * from applications where applications.worker_id = workers.id
+    select *, ${barsApplyingAgain} as barred from applications where applications.worker_id = workers.id
     order by id desc limit ${sql.lit(LATEST_APPLICATIONS)}) latest
   join postings on postings.id = posting_id)`;
 
