@@ -12,17 +12,28 @@ const POLICY = [
   "object-src 'none'",
 ].join(';');
 
-test.for(['/health', '/me', '/nowhere', '/postings/%zz', '/docs', '/app/', '/office/'])(
+const OF_THE_API = { 'content-security-policy': "default-src 'none';frame-ancestors 'none'" };
+const OF_A_PAGE = {
+  'content-security-policy': POLICY,
+  'referrer-policy': 'strict-origin',
+  'cross-origin-opener-policy': 'same-origin',
+};
+
+test.for([
+  ...['/health', '/me', '/nowhere', '/postings/%zz'].map((url) => [url, OF_THE_API]),
+  ...['/docs', '/app/', '/app/search', '/office/', '/office/workers'].map((url) => [
+    url,
+    OF_A_PAGE,
+  ]),
+])(
   'the reply to %s has the security headers, and opens to no other site',
-  async (url, { app }) => {
+  async ([url, ownHeaders], { app }) => {
     const { headers } = await app.visitor.get(url, { origin: 'https://example.com' });
 
     expect(Object.fromEntries(headers)).toMatchObject({
-      'content-security-policy': POLICY,
+      ...ownHeaders,
       'strict-transport-security': 'max-age=31536000; includeSubDomains',
       'x-content-type-options': 'nosniff',
-      'referrer-policy': 'strict-origin',
-      'cross-origin-opener-policy': 'same-origin',
       'cross-origin-resource-policy': 'same-origin',
     });
     expect(headers.has('access-control-allow-origin')).toBe(false);

@@ -7,6 +7,7 @@ import { problemSchema } from './problem-reply.ts';
 import { callLimitOf, spendCall } from './rate-limit.ts';
 import { securityFor } from './reference.ts';
 import { type Route, WrittenJson } from './route.ts';
+import { API_HEADERS } from './security-headers.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -46,7 +47,7 @@ export function registerRoute(
     async onRequest(request, reply) {
       const visitor = contextFor(services, { kind: 'visitor' });
       // The app judges deadlines by this date, so it comes from the clock that the rules use.
-      reply.headers({ 'cache-control': 'no-store', date: visitor.now.toUTCString() });
+      reply.headers(API_HEADERS).header('date', visitor.now.toUTCString());
       await admit(visitor, request, access, findCaller);
       if (callLimit)
         await spendCall(contextFor(services, request.actor), route, request.ip, callLimit);

@@ -4,8 +4,17 @@ import type { Config } from '../config.ts';
 
 const [SELF, NONE] = ["'self'", "'none'"];
 
+/** What the API answers is never a page, so it is allowed nothing, in far fewer headers. */
+export const API_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': `default-src ${NONE};frame-ancestors ${NONE}`,
+  'cross-origin-resource-policy': 'same-origin',
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
+
 /** Built once: Fastify's own plugin builds the policy again for every request. */
-export function securityHeaders({ mapTiles }: Config) {
+export function pageHeaders({ mapTiles }: Config) {
   const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,

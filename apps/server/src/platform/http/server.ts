@@ -9,7 +9,7 @@ import { documentRoutes, serveReference } from './reference.ts';
 import { registerRoute } from './register-route.ts';
 import { logRequests, requestIdOf } from './request-log.ts';
 import { acceptAnyBytes, applyZodSchemas } from './schemas.ts';
-import { securityHeaders } from './security-headers.ts';
+import { API_HEADERS, pageHeaders } from './security-headers.ts';
 import { serveWebApps } from './web-apps.ts';
 
 const SLOWEST_UPLOAD_MS = 10 * 60_000;
@@ -31,7 +31,6 @@ export function createHttpServer(
 ): FastifyInstance {
   const { config } = services;
   const loggerInstance: FastifyBaseLogger = services.log;
-  const secure = securityHeaders(config);
   const app = fastify({
     loggerInstance,
     // A search's address holds the worker's position.
@@ -41,18 +40,19 @@ export function createHttpServer(
     requestTimeout: SLOWEST_UPLOAD_MS,
     trustProxy: config.trustedProxies,
     frameworkErrors: (error, request, reply) =>
-      secure(request, reply, () => sendProblem(error, request, reply)),
+      sendProblem(error, request, reply.headers(API_HEADERS)),
     // A request that arrives on an open connection while we stop is still served.
     return503OnClosing: false,
   });
   app.decorateRequest('actor');
   logRequests(app);
   app.setErrorHandler(sendProblem);
-  app.setNotFoundHandler((request, reply) => sendProblem(notFound(), request, reply));
+  app.setNotFoundHandler((request, reply) =>
+    sendProblem(notFound(), request, reply.headers(API_HEADERS)),
+  );
   applyZodSchemas(app);
   hangUpWhenStopping(app);
 
-  app.addHook('onRequest', secure);
   app.register(cookie);
   documentRoutes(app);
 
@@ -65,6 +65,7 @@ export function createHttpServer(
     }
   }
   app.register(async (pages) => {
+    pages.addHook('onRequest', pageHeaders(config));
     pages.addHook('onRoute', (page) => {
       page.schema = { ...page.schema, hide: true };
     });

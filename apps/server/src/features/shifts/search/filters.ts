@@ -110,13 +110,17 @@ export const withinVenue = (shape: Shape): Shape => ({
   byVenue: false,
 });
 
-/** For rows named `postings`. */
-export function passesFilters(db: Db, asked: Asked, { byVenue, byWords }: Shape) {
-  const { category, minHourlyYen, startHours, busyWorkerId } = asked;
-  // The eligibility rule has the last word. This spares it a whole day of overlapping shifts.
+/** The eligibility rule has the last word. This spares it a whole day of overlapping shifts. */
+export function avoidsBusyTimes({ busyWorkerId, yesterday }: Asked) {
   const busyTimes = sql`(
     select coalesce(range_agg(tstzrange(starts_at, ends_at)), '{}') from held_times
-    where worker_id = ${busyWorkerId} and date >= ${asked.yesterday} and kind <> 'offer')`;
+    where worker_id = ${busyWorkerId} and date >= ${yesterday} and kind <> 'offer')`;
+  return ifGiven(busyWorkerId, sql`not tstzrange(starts_at, ends_at) && ${busyTimes}`);
+}
+
+/** For rows named `postings`. */
+export function passesFilters(db: Db, asked: Asked, { byVenue, byWords }: Shape) {
+  const { category, minHourlyYen, startHours } = asked;
   const tests = [
     ifGiven(category, sql`category = ${category}`),
     ifGiven(minHourlyYen, sql`hourly_yen >= ${minHourlyYen}`),
@@ -125,7 +129,6 @@ export function passesFilters(db: Db, asked: Asked, { byVenue, byWords }: Shape)
     ),
     ifGiven(startHours, sql`left(start_time, 2) = any(${startHours})`),
     sql`deadline > ${asked.now}`,
-    ifGiven(busyWorkerId, sql`not tstzrange(starts_at, ends_at) && ${busyTimes}`),
   ];
   if (byVenue) tests.push(sql`venue_id in ${matchingVenues(db, asked)}`);
   if (byWords) tests.push(sql`search_text like all(${asked.patterns})`);
@@ -135,4 +138,5 @@ export function passesFilters(db: Db, asked: Asked, { byVenue, byWords }: Shape)
 export const matchingPostings = (db: Db, asked: Asked, shape: Shape) =>
   openPostings(db, asked, shape)
     .where(sql<boolean>`starts_at >= ${asked.from}`)
-    .where(passesFilters(db, asked, shape));
+    .where(passesFilters(db, asked, shape))
+    .where(avoidsBusyTimes(asked));

@@ -12,6 +12,7 @@ import type { Db } from '../../../platform/db/tables.ts';
 import { selectPostings } from '../postings/view.ts';
 import { detailsJson, factsJson } from './card.ts';
 import {
+  avoidsBusyTimes,
   FILTERS,
   matchingVenues,
   openPostings,
@@ -90,6 +91,8 @@ function pageOfIds(db: Db, asked: Asked, order: SearchOrder, shape: Shape, isSho
         case when ${resumes} then ${asked.afterStart} else ${asked.from} end,
         case when ${resumes} then ${asked.afterId} else ${sql.lit(BEFORE_EVERY_ID)} end)`,
     )
+    // No other index would pass a booked day any quicker, so it does not use up a short walk.
+    .where(avoidsBusyTimes(asked))
     .$if(isShort && order === 'start', (postings) =>
       postings.orderBy('startsAt').orderBy('id').limit(sql.lit(SHORT_WALK.postings)),
     );
