@@ -24,10 +24,7 @@ export const deletionPreviewSchema = z
 
 /** What stands in the way of deleting an account, and what would be lost with it. */
 export async function previewDeletion(db: Db, workerId: string) {
-  const own = (
-    table: 'applications' | 'exchanges' | 'payouts' | 'earningEntries',
-    where: Expression<unknown>,
-  ) =>
+  const own = (table: 'applications' | 'exchanges' | 'payouts', where: Expression<unknown>) =>
     sql<number>`(select count(*) from ${sql.table(table)} where worker_id = ${workerId} and ${where})`;
   const { confirmedShifts, pendingPayouts, pendingExchanges, ...losses } = await db
     .selectNoFrom([
@@ -36,10 +33,9 @@ export async function previewDeletion(db: Db, workerId: string) {
       own('exchanges', sql`status = 'pending'`).as('pendingExchanges'),
       own('exchanges', sql`status = 'fulfilled'`).as('giftCodes'),
       own('applications', sql`status = 'applied'`).as('openApplications'),
-      own(
-        'applications',
-        sql`exists (select from earning_entries where application_id = applications.id)`,
-      ).as('paidShifts'),
+      sql<number>`(select count(distinct application_id) from earning_entries where worker_id = ${workerId})`.as(
+        'paidShifts',
+      ),
     ])
     .executeTakeFirstOrThrow();
   const unpaidYen = Math.max(

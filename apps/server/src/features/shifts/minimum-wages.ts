@@ -1,4 +1,4 @@
-import type { MinimumWage } from '@single-shift/rules';
+import { instantAt, type MinimumWage } from '@single-shift/rules';
 import { type Expression, sql } from 'kysely';
 import { notFound } from '../../platform/problem.ts';
 import type { Tx } from '../../platform/write.ts';
@@ -17,7 +17,10 @@ export const minimumWageOf = (applicationId: Expression<string>) =>
     from applications booking join postings shift on shift.id = booking.posting_id
     where booking.id = ${applicationId})`;
 
-async function flagOvertaken({ db, now }: Tx, prefecture: string): Promise<void> {
+async function flagOvertaken(
+  { db, now }: Tx,
+  { prefecture, effectiveFrom }: Omit<MinimumWage, 'hourlyYen'>,
+): Promise<void> {
   const minimum = minimumWageOn(sql.ref('postings.prefecture'), sql.ref('postings.date'));
   const overtakenByYen = sql<number | null>`nullif(greatest(${minimum}, hourly_yen), hourly_yen)`;
   await db
@@ -25,6 +28,7 @@ async function flagOvertaken({ db, now }: Tx, prefecture: string): Promise<void>
     .set({ overtakenByYen })
     .where('prefecture', '=', prefecture)
     .where('startsAt', '>', now)
+    .where('startsAt', '>=', instantAt(effectiveFrom))
     .where('overtakenByYen', 'is distinct from', overtakenByYen)
     .execute();
 }
@@ -35,7 +39,7 @@ export async function storeMinimumWage(tx: Tx, wage: MinimumWage): Promise<void>
     .values(wage)
     .onConflict((conflict) => conflict.columns(['prefecture', 'effectiveFrom']).doUpdateSet(wage))
     .execute();
-  await flagOvertaken(tx, wage.prefecture);
+  await flagOvertaken(tx, wage);
 }
 
 export async function dropMinimumWage(
@@ -47,5 +51,5 @@ export async function dropMinimumWage(
     .where((wage) => wage.and(which))
     .returning('prefecture')
     .executeTakeFirstOrThrow(notFound);
-  await flagOvertaken(tx, which.prefecture);
+  await flagOvertaken(tx, which);
 }

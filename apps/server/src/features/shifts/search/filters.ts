@@ -120,7 +120,7 @@ export function avoidsBusyTimes({ busyWorkerId, yesterday }: Asked) {
 
 /** For rows named `postings`. */
 export function passesFilters(db: Db, asked: Asked, { byVenue, byWords }: Shape) {
-  const { category, minHourlyYen, startHours } = asked;
+  const { category, minHourlyYen, startHours, venueIds } = asked;
   const tests = [
     ifGiven(category, sql`category = ${category}`),
     ifGiven(minHourlyYen, sql`hourly_yen >= ${minHourlyYen}`),
@@ -130,7 +130,11 @@ export function passesFilters(db: Db, asked: Asked, { byVenue, byWords }: Shape)
     ifGiven(startHours, sql`left(start_time, 2) = any(${startHours})`),
     sql`deadline > ${asked.now}`,
   ];
-  if (byVenue) tests.push(sql`venue_id in ${matchingVenues(db, asked)}`);
+  if (byVenue) {
+    // Named venues are tested in the index too, which spares a look-up for each other venue.
+    tests.push(ifGiven(venueIds, sql`venue_id = any(${venueIds})`));
+    tests.push(sql`venue_id in ${matchingVenues(db, asked)}`);
+  }
   if (byWords) tests.push(sql`search_text like all(${asked.patterns})`);
   return sql<boolean>`${sql.join(tests, sql` and `)}`;
 }

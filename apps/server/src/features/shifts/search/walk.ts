@@ -37,7 +37,7 @@ const WALK = {
 type Asked = Placeholders<typeof WALK>;
 
 /** How far a short walk goes before it gives up. */
-const SHORT_WALK = { postings: 3000, venues: 60 };
+const SHORT_WALK = { postings: 1500, venues: 60 };
 
 /** The straight line from a venue to a position, through a globe of radius 1. Null with no position. */
 export const chordTo = (lat: Expression<number>, lng: Expression<number>) =>
