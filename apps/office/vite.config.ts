@@ -1,4 +1,11 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
-export default defineConfig({ base: '/office/', plugins: [react()] });
+// As many small files, the code that pages share would hold up a page's own requests for data.
+const codeSplitting = { groups: [{ name: 'shared', minShareCount: 2 }] };
+
+export default defineConfig({
+  base: '/office/',
+  plugins: [react()],
+  build: { rolldownOptions: { output: { codeSplitting } } },
+});

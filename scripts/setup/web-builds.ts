@@ -1,6 +1,6 @@
 import { existsSync, globSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { capture } from '../process/run.ts';
 import { workspaceScript } from '../process/workspace-script.ts';
 import { withProgress } from '../progress.ts';
@@ -28,10 +28,9 @@ export async function buildIfStale(workspace: string, title: string): Promise<vo
 
 /** The server sends these twins to browsers that take them. Over plain HTTP that is gzip alone. */
 function compress(folder: string): void {
-  const quality = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
   for (const file of globSync(join(folder, '**/*.{js,css}'))) {
     const bytes = readFileSync(file);
-    writeFileSync(`${file}.br`, brotliCompressSync(bytes, quality));
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes));
     writeFileSync(`${file}.gz`, gzipSync(bytes));
   }
 }

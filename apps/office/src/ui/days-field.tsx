@@ -1,4 +1,3 @@
-import '@mantine/dates/styles.css';
 // oxlint-disable-next-line import/no-unassigned-import -- a locale registers itself
 import 'dayjs/locale/ja';
 import { Center, Input, Text } from '@mantine/core';

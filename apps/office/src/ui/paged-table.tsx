@@ -42,7 +42,7 @@ const KeptRow = memo(Row) as typeof Row;
 
 /** Of more rows than this, those in sight are painted without waiting for the rest. */
 const MANY_ROWS = 50;
-const ROWS_IN_SIGHT = 12;
+const ROWS_IN_SIGHT = 8;
 
 function Rows<Item>({ items, keyOf, columns }: { items: Item[] } & Layout<Item>) {
   const count = useDeferredValue(Infinity, items.length > MANY_ROWS ? ROWS_IN_SIGHT : Infinity);

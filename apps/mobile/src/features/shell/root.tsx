@@ -11,8 +11,8 @@ import { useIsReady } from '../../data/use-ready';
 import { keepShellOffline } from '../../device/offline-shell';
 import { Column } from '../../ui/layout';
 import { ThemeContext, THEMES, useTheme } from '../../ui/theme';
+import { SharedPostingOpener, useKeepSharedPosting } from './shared-posting';
 import { SignedInUpkeep } from './signed-in-upkeep';
-import { useSharedPosting } from './use-shared-posting';
 
 void SplashScreen.preventAutoHideAsync();
 keepShellOffline();
@@ -74,7 +74,7 @@ function Navigator() {
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
-  useSharedPosting(stage && stage === 'signedIn');
+  useKeepSharedPosting(stage && stage === 'signedIn');
 
   if (!stage) {
     return (
@@ -97,6 +97,7 @@ function Navigator() {
           </Stack.Protected>
         ))}
       </Stack>
+      {stage === 'signedIn' && <SharedPostingOpener />}
     </>
   );
 }
