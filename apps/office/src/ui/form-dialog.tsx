@@ -78,7 +78,7 @@ export function FormDialog<Input extends FieldValues, Output>({
   useFocusReturn({ opened: isOpen });
   return (
     <>
-      <Button {...button} onClick={() => setIsOpen(true)}>
+      <Button {...button} aria-haspopup="dialog" onClick={() => setIsOpen(true)}>
         {dialog.label}
       </Button>
       {isOpen && <OpenDialog {...dialog} onClose={() => setIsOpen(false)} />}
