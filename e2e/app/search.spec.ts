@@ -39,6 +39,15 @@ test('filters outlast a restart, drop past dates, and clear', async ({ page, age
   await expect(card(page, 'Next week')).toBeVisible();
 });
 
+test('a prefecture with no shifts offers the whole country', async ({ page, agency }) => {
+  await agency.addPosting();
+  await signIn(page, await agency.addWorker());
+  await searchIn(page, 'Miyazaki');
+  await button(page, 'Search all Japan').click();
+
+  await expect(page.getByRole('link').first()).toBeVisible();
+});
+
 test('a long list loads as it is scrolled, and keeps its place', async ({ page, agency }) => {
   const venueId = (await agency.addVenue({ prefecture: '06' })).id;
   for (let day = 1; day <= 25; day++)

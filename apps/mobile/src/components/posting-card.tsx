@@ -31,7 +31,7 @@ export function PostingCard({ posting, children }: { posting: Posting; children?
             {formatHours(posting, language)}
           </Text>
         </IconLine>
-        <Row style={{ alignItems: 'baseline' }}>
+        <Row style={{ alignItems: 'baseline', marginLeft: 'auto' }}>
           <Text size="small" quiet>
             {t(hourly(formatYen(posting.hourlyYen)))}
           </Text>

@@ -20,7 +20,7 @@ import { NextShift } from './next-shift';
 import { SuggestionCard } from './suggestion-card';
 
 const TEXT = {
-  greeting: (name: string) => ({ ja: `こんにちは、${name}さん`, en: `Hello, ${name}` }),
+  greeting: (name: string) => ({ ja: `${name}さん`, en: `Hello, ${name}` }),
   suggested: { ja: 'おすすめのシフト', en: 'Suggested for you' },
   all: { ja: 'すべて見る', en: 'See all' },
   none: { ja: 'いま、おすすめのシフトはありません', en: 'Nothing to suggest right now' },

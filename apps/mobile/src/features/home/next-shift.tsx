@@ -20,7 +20,7 @@ const TEXT = {
   today: { ja: 'きょう', en: 'today' },
   tomorrow: { ja: 'あした', en: 'tomorrow' },
   none: { ja: '予定のシフトはありません', en: 'No upcoming shift' },
-  find: { ja: '空いている日のシフトをさがしましょう', en: 'Find one for a day when you are free' },
+  find: { ja: '空いている日のシフトをさがす', en: 'Find one for a day when you are free' },
 };
 
 /** The card stays past the end for someone who has yet to clock out. */

@@ -28,6 +28,11 @@ export const clearFilters = () =>
     filters: { prefecture, order },
   }));
 
+export const useHasFiltersToClear = () =>
+  useLocalState(({ filters: { prefecture: _prefecture, order: _order, ...others } }) =>
+    Object.values(others).some(Boolean),
+  );
+
 const within = (limit: number, degrees: number) => Math.max(-limit, Math.min(limit, degrees));
 
 /** A map can be dragged past the edge of the world. */
