@@ -57,7 +57,7 @@ export const needsAcceptance = (agreed: Terms, next: Terms): boolean =>
   changesBetween(agreed, next).some(({ field }) => WHEN_AND_WHERE.includes(field));
 
 /** What a working-conditions notice states beside the terms. It is frozen with them. */
-export const particularsSchema = z.object({
+const particularsSchema = z.object({
   workerName: z.string(),
   paydayOfMonth: z.int(),
   agencyName: z.string(),

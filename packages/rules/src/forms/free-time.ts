@@ -5,7 +5,7 @@ import { failing } from './input-error.ts';
 
 export const MAX_BUSY_BLOCKS = 60;
 
-export const busyBlockForm = z
+const busyBlockForm = z
   .object({ date: day, startTime: timeOfDay, endTime: timeOfDay })
   .refine(isWithinADay, failing({ code: 'over_a_day' }, 'endTime'))
   .transform(onTheClock);

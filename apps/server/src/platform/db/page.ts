@@ -74,13 +74,13 @@ export function readCursor<Row>(cursor: string, order: CursorKeys<Row>): unknown
   }
 }
 
-export const inOrder = <DB, TB extends keyof DB, Selected, Row>(
+const inOrder = <DB, TB extends keyof DB, Selected, Row>(
   query: SelectQueryBuilder<DB, TB, Selected>,
   { keys, direction }: Order<Row>,
 ) => keys.reduce<typeof query>((ordered, key) => ordered.orderBy(key.column, direction), query);
 
 /** Narrows a query to one page, and one row more to learn whether another page follows. */
-export function limitToPage<DB, TB extends keyof DB, Selected, Row>(
+function limitToPage<DB, TB extends keyof DB, Selected, Row>(
   query: SelectQueryBuilder<DB, TB, Selected>,
   order: Order<Row>,
   { cursor, limit }: PageRequest,

@@ -105,7 +105,7 @@ export async function listStaffApplications(
   return { ...page, items: await toApplications(db, page.items) };
 }
 
-export async function readStaffApplications(db: Db, ids: string[]) {
+async function readStaffApplications(db: Db, ids: string[]) {
   return toApplications(db, await selectForStaff(db).where(isAnyOf('id', ids)).execute());
 }
 
