@@ -8,6 +8,7 @@ import { useLocalState } from './local-state';
 import { useViewer } from './me';
 import { cachedItems, startingFrom } from './paging';
 import { knownPosition } from './position';
+import { FRESH_MS } from './query-client';
 
 export type Search = Omit<SearchQuery, 'lat' | 'lng'>;
 
@@ -43,6 +44,8 @@ export const useSearch = (search: Search, { keepsLast = false } = {}) =>
         }),
       ),
     ...cursorPaging,
+    // Refreshing asks for every page again, so a long list does it less often.
+    staleTime: ({ state }) => FRESH_MS * (state.data?.pages.length ?? 1),
     placeholderData: keepsLast ? keepPreviousData : undefined,
   });
 

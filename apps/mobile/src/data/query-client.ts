@@ -3,6 +3,7 @@ import { DAY_MS } from '@single-shift/rules';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 
 export const CACHE_LIFETIME_MS = 14 * DAY_MS;
+export const FRESH_MS = 5000;
 
 /** Asks again for all that is on screen, and marks the rest as stale. */
 export const refreshAll = (): Promise<void> => queryClient.invalidateQueries();
@@ -13,7 +14,7 @@ export const refreshStale = (): Promise<void> =>
 export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
     queries: {
-      staleTime: 5000,
+      staleTime: FRESH_MS,
       gcTime: CACHE_LIFETIME_MS,
       retry: shouldReadAgain,
     },

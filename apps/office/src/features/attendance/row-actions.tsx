@@ -1,5 +1,5 @@
 import { Button, Group, Text } from '@mantine/core';
-import { attendanceForm, correctionForm, fullName, withTimesOfDay } from '@single-shift/rules';
+import { fullName } from '@single-shift/rules';
 import { formatYen } from '@single-shift/words';
 import { ReasonDialog } from '../../components/reason-dialog.tsx';
 import { RecordToggles } from '../../components/record-toggles.tsx';
@@ -59,7 +59,7 @@ export function RowActions({ row, onApprove }: { row: SheetRow; onApprove: () =>
         <FormDialog
           label={t(TEXT.correct)}
           title={name}
-          schema={withTimesOfDay(line.application.posting, correctionForm)}
+          schema={row.forms.correction}
           defaults={{
             ...typedHoursOf(line),
             extraYen: String(payslip?.extraYen ?? 0),
@@ -79,7 +79,7 @@ export function RowActions({ row, onApprove }: { row: SheetRow; onApprove: () =>
             label={t(TEXT.extra)}
             title={name}
             action={t(TEXT.approve)}
-            schema={withTimesOfDay(line.application.posting, attendanceForm)}
+            schema={row.forms.approval}
             defaults={{ ...row.typed }}
             send={(approval) => approveHours(id, approval)}
           >

@@ -3,6 +3,7 @@ import {
   type Approval,
   attendanceForm,
   clockedSpan,
+  correctionForm,
   type Language,
   PAY_LINES,
   payDue,
@@ -48,16 +49,20 @@ export function payFor(
   return sumOf(PAY_LINES, (line) => due[line]);
 }
 
-const formFor = (planned: Span) => withTimesOfDay(planned, attendanceForm);
+const formsFor = (planned: Span) => ({
+  approval: withTimesOfDay(planned, attendanceForm),
+  correction: withTimesOfDay(planned, correctionForm),
+});
 
-/** Lines with the same plan share a schema, which takes far longer to make than to use. */
+/** Lines with the same plan share their schemas, which take far longer to make than to use. */
 export function hoursReader(language: Language) {
-  const forms: Record<string, ReturnType<typeof formFor>> = {};
+  const byPlan: Record<string, ReturnType<typeof formsFor>> = {};
   return (line: RosterLine, typed: TypedHours) => {
     const { posting } = line.application;
-    const form = (forms[`${posting.startsAt} ${posting.endsAt}`] ??= formFor(posting));
-    const { data: approval, error } = form.safeParse(typed, errorsIn(language));
+    const forms = (byPlan[`${posting.startsAt} ${posting.endsAt}`] ??= formsFor(posting));
+    const { data: approval, error } = forms.approval.safeParse(typed, errorsIn(language));
     return {
+      forms,
       approval,
       yen: approval && payFor(line, approval),
       problem: error?.issues[0]?.message,

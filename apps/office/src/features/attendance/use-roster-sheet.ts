@@ -42,7 +42,7 @@ function sheetRow(
   const isKnown = clockedOutAt !== null || (phase === 'over' && !isClocked && dayNotice === null);
   const { typed: changes, isTicked = isKnown, refusal } = own ?? {};
   const typed = { ...typedHoursOf(line), ...changes };
-  const { approval, yen, problem } = readHours(line, typed);
+  const { forms, approval, yen, problem } = readHours(line, typed);
   const isOpen = status === 'confirmed';
   return {
     id,
@@ -50,6 +50,7 @@ function sheetRow(
     isOpen,
     awaitsApproval: isOpen && phase !== 'ahead',
     typed,
+    forms,
     approval,
     yen,
     problem: isOpen ? (problem ?? refusal) : undefined,
