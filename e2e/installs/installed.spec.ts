@@ -5,7 +5,9 @@ import manifest from '../../package.json' with { type: 'json' };
 import { CHECKOUT } from './install.ts';
 import { test } from './test.ts';
 
-const BUILD_TOOL = /node_modules\/@?(?:expo|react|metro|vite|rolldown|typescript|workbox|babel)/;
+/** `expo-server-sdk` is only the server's client for the push service. */
+const BUILD_TOOL =
+  /node_modules\/@?(?:expo(?!-server-sdk)|react|metro|vite|rolldown|typescript|workbox|babel)/;
 
 test('it installs without Expo or any build tool', ({ folder }) => {
   const { packages } = JSON.parse(fs.readFileSync(path.join(folder, 'package-lock.json'), 'utf8'));
