@@ -1,5 +1,4 @@
 import { type Category, categoriesToTrainFor } from '@single-shift/rules';
-import { sql } from 'kysely';
 import type { Context, WorkerActor } from '../../platform/context.ts';
 import { findProfile } from '../workers/index.ts';
 
@@ -25,14 +24,12 @@ export async function suggestedCategories({
       ),
     );
 
-  const profile = await findProfile(db, actor.id);
-  const candidates = categoriesToTrainFor(profile?.experienceTags ?? []);
-  // One shift answers for its category, however many the worker has worked.
-  const unknown = await db
-    .selectFrom(sql<{ name: Category }>`(select unnest(${candidates}::text[]) as name)`.as('asked'))
-    .select('name')
-    .where(sql<boolean>`not exists (
-      select from (${trained} union all ${worked}) known where category = asked.name offset 0)`)
-    .execute();
-  return unknown.map(({ name }) => name);
+  const [known, profile] = await Promise.all([
+    worked.union(trained).execute(),
+    findProfile(db, actor.id),
+  ]);
+  return categoriesToTrainFor([
+    ...known.map(({ category }) => category),
+    ...(profile?.experienceTags ?? []),
+  ]);
 }
