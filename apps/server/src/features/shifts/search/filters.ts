@@ -1,13 +1,4 @@
-import {
-  addDays,
-  addMs,
-  dayOf,
-  HOUR_MS,
-  instantAt,
-  type SearchQuery,
-  startHoursOf,
-  timeOf,
-} from '@single-shift/rules';
+import { addDays, dayOf, instantAt, type SearchQuery, startHoursOf } from '@single-shift/rules';
 import { type Expression, sql } from 'kysely';
 import type { Context, WorkerActor } from '../../../platform/context.ts';
 import type { Placeholders, Values } from '../../../platform/db/prepared.ts';
@@ -40,12 +31,6 @@ export const FILTERS = {
 export type Filters = Values<typeof FILTERS>;
 type Asked = Placeholders<typeof FILTERS>;
 
-/** So that a search for the evening need not walk through the morning first. */
-function firstMomentWithin(hours: string[] | undefined, from: Date): Date {
-  if (!hours || hours.includes(timeOf(from).slice(0, 2))) return from;
-  return firstMomentWithin(hours, addMs(from, HOUR_MS - (from.getTime() % HOUR_MS)));
-}
-
 export async function filtersOf(
   context: Context<WorkerActor>,
   search: SearchQuery,
@@ -53,17 +38,16 @@ export async function filtersOf(
   const { actor, now } = context;
   const { dateFrom, dateTo, venueId, timeOfDay } = search;
   const firstMoment = dateFrom ? instantAt(dateFrom) : now;
-  const startHours = timeOfDay && startHoursOf(timeOfDay);
   const { patterns, venueIds } = search.words ? await filtersForWords(context, search.words) : {};
   return {
     ...search,
     now: now.toISOString(),
-    from: firstMomentWithin(startHours, firstMoment > now ? firstMoment : now).toISOString(),
+    from: (firstMoment > now ? firstMoment : now).toISOString(),
     until: dateTo ? instantAt(dateTo, '24:00').toISOString() : 'infinity',
     venueIds: venueId
       ? [venueId.toLowerCase()].filter((id) => venueIds?.includes(id) ?? true)
       : venueIds,
-    startHours,
+    startHours: timeOfDay && startHoursOf(timeOfDay),
     patterns,
     busyWorkerId: search.eligibleOnly ? actor.id : undefined,
     yesterday: addDays(dayOf(now), -1),

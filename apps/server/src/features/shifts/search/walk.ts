@@ -79,6 +79,12 @@ function groupsOf(db: Db, asked: Asked, order: SearchOrder, isShort: boolean) {
   }
 }
 
+/** A search for the evening need not walk through the morning first. */
+const firstStart = ({ from, startHours }: Asked) => sql`
+  case when ${startHours} is null then ${from} else coalesce((
+    select min((select min(starts_at) from postings where left(start_time, 2) = hour and starts_at >= ${from}))
+    from unnest(${startHours}) hour), 'infinity') end`;
+
 function pageOfIds(db: Db, asked: Asked, order: SearchOrder, shape: Shape, isShort: boolean) {
   const { groups, isInGroup } = groupsOf(db, asked, order, isShort);
   const inGroup = order === 'distance' ? withinVenue(shape) : shape;
@@ -88,7 +94,7 @@ function pageOfIds(db: Db, asked: Asked, order: SearchOrder, shape: Shape, isSho
     .where(isInGroup)
     .where(
       sql<boolean>`(starts_at, id) > (
-        case when ${resumes} then ${asked.afterStart} else ${asked.from} end,
+        case when ${resumes} then ${asked.afterStart} else ${firstStart(asked)} end,
         case when ${resumes} then ${asked.afterId} else ${sql.lit(BEFORE_EVERY_ID)} end)`,
     )
     // No other index would pass a booked day any quicker, so it does not use up a short walk.
