@@ -17,7 +17,7 @@ import { chordTo, UNTIL_ENOUGH } from './walk.ts';
 
 // Counting stops early, so that it costs the same however many postings there are.
 
-const MOST_A_DAY = 30;
+const MOST_A_DAY = 50;
 const MOST_PINS = 100;
 const MOST_A_PIN = 9;
 

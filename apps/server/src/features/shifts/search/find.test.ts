@@ -15,7 +15,7 @@ test('suitable shifts are found behind many that do not fit', async ({ app }) =>
   const page = await ok(worker.get(`/postings?venueId=${venueId}&fitsFreeTime=true&limit=2`));
   expect(page).toMatchObject({ items: [{ id: evening.id }], nextCursor: null });
   const days = await ok(worker.get(`/postings/days?venueId=${venueId}&dateFrom=${evening.date}`));
-  expect(days.items.at(0)).toEqual({ date: evening.date, count: 30, more: true });
+  expect(days.items.at(0)).toEqual({ date: evening.date, count: 50, more: true });
 });
 
 test('a shift that only touches a held one is offered, and one that overlaps it is not', async ({
