@@ -1,4 +1,4 @@
-import { lawRefusal, type Schedule } from './eligibility.ts';
+import { lawRefusals, type Schedule } from './eligibility.ts';
 import type { RecordedTimes } from './forms/attendance.ts';
 import { HOUR_LIMITS } from './hour-limits.ts';
 import { type Day, dayOf, timeOf } from './japan-time.ts';
@@ -31,7 +31,7 @@ export function breachesOf(
     adultsOnly: false,
   };
   const found = [
-    lawRefusal({ worker, posting: worked, ...schedule })?.code,
+    ...lawRefusals({ worker, posting: worked, ...schedule }).map(({ code }) => code),
     documentRefusal(worker, { ...worked, date: dayOf(checkIn) })?.code,
     breakMinutes < requiredBreakMinutes(paidMinutes(worked)) && 'break_too_short',
   ];

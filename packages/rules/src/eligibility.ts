@@ -73,7 +73,7 @@ export function refusalOfMinors(shift: Shift): WorkRefusal | null {
     birthDate: addMonths(shift.date, -16 * 12),
     workStatus: 'unrestricted',
   } as const;
-  return hoursRefusal(shift, hourLimitsOn(shift.date, aSixteenYearOld, [], []));
+  return limitsPassed(shift, hourLimitsOn(shift.date, aSixteenYearOld, [], []))[0] ?? null;
 }
 
 const workOf = (heldTimes: readonly HeldTime[]) =>
@@ -88,10 +88,11 @@ export const limitsOn = (day: Day, worker: WorkerFacts, schedule: Schedule): Hou
     schedule.schoolHolidays,
   );
 
-function hoursRefusal(shift: Shift, limits: HourLimit[]): WorkRefusal | null {
+function limitsPassed(shift: Shift, limits: HourLimit[]): WorkRefusal[] {
   const shiftMinutes = paidMinutes(shift);
-  const passed = limits.find((limit) => limit.usedMinutes + shiftMinutes > limit.limitMinutes);
-  return passed ? { ...passed, shiftMinutes } : null;
+  return limits
+    .filter((limit) => limit.usedMinutes + shiftMinutes > limit.limitMinutes)
+    .map((limit) => ({ ...limit, shiftMinutes }));
 }
 
 /** Labour Standards Act, art. 35. */
@@ -103,26 +104,28 @@ function dayOffRefusal(shift: Shift, heldTimes: readonly HeldTime[]): WorkRefusa
     : null;
 }
 
-/** Time held for this very posting is left out, so a standing booking can be checked again. */
-export function lawRefusal(candidacy: Candidacy<Shift>): WorkRefusal | null {
+/**
+ * Every law that the shift would break, the most basic first. Time held for this very posting is
+ * left out, so a standing booking can be checked again.
+ */
+export function lawRefusals(candidacy: Candidacy<Shift>): WorkRefusal[] {
   const { worker, posting, otherJobs, schoolHolidays } = candidacy;
   const allowedFrom = firstWorkingDay(worker.birthDate);
-  if (posting.date < allowedFrom) return { code: 'too_young', allowedFrom };
   const heldTimes = candidacy.heldTimes.filter((held) => held.subjectId !== posting.id);
-  return (
-    (isMinorOn(worker, posting.date) ? refusalOfMinors(posting) : null) ??
-    hoursRefusal(
-      posting,
-      limitsOn(posting.date, worker, { heldTimes, otherJobs, schoolHolidays }),
-    ) ??
-    dayOffRefusal(posting, heldTimes)
-  );
+  const limits = limitsOn(posting.date, worker, { heldTimes, otherJobs, schoolHolidays });
+  const refusals: (WorkRefusal | null)[] = [
+    posting.date < allowedFrom ? { code: 'too_young', allowedFrom } : null,
+    isMinorOn(worker, posting.date) ? refusalOfMinors(posting) : null,
+    ...limitsPassed(posting, limits),
+    dayOffRefusal(posting, heldTimes),
+  ];
+  return refusals.filter((refusal) => refusal !== null);
 }
 
 export function refusalToWork(candidacy: Candidacy<Shift>): WorkRefusal | null {
   const { posting, heldTimes } = candidacy;
   const others = heldTimes.filter((held) => held.subjectId !== posting.id);
-  return overlapRefusal(spanOf(posting), others) ?? lawRefusal(candidacy);
+  return overlapRefusal(spanOf(posting), others) ?? lawRefusals(candidacy)[0] ?? null;
 }
 
 /** A booking also needs its documents, which an application does not. */
