@@ -1,8 +1,8 @@
-import { type EarlierWork, plannedPay, type WorkedPay, workedPay } from './approved-pay.ts';
+import { type EarlierWork, plannedPay, workedPay, type WorkedPay } from './approved-pay.ts';
 import type { Wage } from './estimated-pay.ts';
 import type { RecordedTimes } from './forms/attendance.ts';
 import type { Day } from './japan-time.ts';
-import { type Span, spanOf } from './shift-time.ts';
+import { recordedSpan, type Span, spanOf } from './shift-time.ts';
 import type { Conditions } from './terms.ts';
 
 /** Labour Standards Act, art. 26. */
@@ -50,11 +50,7 @@ export function payDue(
   earlier: EarlierWork,
 ) {
   const wage = atLeastMinimum(terms, minimumHourlyYen);
-  const work = {
-    startsAt: record.checkIn,
-    endsAt: record.checkOut,
-    breakMinutes: record.breakMinutes,
-  };
+  const work = { ...recordedSpan(record), breakMinutes: record.breakMinutes };
   const {
     baseYen,
     nightYen,

@@ -51,6 +51,12 @@ export function onTheClock(shift: Omit<ShiftTimes, 'breakMinutes'>) {
   return { date: dayOf(startsAt), startTime: timeOf(startsAt), endTime: timeOf(endsAt) };
 }
 
+/** From the recorded check-in to the check-out. */
+export const recordedSpan = (times: { checkIn: Instant; checkOut: Instant }): Span => ({
+  startsAt: times.checkIn,
+  endsAt: times.checkOut,
+});
+
 export const spanMinutes = (span: Span): number =>
   (epochMs(span.endsAt) - epochMs(span.startsAt)) / MINUTE_MS;
 

@@ -21,10 +21,12 @@ export const termsSchema = z.object({
 });
 export type Terms = z.output<typeof termsSchema>;
 
+const termValue = z.union([z.string(), z.number(), z.boolean(), z.array(z.string()), z.null()]);
+
 export const termChangeSchema = z.object({
   field: termsSchema.keyof(),
-  from: z.union([z.string(), z.number(), z.boolean(), z.array(z.string()), z.null()]),
-  to: z.union([z.string(), z.number(), z.boolean(), z.array(z.string()), z.null()]),
+  from: termValue,
+  to: termValue,
 });
 export type TermChange = z.output<typeof termChangeSchema>;
 

@@ -47,3 +47,6 @@ export type PayoutHold = (typeof PAYOUT_HOLDS)[number];
 
 export const PAY_STATUSES = ['ready', 'on_payday', 'requested', 'processing', 'paid'] as const;
 export type PayStatus = (typeof PAY_STATUSES)[number];
+
+export const AUTO_CONFIRM_MODES = ['off', 'regulars', 'all'] as const;
+export type AutoConfirmMode = (typeof AUTO_CONFIRM_MODES)[number];

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { NoSuchKey, S3, S3ServiceException } from '@aws-sdk/client-s3';
-import { type Config, OperatorError } from '../platform/config.ts';
+import type { Config } from '../platform/config.ts';
+import { OperatorError } from '../platform/operator-error.ts';
 import { type FileStore, MissingFile } from '../platform/providers.ts';
 
 /** Each file is an object named by its id. Fails at once if the bucket cannot be used. */

@@ -6,9 +6,9 @@ import {
   readStaffByEmail,
   resetAuthenticator,
 } from '../features/auth/index.ts';
-import { OperatorError } from '../platform/config.ts';
 import { contextFor } from '../platform/context.ts';
 import { rotateKey } from '../platform/keys/rotate.ts';
+import { OperatorError } from '../platform/operator-error.ts';
 import { invalidInput, Problem } from '../platform/problem.ts';
 import type { System } from '../system.ts';
 

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { FastifyInstance } from 'fastify';
-import { type Config, OperatorError } from '../platform/config.ts';
+import type { Config } from '../platform/config.ts';
+import { OperatorError } from '../platform/operator-error.ts';
 import type { System } from '../system.ts';
 import { listenForOperations } from './control-socket.ts';
 import { openSystem } from './open-system.ts';

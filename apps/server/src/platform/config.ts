@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { z } from 'zod';
+import { OperatorError } from './operator-error.ts';
 
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')], {
   error: 'expected addresses, CIDR ranges or "loopback", with commas between them',
@@ -57,9 +58,6 @@ const settings = z.object({
 
 export type Config = ReturnType<typeof readConfig>;
 
-/** Something that the operator must put right. It is printed without a stack. */
-export class OperatorError extends Error {}
-
 /** Half of these settings must not leave the files on one machine's disk unnoticed. */
 function s3From(data: z.output<typeof settings>) {
   const needed = ['S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
@@ -78,6 +76,12 @@ function s3From(data: z.output<typeof settings>) {
       secretAccessKey: valueOf('S3_SECRET_ACCESS_KEY'),
     },
   };
+}
+
+function smtpFrom({ SMTP_URL: url, MAIL_FROM: from }: z.output<typeof settings>) {
+  if (!url) return undefined;
+  if (!from) throw new OperatorError('Bad setting MAIL_FROM: it is needed with SMTP_URL');
+  return { url, from };
 }
 
 export function readConfig(environment: NodeJS.ProcessEnv, { demo = false } = {}) {
@@ -118,10 +122,4 @@ export function readConfig(environment: NodeJS.ProcessEnv, { demo = false } = {}
         ? undefined
         : { host: data.METRICS_HOST, port: data.METRICS_PORT },
   };
-}
-
-function smtpFrom({ SMTP_URL: url, MAIL_FROM: from }: z.output<typeof settings>) {
-  if (!url) return undefined;
-  if (!from) throw new OperatorError('Bad setting MAIL_FROM: it is needed with SMTP_URL');
-  return { url, from };
 }

@@ -1,9 +1,13 @@
-import { argon2, hash, randomBytes, timingSafeEqual } from 'node:crypto';
+import { argon2, hash, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
 import { availableParallelism } from 'node:os';
 import { promisify } from 'node:util';
 import { limitFunction } from 'p-limit';
 
 export const newToken = (): string => randomBytes(32).toString('base64url');
+
+/** A code to read out or type. */
+export const newDigits = (count: number): string =>
+  String(randomInt(10 ** count)).padStart(count, '0');
 
 /** For values too random to guess. Anything a person could type needs `hashPassword`. */
 export const digest = (value: string | Buffer): string => hash('sha256', value, 'base64url');

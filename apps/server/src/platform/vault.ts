@@ -1,8 +1,8 @@
 import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } from 'node:crypto';
 import type { Selectable } from 'kysely';
-import { OperatorError } from './config.ts';
 import type { Db, Tables } from './db/tables.ts';
 import { newId } from './ids.ts';
+import { OperatorError } from './operator-error.ts';
 
 const CIPHER = 'aes-256-gcm';
 const NONCE_BYTES = 12;

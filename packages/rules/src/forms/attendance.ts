@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { type Instant, instantNear, MINUTE_MS, MINUTES_PER_DAY } from '../japan-time.ts';
-import { type Span, spanMinutes } from '../shift-time.ts';
+import { recordedSpan, type Span, spanMinutes } from '../shift-time.ts';
 import { blankable, instant, requiredText, timeOfDay, wholeNumber } from './fields.ts';
 import { failing } from './input-error.ts';
 
@@ -15,13 +15,13 @@ const timeFields = z.object({
 });
 export type RecordedTimes = z.output<typeof timeFields>;
 
-function checkTimes({ checkIn, checkOut, breakMinutes }: RecordedTimes, context: z.RefinementCtx) {
-  const minutes = spanMinutes({ startsAt: checkIn, endsAt: checkOut });
+function checkTimes(times: RecordedTimes, context: z.RefinementCtx) {
+  const minutes = spanMinutes(recordedSpan(times));
   if (minutes <= 0) {
     context.addIssue(failing({ code: 'not_after_start' }, 'checkOut'));
   } else if (minutes > MINUTES_PER_DAY) {
     context.addIssue(failing({ code: 'over_a_day' }, 'checkOut'));
-  } else if (breakMinutes >= minutes) {
+  } else if (times.breakMinutes >= minutes) {
     context.addIssue(failing({ code: 'break_too_long' }, 'breakMinutes'));
   }
 }

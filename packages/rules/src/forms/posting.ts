@@ -7,8 +7,7 @@ import {
   requiredBreakMinutes,
   spanOf,
 } from '../shift-time.ts';
-import { CATEGORIES } from '../vocabulary.ts';
-import { AUTO_CONFIRM_MODES } from './crew.ts';
+import { AUTO_CONFIRM_MODES, CATEGORIES } from '../vocabulary.ts';
 import {
   blankable,
   day,

@@ -2,16 +2,15 @@ import { addMs, MINUTE_MS } from '@single-shift/rules';
 import type { Selectable } from 'kysely';
 import type { Tables } from '../../platform/db/tables.ts';
 import { newId } from '../../platform/ids.ts';
-import { invalidField, refused } from '../../platform/problem.ts';
+import { refused } from '../../platform/problem.ts';
 import type { Vault } from '../../platform/vault.ts';
 import type { Tx } from '../../platform/write.ts';
 import { hashRecoveryCode, isRecoveryCode, stepOfCode } from './one-time-codes.ts';
+import { wrongCode } from './wrong-secret.ts';
 
 const SETUP_LIFETIME_MS = 60 * MINUTE_MS;
 
 type Authenticator = Selectable<Tables['authenticators']>;
-
-const wrongCode = () => invalidField('code', { code: 'wrong_code' });
 
 // Each of these expects the member of staff to be locked.
 

@@ -5,9 +5,10 @@ import { write } from '../../platform/write.ts';
 import { notify } from '../notifications/index.ts';
 import { hashNewPassword } from './new-password.ts';
 import { endOtherSessions } from './sessions.ts';
-import { askForPassword, lockIfSamePassword, wrongPassword } from './sign-in.ts';
+import { askForPassword, lockIfSamePassword } from './sign-in.ts';
 import { staffWithPassword } from './staff-sign-in.ts';
 import { readStaff } from './staff-view.ts';
+import { wrongPassword } from './wrong-secret.ts';
 
 /** Every other phone is signed out, and the worker is told in case it was not them. */
 export async function changePassword(

@@ -6,7 +6,7 @@ import { staffSessionRoutes } from './staff-session-routes.ts';
 import { workerRoutes } from './worker-routes.ts';
 
 export { eraseAccount, findAccount, lockAccount, readAccount } from './accounts.ts';
-export { findCaller } from './sessions.ts';
+export { findCaller } from './find-caller.ts';
 export { askForPassword, lockIfSamePassword } from './sign-in.ts';
 export { signUp } from './sign-up.ts';
 export { addApiToken, addStaff, resetAuthenticator } from './staff-accounts.ts';

@@ -1,10 +1,8 @@
-import { randomInt } from 'node:crypto';
 import { addMs, MINUTE_MS, RESET_CODE_DIGITS } from '@single-shift/rules';
 import { spendAttempt } from '../../platform/attempts.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Job } from '../../platform/feature.ts';
-import { invalidField } from '../../platform/problem.ts';
-import { hashPassword, verifyPassword } from '../../platform/secrets.ts';
+import { hashPassword, newDigits, verifyPassword } from '../../platform/secrets.ts';
 import { write } from '../../platform/write.ts';
 import { sendMail } from '../notifications/index.ts';
 import { findAccount, lockAccount } from './accounts.ts';
@@ -13,14 +11,13 @@ import { CODE_LIFETIME_MINUTES, wordResetMail } from './reset-mail.ts';
 import { endSessions, startWorkerSession } from './sessions.ts';
 import type { Credentials } from './sign-in.ts';
 import { forgiveGuesses, throttled } from './throttle.ts';
+import { wrongCode } from './wrong-secret.ts';
 
 const REQUESTS_PER_WINDOW = 3;
 
-const wrongCode = () => invalidField('code', { code: 'wrong_code' });
-
 /** Replaces any earlier code. Only its hash is kept. */
 export async function issueResetCode(context: Context, workerId: string) {
-  const code = String(randomInt(10 ** RESET_CODE_DIGITS)).padStart(RESET_CODE_DIGITS, '0');
+  const code = newDigits(RESET_CODE_DIGITS);
   const expiresAt = addMs(context.now, CODE_LIFETIME_MINUTES * MINUTE_MS);
   const stored = {
     codeHash: await hashPassword(code),

@@ -1,19 +1,15 @@
 import type { Context, WorkerActor } from '../../platform/context.ts';
-import { failed, invalidField } from '../../platform/problem.ts';
 import { verifyPassword } from '../../platform/secrets.ts';
 import { type Tx, write } from '../../platform/write.ts';
 import { findAccount, readAccount } from './accounts.ts';
 import { startWorkerSession } from './sessions.ts';
 import { type Guess, throttled } from './throttle.ts';
+import { wrongCredentials, wrongPassword } from './wrong-secret.ts';
 
 export interface Credentials {
   email: string;
   password: string;
 }
-
-export const wrongCredentials = () => failed({ code: 'invalid_credentials' });
-
-export const wrongPassword = () => invalidField('password', { code: 'wrong_password' });
 
 export const withPassword = <Account extends { id: string; passwordHash: string | null }>(
   context: Context,

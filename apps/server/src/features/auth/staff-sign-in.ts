@@ -9,8 +9,9 @@ import {
 } from './authenticators.ts';
 import { isRecoveryCode, newRecoveryCodes, newTotpSecret } from './one-time-codes.ts';
 import { endSessions, startStaffSession } from './sessions.ts';
-import { type Credentials, withPassword, wrongCredentials } from './sign-in.ts';
+import { type Credentials, withPassword } from './sign-in.ts';
 import { throttledCode } from './throttle.ts';
+import { wrongCredentials } from './wrong-secret.ts';
 
 // No session exists until every factor is proved, so each step is sent the password again.
 

@@ -1,9 +1,9 @@
 import { REPORT_KINDS } from '@single-shift/rules';
 import { z } from 'zod';
 import type { Context, WorkerActor } from '../../platform/context.ts';
-import type { Db } from '../../platform/db/tables.ts';
 import { notFound } from '../../platform/problem.ts';
 import type { Tx } from '../../platform/write.ts';
+import { applicationIdsOf } from '../shifts/index.ts';
 
 export const ownFeedbackSchema = z
   .object({
@@ -20,15 +20,12 @@ export const ownFeedbackSchema = z
   })
   .meta({ id: 'OwnFeedback' });
 
-const applicationsOf = (db: Db, workerId: string) =>
-  db.selectFrom('applications').select('id').where('workerId', '=', workerId);
-
 /** What a worker has said of one shift, or of them all. */
 export async function readOwnFeedback(
   { db, vault, actor }: Context<WorkerActor>,
   applicationId?: string,
 ) {
-  let own = applicationsOf(db, actor.id);
+  let own = applicationIdsOf(db, actor.id);
   if (applicationId) {
     own = own.where('id', '=', applicationId);
     await own.executeTakeFirstOrThrow(notFound);
@@ -55,6 +52,6 @@ export async function eraseFeedback({ db }: Tx, workerId: string): Promise<void>
   await db.deleteFrom('shiftFeedback').where('workerId', '=', workerId).execute();
   await db
     .deleteFrom('privateReports')
-    .where('applicationId', 'in', applicationsOf(db, workerId))
+    .where('applicationId', 'in', applicationIdsOf(db, workerId))
     .execute();
 }

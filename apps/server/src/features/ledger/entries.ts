@@ -1,4 +1,4 @@
-import { type Day, fullName, type RecordedTimes } from '@single-shift/rules';
+import { type Day, fullName, PAY_LINES, type RecordedTimes } from '@single-shift/rules';
 import { type Expression, sql } from 'kysely';
 import { z } from 'zod';
 import { newId } from '../../platform/ids.ts';
@@ -15,10 +15,8 @@ export const payLinesSchema = z.object({
 });
 export type PayLines = z.output<typeof payLinesSchema>;
 
-const LINES = payLinesSchema.keyof().options;
-
 const linesFrom = (yenOf: (line: keyof PayLines) => number): PayLines =>
-  payLinesSchema.parse(Object.fromEntries(LINES.map((line) => [line, yenOf(line)])));
+  payLinesSchema.parse(Object.fromEntries(PAY_LINES.map((line) => [line, yenOf(line)])));
 
 export const NO_PAY = linesFrom(() => 0);
 
@@ -36,7 +34,7 @@ export interface EntryHeading extends Partial<RecordedTimes> {
 }
 
 /** For a query over entries: the total of each line. */
-export const LINE_TOTALS = LINES.map((line) =>
+export const LINE_TOTALS = PAY_LINES.map((line) =>
   sql<number>`coalesce(sum(${sql.ref(line)}), 0)`.as(line),
 );
 
@@ -48,7 +46,7 @@ export const postedPay = ({ db }: Tx, applicationId: string): Promise<PayLines> 
     .executeTakeFirstOrThrow();
 
 export const isSamePay = (a: PayLines, b: PayLines): boolean =>
-  LINES.every((line) => a[line] === b[line]);
+  PAY_LINES.every((line) => a[line] === b[line]);
 
 /**
  * Brings a shift's pay to `due`. Entries never change, so this adds one for the difference, and

@@ -1,13 +1,11 @@
 import { fields, MAX_POSTINGS_IN_ALERT, positionQuery, savedSearchForm } from '@single-shift/rules';
 import { z } from 'zod';
-import { pageSchema } from '../../platform/db/page.ts';
+import { asOnePage, pageSchema } from '../../platform/db/page.ts';
 import { done, emptyReply, idParams, route } from '../../platform/http/route.ts';
 import { postingSchema, readPublishedPostings } from '../shifts/index.ts';
 import { deleteSavedSearch, saveSearch } from './saved-searches/save.ts';
 import { listSavedSearches, readSavedSearch, savedSearchSchema } from './saved-searches/view.ts';
 import { suggestionSchema, suggestShifts } from './suggestions/suggest.ts';
-
-const asOnePage = <Item>(items: Item[]) => ({ items, nextCursor: null });
 
 const postingIds = z
   .string()

@@ -8,9 +8,10 @@ import { videoRoutes } from './videos/routes.ts';
 export { adjustPoints } from './adjust.ts';
 export { erasePoints } from './erase.ts';
 export { exchangeSchema, listOwnExchanges } from './exchanges/view.ts';
-export { balanceOf, readPoints } from './ledger.ts';
+export { balanceOf } from './ledger.ts';
+export { readPoints } from './view.ts';
 export { scheduleQuiz } from './quizzes/schedule.ts';
-export { pointEntrySchema } from './routes.ts';
+export { pointEntrySchema } from './view.ts';
 export { uploadVideo } from './videos/manage.ts';
 
 export const points: Feature = {

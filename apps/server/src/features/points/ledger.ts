@@ -1,5 +1,4 @@
 import type { PointSource } from '@single-shift/rules';
-import { newestFirst, type PageRequest, readPage } from '../../platform/db/page.ts';
 import type { Db } from '../../platform/db/tables.ts';
 import { newId } from '../../platform/ids.ts';
 import { refused } from '../../platform/problem.ts';
@@ -54,13 +53,4 @@ export async function postPoints({ db, now }: Tx, entry: PointEntry): Promise<vo
     .insertInto('pointEntries')
     .values({ id: newId(), ...entry, createdAt: now })
     .execute();
-}
-
-export async function readPoints(db: Db, workerId: string, request: PageRequest) {
-  const entries = db.selectFrom('pointEntries').selectAll().where('workerId', '=', workerId);
-  const [history, balance] = await Promise.all([
-    readPage(entries, newestFirst('id'), request),
-    balanceOf(db, workerId),
-  ]);
-  return { balance, ...history };
 }

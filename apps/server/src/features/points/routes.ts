@@ -1,25 +1,9 @@
-import { POINT_SOURCES, pointAdjustmentForm } from '@single-shift/rules';
-import { z } from 'zod';
-import { FIRST_PAGE, pageQuery, pageSchema } from '../../platform/db/page.ts';
+import { pointAdjustmentForm } from '@single-shift/rules';
+import { FIRST_PAGE, pageQuery } from '../../platform/db/page.ts';
 import { idParams, route } from '../../platform/http/route.ts';
 import { adjustPoints } from './adjust.ts';
-import { readPoints } from './ledger.ts';
 import { readToday, todaySchema } from './today.ts';
-
-export const pointEntrySchema = z
-  .object({
-    id: z.string(),
-    delta: z.int(),
-    source: z.enum(POINT_SOURCES),
-    refId: z.string().nullable(),
-    reason: z.string().nullable(),
-    createdAt: z.date(),
-  })
-  .meta({ id: 'PointEntry' });
-
-const pointsSchema = pageSchema(pointEntrySchema)
-  .extend({ balance: z.int() })
-  .meta({ id: 'Points' });
+import { pointsSchema, readPoints } from './view.ts';
 
 export const balanceRoutes = [
   route({

@@ -1,25 +1,10 @@
-import { audienceForm, CATEGORIES, promotionForm } from '@single-shift/rules';
+import { audienceForm, promotionForm } from '@single-shift/rules';
 import { z } from 'zod';
-import { newestFirst, pageQuery, pageSchema, readPage } from '../../platform/db/page.ts';
-import type { Db } from '../../platform/db/tables.ts';
+import { pageQuery, pageSchema } from '../../platform/db/page.ts';
 import { route } from '../../platform/http/route.ts';
 import { countReach } from './audience.ts';
 import { sendPromotion } from './send.ts';
-
-const promotionSchema = z
-  .object({
-    id: z.string(),
-    title: z.string(),
-    body: z.string(),
-    prefecture: z.string().nullable(),
-    category: z.enum(CATEGORIES).nullable(),
-    createdAt: z.date(),
-    delivered: z.int().describe('How many inboxes it has reached so far.'),
-    finishedAt: z.date().nullable(),
-  })
-  .meta({ id: 'Promotion' });
-
-const selectPromotions = (db: Db) => db.selectFrom('promotions').selectAll();
+import { listPromotions, promotionSchema, readPromotion } from './view.ts';
 
 export const routes = [
   route({
@@ -29,7 +14,7 @@ export const routes = [
     access: 'staff',
     query: pageQuery,
     reply: pageSchema(promotionSchema),
-    handle: ({ db }, { query }) => readPage(selectPromotions(db), newestFirst('id'), query),
+    handle: ({ db }, { query }) => listPromotions(db, query),
   }),
   route({
     method: 'GET',
@@ -49,8 +34,6 @@ export const routes = [
     reply: promotionSchema,
     status: 201,
     handle: async (context, { body }) =>
-      selectPromotions(context.db)
-        .where('id', '=', await sendPromotion(context, body))
-        .executeTakeFirstOrThrow(),
+      readPromotion(context.db, await sendPromotion(context, body)),
   }),
 ];

@@ -1,33 +1,8 @@
 import { fields, minimumWageForm, taxTableForm } from '@single-shift/rules';
 import { z } from 'zod';
-import type { Context } from '../../platform/context.ts';
 import { done, emptyReply, route } from '../../platform/http/route.ts';
-import { listTaxTables } from '../pay/index.ts';
 import { removeMinimumWage, removeTaxTable, saveMinimumWage, saveTaxTable } from './change.ts';
-
-const ratesSchema = z
-  .object({
-    minimumWages: z.array(
-      z.object({ prefecture: z.string(), effectiveFrom: z.string(), hourlyYen: z.int() }),
-    ),
-    taxTables: z.array(
-      z.object({
-        effectiveFrom: z.string(),
-        bands: z.array(z.object({ fromYen: z.int(), taxYen: z.int(), excessPercent: z.number() })),
-      }),
-    ),
-  })
-  .meta({ id: 'Rates' });
-
-const readRates = async ({ db }: Context) => ({
-  minimumWages: await db
-    .selectFrom('minimumWages')
-    .selectAll()
-    .orderBy('prefecture')
-    .orderBy('effectiveFrom', 'desc')
-    .execute(),
-  taxTables: await listTaxTables(db),
-});
+import { ratesSchema, readRates } from './view.ts';
 
 const change = { access: 'admin', reply: emptyReply } as const;
 

@@ -16,7 +16,7 @@ import { cancelRoutes } from './postings/cancel-routes.ts';
 import { staffPostingRoutes } from './postings/staff-routes.ts';
 import { searchRoutes } from './search/routes.ts';
 import { venueRoutes } from './venues/routes.ts';
-import { passOnLapsedOffers } from './waitlist/line.ts';
+import { passOnLapsedOffers } from './waitlist/lapse.ts';
 import { offerJob } from './waitlist/offer.ts';
 import { waitlistRoutes } from './waitlist/routes.ts';
 
@@ -28,10 +28,11 @@ export { confirm } from './applications/confirm.ts';
 export { decline } from './applications/decline.ts';
 export { eraseApplications } from './applications/erase.ts';
 export { forgetApplications } from './applications/forget.ts';
+export { applicationIdsOf } from './applications/ids.ts';
 export { lockApplication, type LockedApplication } from './applications/lock.ts';
 export { checkBooked } from './applications/move.ts';
 export { noticeAbout, shiftSummary } from './applications/notice.ts';
-export { barsApplyingAgain } from './applications/open.ts';
+export { barsApplyingAgain } from './applications/reapplying.ts';
 export { reviseWorker } from './applications/revise-worker.ts';
 export {
   listStaffApplications,
@@ -60,8 +61,9 @@ export {
   readPublishedPostings,
   withPostings,
 } from './postings/view.ts';
-export { findPostings, toMeters } from './search/find.ts';
-export { chordTo } from './search/walk.ts';
+export { findPostings } from './search/find.ts';
+export { toMeters } from './search/distance.ts';
+export { chordTo } from './search/distance.ts';
 export { createVenue } from './venues/create.ts';
 export { joinLine } from './waitlist/line.ts';
 export { listOwnPlaces, ownPlaceSchema } from './waitlist/view.ts';

@@ -97,5 +97,5 @@ const BY_WORKER: Order<{ workerId: string }> = {
 export async function listTrainees(db: Db, sessionId: string, request: PageRequest) {
   const bookings = db.selectFrom('trainingBookings').selectAll().where('sessionId', '=', sessionId);
   const page = await readPage(bookings, BY_WORKER, request);
-  return { ...page, items: await withWorkers(db, page.items) };
+  return withWorkers(db, page);
 }

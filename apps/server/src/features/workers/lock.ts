@@ -5,7 +5,7 @@ import type { Worker } from './profile.ts';
 
 /**
  * Whatever changes a worker's bookings, time or money takes this lock first, so one worker's
- * writes run one at a time. Taking it in id order, and before any posting, rules out deadlock.
+ * writes run one at a time. Taking it in id order, and before any posting, avoids deadlocks.
  */
 export const lockWorkers = ({ db }: Tx, workerIds: string[]): Promise<Worker[]> =>
   db

@@ -9,6 +9,7 @@ import {
 import { z } from 'zod';
 import { attach } from '../../platform/db/attach.ts';
 import { isAnyOf } from '../../platform/db/expressions.ts';
+import type { Page } from '../../platform/db/page.ts';
 import type { Db } from '../../platform/db/tables.ts';
 import type { Tx } from '../../platform/write.ts';
 import { readAccount } from '../auth/index.ts';
@@ -53,10 +54,12 @@ export async function setIdStatus({ db }: Tx, workerId: string, idStatus: IdStat
   await db.updateTable('workers').set({ idStatus }).where('id', '=', workerId).execute();
 }
 
-export const withWorkers = <Row extends { workerId: string }>(db: Db, rows: Row[]) =>
-  attach(
-    rows,
+export const withWorkers = async <Row extends { workerId: string }>(db: Db, page: Page<Row>) => ({
+  ...page,
+  items: await attach(
+    page.items,
     'worker',
     (row) => row.workerId,
     (ids) => db.selectFrom('workers').selectAll().where(isAnyOf('id', ids)).execute(),
-  );
+  ),
+});

@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import { createGunzip, createGzip } from 'node:zlib';
 import tar from 'tar-stream';
 import { z } from 'zod';
-import { OperatorError } from '../config.ts';
+import { OperatorError } from '../operator-error.ts';
 
 // A backup is a gzipped tar, whose checksum covers every byte. Later versions must read this form:
 //

@@ -1,6 +1,5 @@
 import fs from 'node:fs/promises';
 import { sql } from 'kysely';
-import { OperatorError } from '../config.ts';
 import type { Context } from '../context.ts';
 import { batchesOf } from '../db/batches.ts';
 import { storedColumns } from '../db/catalogue.ts';
@@ -9,8 +8,9 @@ import type { Db } from '../db/tables.ts';
 import { writeDurably } from '../durable-file.ts';
 import { bytesIfStored, describeLostFiles, recordedFiles, withFilesKept } from '../files.ts';
 import { keepOtherKey, keyFileIn, readKey, writeKey } from '../keys/key-file.ts';
+import { OperatorError } from '../operator-error.ts';
 import { fingerprintOfKey, readKeyRecord, wrongKey } from '../vault.ts';
-import { archiveOf, entriesOf, type Entry, MANIFEST, type Manifest } from './archive.ts';
+import { archiveOf, entriesOf, type Entry, type Manifest, MANIFEST } from './archive.ts';
 import { hasData } from './has-data.ts';
 
 /** The queue's own tables change with its library, so only what each job is for is saved. */

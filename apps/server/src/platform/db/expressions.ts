@@ -1,3 +1,4 @@
+import type { Day } from '@single-shift/rules';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
 /** Unlike `in`, it takes an empty list, and any number of values as one parameter. */
@@ -22,3 +23,6 @@ export const columnsOf = <Name extends string>(table: string, names: readonly Na
 /** As `Date` writes itself in JSON. */
 export const isoInstant = (column: string) =>
   sql<string>`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+export const dayInJapan = (column: string) =>
+  sql<Day>`(${sql.ref(column)} at time zone 'UTC' + interval '9 hours')::date`;

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
-import { OperatorError } from '../config.ts';
+import { OperatorError } from '../operator-error.ts';
 
 const SQLITE_BUSY = 5;
 

@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
 import { type Migration, Migrator } from 'kysely/migration';
-import { OperatorError } from '../config.ts';
+import { OperatorError } from '../operator-error.ts';
 import type { Db } from './tables.ts';
 
 const FOLDER = path.join(import.meta.dirname, 'migrations');

@@ -44,11 +44,16 @@ export interface Order<Row> {
   keys: (CursorKey<Row> & { column: Expression<unknown> })[];
 }
 
-/** Ids sort by age. */
-export const newestFirst = (idColumn: string): Order<{ id: string }> => ({
-  direction: 'desc',
-  keys: [{ column: sql.ref(idColumn), type: KEY.id, of: (row) => row.id }],
-});
+const byId =
+  (direction: 'asc' | 'desc') =>
+  (idColumn: string): Order<{ id: string }> => ({
+    direction,
+    keys: [{ column: sql.ref(idColumn), type: KEY.id, of: (row) => row.id }],
+  });
+
+// Ids sort by age.
+export const newestFirst = byId('desc');
+export const oldestFirst = byId('asc');
 
 /** By a time, with the id to settle ties. */
 export const byInstant = <Column extends string>(
@@ -114,6 +119,9 @@ export async function readPage<DB, TB extends keyof DB, Row>(
   const rows: Row[] = await limitToPage(query, order, request).execute();
   return toPage(rows, order, request);
 }
+
+/** For a list that is short enough to give whole. */
+export const asOnePage = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
 
 export const mapPage = <Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> => ({
   ...page,

@@ -1,7 +1,7 @@
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { OperatorError } from '../config.ts';
 import type { Log } from '../log.ts';
+import { OperatorError } from '../operator-error.ts';
 import { type Connection, createDb, PARSERS } from './connection.ts';
 
 // Compiling a plan to machine code takes longer than any of our queries run.

@@ -85,3 +85,8 @@ export const done = () => ({});
 const BINARY = { type: 'string', format: 'binary' };
 export const uploadedBytes = z.instanceof(Buffer).meta(BINARY);
 export const fileBytes = z.custom<Buffer | Readable>().meta(BINARY);
+
+/** Makes a browser save the reply. The name is ours, and never a user's text. */
+export function saveAs({ reply }: HttpCall, name: string): void {
+  reply.header('content-disposition', `attachment; filename="${name}"`);
+}

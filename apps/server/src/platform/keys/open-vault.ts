@@ -1,6 +1,7 @@
-import { type Config, OperatorError } from '../config.ts';
+import type { Config } from '../config.ts';
 import type { Services } from '../context.ts';
 import type { Db } from '../db/tables.ts';
+import { OperatorError } from '../operator-error.ts';
 import { createVault, fingerprintOfKey, readKeyRecord, type Vault, wrongKey } from '../vault.ts';
 import { generateKeyFile, keyFileIn, readKey, takeKeyFromBeside } from './key-file.ts';
 

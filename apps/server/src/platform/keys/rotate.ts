@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { OperatorError } from '../config.ts';
 import { type Context, contextFor, type Services } from '../context.ts';
 import type { Column } from '../db/catalogue.ts';
 import type { Db } from '../db/tables.ts';
@@ -12,6 +11,7 @@ import {
   recordedFiles,
 } from '../files.ts';
 import { newId } from '../ids.ts';
+import { OperatorError } from '../operator-error.ts';
 import { newToken } from '../secrets.ts';
 import { createVault, type Vault } from '../vault.ts';
 import { type Tx, write } from '../write.ts';

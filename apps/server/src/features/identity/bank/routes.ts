@@ -1,6 +1,6 @@
 import { bankAccountForm, bankCode, fields } from '@single-shift/rules';
 import { z } from 'zod';
-import { pageSchema } from '../../../platform/db/page.ts';
+import { asOnePage, pageSchema } from '../../../platform/db/page.ts';
 import type { Db } from '../../../platform/db/tables.ts';
 import { idParams, route } from '../../../platform/http/route.ts';
 import { findBanks, findBranches } from './directory.ts';
@@ -29,17 +29,14 @@ export const bankRoutes = [
     ...lookup,
     url: '/banks',
     summary: 'The 30 banks that match best',
-    handle: async (_context, { query }) => ({ items: findBanks(query.q), nextCursor: null }),
+    handle: async (_context, { query }) => asOnePage(findBanks(query.q)),
   }),
   route({
     ...lookup,
     url: '/banks/:code/branches',
     summary: "A bank's 30 branches that match best",
     params: z.object({ code: bankCode }),
-    handle: async (_context, { params, query }) => ({
-      items: findBranches(params.code, query.q),
-      nextCursor: null,
-    }),
+    handle: async (_context, { params, query }) => asOnePage(findBranches(params.code, query.q)),
   }),
   route({
     method: 'GET',

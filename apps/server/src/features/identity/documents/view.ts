@@ -42,5 +42,5 @@ export async function listSubmissions(db: Db, request: PageRequest) {
     byInstant('waiting', 'submittedAt'),
     request,
   );
-  return { ...page, items: await withWorkers(db, page.items) };
+  return withWorkers(db, page);
 }

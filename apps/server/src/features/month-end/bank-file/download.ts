@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream';
 import { type Day, type Originator, sumOf } from '@single-shift/rules';
 import Encoding from 'encoding-japanese';
-import { NIL } from 'uuid';
 import type { Context } from '../../../platform/context.ts';
+import { BEFORE_EVERY_ID } from '../../../platform/ids.ts';
 import { write } from '../../../platform/write.ts';
 import { unsealed } from '../../identity/index.ts';
 import { lockReadyFile } from './settle.ts';
@@ -17,7 +17,7 @@ async function* recordsOf(
   originator: Originator,
 ) {
   yield [headerRecord(originator, file.transferOn)];
-  let [count, totalYen, lastId]: [number, number, string] = [0, 0, NIL];
+  let [count, totalYen, lastId] = [0, 0, BEFORE_EVERY_ID];
   for (;;) {
     // What has been settled since is left out, so that sending the file again repeats nothing.
     const transfers = await context.db

@@ -1,7 +1,14 @@
 import { ACCOUNT_TYPES, LINE_ENDS, originatorForm, reasonForm } from '@single-shift/rules';
 import { z } from 'zod';
 import type { Context } from '../../../platform/context.ts';
-import { done, emptyReply, fileBytes, idParams, route } from '../../../platform/http/route.ts';
+import {
+  done,
+  emptyReply,
+  fileBytes,
+  idParams,
+  route,
+  saveAs,
+} from '../../../platform/http/route.ts';
 import { downloadBankFile } from './download.ts';
 import { readOriginator, saveOriginator } from './originator.ts';
 import { settleBankFile, voidBankFile } from './settle.ts';
@@ -55,7 +62,7 @@ export const bankFileRoutes = [
     replyType: 'text/plain; charset=Shift_JIS',
     async handle(context, { params, http }) {
       const { name, bytes } = await downloadBankFile(context, params.id);
-      http.reply.header('content-disposition', `attachment; filename="${name}"`);
+      saveAs(http, name);
       return bytes;
     },
   }),

@@ -1,10 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import { addMonths, type Day } from '@single-shift/rules';
 import { type Selectable, sql } from 'kysely';
-import { NIL } from 'uuid';
 import type { Context } from '../../../platform/context.ts';
 import type { Db, Tables } from '../../../platform/db/tables.ts';
-import { newId } from '../../../platform/ids.ts';
+import { BEFORE_EVERY_ID, newId } from '../../../platform/ids.ts';
 import { type Tx, write } from '../../../platform/write.ts';
 import { notifyAll } from '../../notifications/index.ts';
 import { fileWaiting, isInNoPayout, openPayouts, waitsForFile } from '../../pay/index.ts';
@@ -18,7 +17,7 @@ type Close = Selectable<Tables['monthCloses']>;
 
 /** Those with pay from this month or before that no payout holds, or with a transfer that waits for a file. */
 export function workersToPay(db: Db, month: Day, after: string | null) {
-  const isNext = sql<boolean>`worker_id > ${after ?? NIL}`;
+  const isNext = sql<boolean>`worker_id > ${after ?? BEFORE_EVERY_ID}`;
   const owed = db
     .selectFrom('earningEntries')
     .select('workerId')

@@ -93,5 +93,5 @@ export async function listLeftOvers(db: Db, month: Day, request: PageRequest) {
     .where('closeId', '=', db.selectFrom('monthCloses').select('id').where('month', '=', month))
     .where((row) => row.exists(stillOwed));
   const page = await readPage(leftOvers, newestFirst('workerId'), request);
-  return { ...page, items: await withWorkers(db, page.items) };
+  return withWorkers(db, page);
 }

@@ -30,7 +30,7 @@ export function listWithoutSex(db: Db, month: Day, request: PageRequest) {
   const workers = db
     .selectFrom('earningEntries')
     .select(['workerId as id', sql<string>`max(worker_name)`.as('name')])
-    .where(isInMonth('workDate', month))
+    .where(isInMonth(sql.ref('workDate'), month))
     .where(ledgerSexOf(sql.ref('earningEntries.workerId')), 'is', null)
     .groupBy('workerId');
   return readPage(workers, newestFirst('workerId'), request);

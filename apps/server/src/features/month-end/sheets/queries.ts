@@ -1,14 +1,16 @@
 import { addMonths, type Day, instantAt, type LedgerSex, PAY_LINES } from '@single-shift/rules';
 import { type Expression, sql } from 'kysely';
+import { dayInJapan } from '../../../platform/db/expressions.ts';
 import type { Db } from '../../../platform/db/tables.ts';
 import { LINE_TOTALS } from '../../ledger/index.ts';
+import { withheldYenOf } from '../../pay/index.ts';
 
-export const isInMonth = (column: string, month: Day) =>
-  sql<boolean>`${sql.ref(column)} >= ${month} and ${sql.ref(column)} < ${addMonths(month, 1)}`;
+export const isInMonth = (day: Expression<Day>, month: Day) =>
+  sql<boolean>`${day} >= ${month} and ${day} < ${addMonths(month, 1)}`;
 
 /** For a query over paid `payouts`. A file is marked paid after the day on which its money moved. */
 export const paidOn = sql<Day>`case when bank_file_id is null
-  then (settled_at at time zone 'UTC' + interval '9 hours')::date else expected_on end`;
+  then ${dayInJapan('settledAt')} else expected_on end`;
 
 /** Labour Standards Regulation, art. 54, makes the ledger state it. */
 export const ledgerSexOf = (workerId: Expression<string>) =>
@@ -31,7 +33,7 @@ function shiftsOf(db: Db, month: Day) {
       total('amountYen').as('amountYen'),
     ])
     .select(sql<string>`(array_agg(worker_name order by id desc))[1]`.as('workerName'))
-    .where(isInMonth('workDate', month))
+    .where(isInMonth(sql.ref('workDate'), month))
     .groupBy(['applicationId', 'workerId', 'employerId', 'workDate'])
     .having(total('amountYen'), '<>', 0);
   return db
@@ -46,9 +48,7 @@ const withVenues = (db: Db, month: Day) =>
     .innerJoin('postings', 'postings.id', 'postingId')
     .innerJoin('venues', 'venues.id', 'venueId');
 
-const withheld = sql<number>`coalesce(sum((
-  select sum(line.tax_yen) from payout_taxes line join payouts on payouts.id = payout_id
-  where line.application_id = earned.application_id and payouts.status <> 'failed')), 0)::bigint`;
+const withheld = sql<number>`coalesce(sum(${withheldYenOf(sql.ref('earned.applicationId'))}), 0)::bigint`;
 
 const PAY_TOTALS = [...PAY_LINES, 'amountYen' as const].map((line) =>
   total(`earned.${line}`).as(line),
@@ -124,7 +124,7 @@ export const taxRows = (db: Db, month: Day) =>
     .select([total('taxableYen').as('taxableYen'), total('line.taxYen').as('taxYen')])
     .where('status', '=', 'paid')
     .where('settledAt', '>=', instantAt(month))
-    .where(sql<boolean>`${paidOn} >= ${month} and ${paidOn} < ${addMonths(month, 1)}`)
+    .where(isInMonth(paidOn, month))
     .groupBy(['employers.id', 'workerId', 'paidOn'])
     .orderBy('employers.name')
     .orderBy('paidOn');

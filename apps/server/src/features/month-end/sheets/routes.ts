@@ -1,11 +1,18 @@
 import { LANGUAGES, LEDGER_SEXES, MONTHLY_SHEETS } from '@single-shift/rules';
 import { z } from 'zod';
-import { pageQuery, pageSchema } from '../../../platform/db/page.ts';
-import { done, emptyReply, fileBytes, idParams, route } from '../../../platform/http/route.ts';
+import { asOnePage, pageQuery, pageSchema } from '../../../platform/db/page.ts';
+import {
+  done,
+  emptyReply,
+  fileBytes,
+  idParams,
+  route,
+  saveAs,
+} from '../../../platform/http/route.ts';
 import { monthParams } from '../close/routes.ts';
+import { writeSheet } from './csv.ts';
 import { listWithoutSex, recordSex } from './ledger-sex.ts';
 import { listStatements, statementSchema } from './statements.ts';
-import { writeSheet } from './write.ts';
 
 export const sheetRoutes = [
   route({
@@ -19,10 +26,7 @@ export const sheetRoutes = [
     replyType: 'text/csv; charset=utf-8',
     async handle(context, { params: { month, sheet }, query, http }) {
       const csv = await writeSheet({ ...context, ...query }, month, sheet);
-      http.reply.header(
-        'content-disposition',
-        `attachment; filename="${sheet}-${month.slice(0, 7)}.csv"`,
-      );
+      saveAs(http, `${sheet}-${month.slice(0, 7)}.csv`);
       return csv;
     },
   }),
@@ -52,9 +56,6 @@ export const sheetRoutes = [
     summary: "The worker's pay and tax by year and employer",
     access: 'worker',
     reply: pageSchema(statementSchema),
-    handle: async ({ db, actor }) => ({
-      items: await listStatements(db, actor.id),
-      nextCursor: null,
-    }),
+    handle: ({ db, actor }) => listStatements(db, actor.id).then(asOnePage),
   }),
 ];

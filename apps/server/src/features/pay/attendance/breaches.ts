@@ -1,4 +1,10 @@
-import { BREACHES, breachesOf, type RecordedTimes, spanMinutes } from '@single-shift/rules';
+import {
+  BREACHES,
+  breachesOf,
+  recordedSpan,
+  type RecordedTimes,
+  spanMinutes,
+} from '@single-shift/rules';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { newestFirst, type PageRequest, readPage } from '../../../platform/db/page.ts';
@@ -17,8 +23,7 @@ export async function countHours(
   { worker, posting }: LockedApplication,
   times: RecordedTimes,
 ) {
-  const workedMinutes =
-    spanMinutes({ startsAt: times.checkIn, endsAt: times.checkOut }) - times.breakMinutes;
+  const workedMinutes = spanMinutes(recordedSpan(times)) - times.breakMinutes;
   await recountShift(tx, worker.id, posting.id, workedMinutes);
   return breachesOf(worker, posting, times, await scheduleAround(tx.db, worker, posting.date));
 }

@@ -1,10 +1,8 @@
-import { addMs, MINUTE_MS, overlaps, type RecordedTimes } from '@single-shift/rules';
+import { addMs, MINUTE_MS, overlaps, recordedSpan, type RecordedTimes } from '@single-shift/rules';
 import { invalidField } from '../../../platform/problem.ts';
 import type { Tx } from '../../../platform/write.ts';
 import type { LockedApplication } from '../../shifts/index.ts';
 import { attendancesAround } from './nearby.ts';
-
-const spanOf = ({ checkIn, checkOut }: RecordedTimes) => ({ startsAt: checkIn, endsAt: checkOut });
 
 /** Catches a mistyped date, and minutes that are not yet worked or would be paid for twice. */
 export async function checkTimes(
@@ -12,7 +10,7 @@ export async function checkTimes(
   application: LockedApplication,
   times: RecordedTimes,
 ) {
-  if (!overlaps(spanOf(times), application))
+  if (!overlaps(recordedSpan(times), application))
     throw invalidField('checkIn', { code: 'outside_shift' });
   // The minute that has begun is paid whole.
   if (times.checkOut >= addMs(now, MINUTE_MS))
@@ -21,7 +19,7 @@ export async function checkTimes(
   const others = await attendancesAround(db, [application.workerId], application.posting.date, 3)
     .where('applicationId', '<>', application.id)
     .execute();
-  const clash = others.find((other) => overlaps(spanOf(times), spanOf(other)));
+  const clash = others.find((other) => overlaps(recordedSpan(times), recordedSpan(other)));
   if (clash) {
     throw invalidField(clash.checkIn < times.checkIn ? 'checkIn' : 'checkOut', {
       code: 'overlaps_other_work',

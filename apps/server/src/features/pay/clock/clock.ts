@@ -1,17 +1,12 @@
 import {
   addMs,
-  clockedSpan,
-  type Clocking,
   type ClockInput,
   type ManualClock,
-  matchesPlan,
   MINUTE_MS,
   takesClocking,
 } from '@single-shift/rules';
 import type { Context, WorkerActor } from '../../../platform/context.ts';
-import type { Db } from '../../../platform/db/tables.ts';
-import type { Job } from '../../../platform/feature.ts';
-import { invalidField, Problem, refused } from '../../../platform/problem.ts';
+import { invalidField, refused } from '../../../platform/problem.ts';
 import { type Tx, write } from '../../../platform/write.ts';
 import { readAgency } from '../../agency/index.ts';
 import {
@@ -20,45 +15,14 @@ import {
   type LockedApplication,
   recordAcceptance,
 } from '../../shifts/index.ts';
-import { approveLocked } from '../attendance/approve.ts';
+import { autoApproveJob } from './auto-approve.ts';
 import { checkClockCode, countCodeTry } from './code.ts';
+import { readClocking } from './read.ts';
 
 /** A clock-out this soon after the clock-in is the same scan again. */
 const SAME_SCAN_MS = 5 * MINUTE_MS;
 
 const COLUMNS = { in: 'clockedInAt', out: 'clockedOutAt' } as const;
-
-const readClocking = async (db: Db, applicationId: string): Promise<Clocking> =>
-  (await db
-    .selectFrom('clockings')
-    .select(['clockedInAt', 'clockedOutAt'])
-    .where('applicationId', '=', applicationId)
-    .executeTakeFirst()) ?? { clockedInAt: null, clockedOutAt: null };
-
-/** Lets "paid today" hold on a Saturday night, when nobody is in the office. */
-export const autoApproveJob: Job = {
-  name: 'approve as planned',
-  async run(context, applicationId) {
-    await write(context, 'attendance.approve', async (tx) => {
-      const application = await lockApplication(tx, applicationId);
-      const clocking = await readClocking(tx.db, applicationId);
-      if (application.status !== 'confirmed' || !matchesPlan(application, clocking))
-        return applicationId;
-      const { checkOut } = clockedSpan(application, clocking);
-      const { startsAt: checkIn, breakMinutes } = application.posting;
-      return approveLocked(tx, application, {
-        checkIn,
-        checkOut,
-        breakMinutes,
-        extraYen: null,
-        reason: null,
-      });
-    }).catch((error: unknown) => {
-      // What a rule refuses is left on the roster for a coordinator.
-      if (!(error instanceof Problem)) throw error;
-    });
-  },
-};
 
 async function stamp(tx: Tx, application: LockedApplication, direction: 'in' | 'out', at: Date) {
   const { id: applicationId } = application;

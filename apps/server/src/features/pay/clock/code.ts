@@ -1,8 +1,8 @@
-import { randomInt } from 'node:crypto';
 import { CLOCK_CODE_DIGITS } from '@single-shift/rules';
 import { spendAttempt } from '../../../platform/attempts.ts';
 import type { Context, WorkerActor } from '../../../platform/context.ts';
 import { invalidField } from '../../../platform/problem.ts';
+import { newDigits } from '../../../platform/secrets.ts';
 import { type Tx, write } from '../../../platform/write.ts';
 import { readPublishedPosting } from '../../shifts/index.ts';
 
@@ -12,7 +12,7 @@ const TRIES_PER_WINDOW = 10;
 export async function issueClockCode(context: Context, postingId: string) {
   await write(context, 'posting.show_clock_code', async ({ db }) => {
     await readPublishedPosting(db, postingId);
-    const code = String(randomInt(10 ** CLOCK_CODE_DIGITS)).padStart(CLOCK_CODE_DIGITS, '0');
+    const code = newDigits(CLOCK_CODE_DIGITS);
     await db
       .insertInto('clockCodes')
       .values({ postingId, code })

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import type { Tx } from '../../../platform/write.ts';
+import { applicationIdsOf } from '../../shifts/index.ts';
 
 /** The times that were claimed belong to the wage record. What was typed about them does not. */
 export async function eraseDisputeWords({ db }: Tx, workerId: string): Promise<void> {
-  const own = db.selectFrom('applications').select('id').where('workerId', '=', workerId);
+  const own = applicationIdsOf(db, workerId);
   await db
     .updateTable('hourDisputes')
     .set({ reason: '', answer: sql`left(answer, 0)` })

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { isAnyOf } from '../../../platform/db/expressions.ts';
-import { mapPage, newestFirst, type PageRequest, readPage } from '../../../platform/db/page.ts';
+import { mapPage, oldestFirst, type PageRequest, readPage } from '../../../platform/db/page.ts';
 import type { Db } from '../../../platform/db/tables.ts';
 import { staffApplicationSchema, withStaffApplications } from '../../shifts/index.ts';
 
@@ -31,10 +31,7 @@ export const disputesOf = (db: Db, applicationIds: string[]) =>
 
 export async function listOpenDisputes(db: Db, request: PageRequest) {
   const open = db.selectFrom('hourDisputes').selectAll().where('status', '=', sql.lit('open'));
-  const page = await withStaffApplications(
-    db,
-    await readPage(open, { ...newestFirst('id'), direction: 'asc' }, request),
-  );
+  const page = await withStaffApplications(db, await readPage(open, oldestFirst('id'), request));
   const recorded = await db
     .selectFrom('attendances')
     .selectAll()

@@ -1,5 +1,5 @@
 import { awaitingConsentYen, PAY_STATUSES, payStatusOf, sumOf } from '@single-shift/rules';
-import { type InferResult, sql } from 'kysely';
+import { type Expression, type InferResult, sql } from 'kysely';
 import { z } from 'zod';
 import { isAnyOf } from '../../../platform/db/expressions.ts';
 import type { Db } from '../../../platform/db/tables.ts';
@@ -57,9 +57,9 @@ function standingOf(entries: Entry[]) {
   };
 }
 
-const withheldYen = sql<number>`(
+export const withheldYenOf = (applicationId: Expression<string>) => sql<number>`(
   select coalesce(sum(line.tax_yen), 0) from payout_taxes line join payouts on payouts.id = payout_id
-  where line.application_id = totals.application_id and payouts.status <> 'failed')`;
+  where line.application_id = ${applicationId} and payouts.status <> 'failed')`;
 
 /** An approval that was taken back before any of it was paid leaves no payslip. */
 export async function readPayslips(db: Db, applicationIds: string[]) {
@@ -75,7 +75,8 @@ export async function readPayslips(db: Db, applicationIds: string[]) {
       .leftJoin('attendances', 'attendances.applicationId', 'totals.applicationId')
       .selectAll('totals')
       .select(['checkIn', 'checkOut', 'breakMinutes', 'approvedAt'])
-      .select(['workedMinutes', 'nightMinutes', 'overtimeMinutes', withheldYen.as('withheldYen')])
+      .select(['workedMinutes', 'nightMinutes', 'overtimeMinutes'])
+      .select(withheldYenOf(sql.ref('totals.applicationId')).as('withheldYen'))
       .execute(),
     entriesWithPayout(db).where(isWanted).execute(),
   ]);

@@ -1,6 +1,7 @@
 import { dailyTableEnd, dailyTaxYen, type Day, sumOf } from '@single-shift/rules';
 import { isAnyOf } from '../../../platform/db/expressions.ts';
 import type { Db } from '../../../platform/db/tables.ts';
+import { bandsOn } from './bands.ts';
 import { workDaysFor } from './employment.ts';
 
 /** Tax is withheld for each day's work for each employer. */
@@ -29,19 +30,6 @@ export const unitOf = (unit: TaxUnit): string => `${jobOf(unit)} ${unit.workDate
 const distinct = (units: TaxUnit[], field: keyof TaxUnit) => [
   ...new Set(units.map((unit) => unit[field])),
 ];
-
-const bandsOn = (db: Db, day: Day) =>
-  db
-    .selectFrom('taxBands')
-    .select(['fromYen', 'taxYen', 'excessRate'])
-    .where('effectiveFrom', '=', (query) =>
-      query
-        .selectFrom('taxBands')
-        .select((bands) => bands.fn.max('effectiveFrom').as('latest'))
-        .where('effectiveFrom', '<=', day),
-    )
-    .orderBy('fromYen')
-    .execute();
 
 const linesAlreadyPaid = (db: Db, units: TaxUnit[]) =>
   db

@@ -36,5 +36,5 @@ export async function listTaxWarnings({ db, now }: Context, request: PageRequest
     .where('dailyTableEndsOn', '<=', addDays(today, WARNING_DAYS))
     .where('lastWorkedOn', '>=', addDays(addMonths(today, -1), -1));
   const page = await readPage(runs, BY_END, request);
-  return { ...page, items: await withWorkers(db, page.items) };
+  return withWorkers(db, page);
 }

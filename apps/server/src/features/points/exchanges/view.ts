@@ -5,6 +5,7 @@ import type { Context, WorkerActor } from '../../../platform/context.ts';
 import {
   mapPage,
   newestFirst,
+  oldestFirst,
   pageQuery,
   type PageRequest,
   readPage,
@@ -70,6 +71,6 @@ export const readStaffExchange = (db: Db, id: string) =>
 /** Those that wait come oldest first. */
 export function listStaffExchanges(db: Db, { status, ...request }: z.output<typeof exchangeQuery>) {
   const exchanges = status ? selectForStaff(db).where('status', '=', status) : selectForStaff(db);
-  const direction = status === 'pending' ? 'asc' : 'desc';
-  return readPage(exchanges, { ...newestFirst('id'), direction }, request);
+  const order = status === 'pending' ? oldestFirst : newestFirst;
+  return readPage(exchanges, order('id'), request);
 }

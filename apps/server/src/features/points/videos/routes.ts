@@ -1,10 +1,10 @@
 import { MAX_VIDEO_MEGABYTES, videoForm } from '@single-shift/rules';
-import { newestFirst, pageQuery, pageSchema, readPage } from '../../../platform/db/page.ts';
+import { pageQuery, pageSchema } from '../../../platform/db/page.ts';
 import { answerRange } from '../../../platform/http/byte-range.ts';
 import { fileBytes, idParams, route, uploadedBytes } from '../../../platform/http/route.ts';
 import { readToday, todaySchema } from '../today.ts';
 import { retireVideo, uploadVideo } from './manage.ts';
-import { readOfferedVideo, readVideo, selectVideos, videoSchema } from './view.ts';
+import { listVideos, readOfferedVideo, readVideo, videoSchema } from './view.ts';
 import { completeVideo, startVideo } from './watch.ts';
 
 const watching = {
@@ -50,7 +50,7 @@ export const videoRoutes = [
     access: 'staff',
     query: pageQuery,
     reply: pageSchema(videoSchema),
-    handle: ({ db }, { query }) => readPage(selectVideos(db), newestFirst('id'), query),
+    handle: ({ db }, { query }) => listVideos(db, query),
   }),
   route({
     method: 'POST',

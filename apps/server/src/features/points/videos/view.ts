@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { newestFirst, type PageRequest, readPage } from '../../../platform/db/page.ts';
 import type { Db } from '../../../platform/db/tables.ts';
 import { notFound } from '../../../platform/problem.ts';
 
@@ -19,6 +20,9 @@ export const selectVideos = (db: Db) =>
     .selectFrom('videos')
     .selectAll('videos')
     .select(sql<string>`'/videos/' || videos.id || '/file.mp4'`.as('url'));
+
+export const listVideos = (db: Db, request: PageRequest) =>
+  readPage(selectVideos(db), newestFirst('id'), request);
 
 export const readVideo = (db: Db, id: string) =>
   selectVideos(db).where('id', '=', id).executeTakeFirstOrThrow(notFound);

@@ -10,7 +10,8 @@ import { readPublishedPosting } from '../postings/view.ts';
 import { takeOutOfLine } from '../waitlist/line.ts';
 import { admitApplication } from './admit.ts';
 import { confirmLocked } from './confirm.ts';
-import { checkNotDeclined, openApplication } from './open.ts';
+import { openApplication } from './open.ts';
+import { checkNotDeclined } from './reapplying.ts';
 
 function writeApplication(context: Context<WorkerActor>, postingId: string): Promise<string> {
   return write(context, 'application.apply', async (tx) => {

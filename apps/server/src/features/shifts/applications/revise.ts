@@ -1,5 +1,4 @@
 import {
-  ACTIVE_STATUSES,
   changesBetween,
   fullName,
   lowersPay,
@@ -9,13 +8,13 @@ import {
 } from '@single-shift/rules';
 import { isAnyOf } from '../../../platform/db/expressions.ts';
 import { refused } from '../../../platform/problem.ts';
-import { StaleRead, type Tx } from '../../../platform/write.ts';
+import type { Tx } from '../../../platform/write.ts';
 import { notify } from '../../notifications/index.ts';
 import { holdShift, scheduleAround } from '../../schedule/index.ts';
-import { lockWorkers } from '../../workers/index.ts';
 import { type Posting, withPostings } from '../postings/view.ts';
-import { keepSlotsForLine, offersOn, recallOffers } from '../waitlist/offer.ts';
+import { keepSlotsForLine, recallOffers } from '../waitlist/offer.ts';
 import { expiryOf } from './expiry.ts';
+import { lockHolders } from './lock-holders.ts';
 import type { LockedApplication } from './lock.ts';
 import { noticeAbout } from './notice.ts';
 import { acceptedConditions, issueTerms } from './terms.ts';
@@ -37,42 +36,6 @@ export async function revisePostings(tx: Tx, postingIds: string[], change: () =>
     await carryThrough(tx, application, posting);
   }
   for (const id of postingIds) await keepSlotsForLine(tx, id);
-}
-
-/** Workers are locked before postings, so someone may apply in between. Then we start again. */
-export async function lockHolders(tx: Tx, postingIds: string[]): Promise<LockedApplication[]> {
-  const { db } = tx;
-  const active = db
-    .selectFrom('applications')
-    .where(isAnyOf('postingId', postingIds))
-    .where('status', 'in', ACTIVE_STATUSES);
-
-  const expected = [
-    ...(await active.select('workerId').execute()),
-    ...(await offersOn(db, postingIds).execute()),
-  ];
-  const locked = await lockWorkers(
-    tx,
-    expected.map((application) => application.workerId),
-  );
-  await db
-    .selectFrom('postings')
-    .select('id')
-    .where(isAnyOf('id', postingIds))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-
-  const workers = new Map(locked.map((worker) => [worker.id, worker]));
-  const applications = await withPostings(
-    db,
-    await active.selectAll().orderBy('workerId').execute(),
-  );
-  return applications.map((application) => {
-    const worker = workers.get(application.workerId);
-    if (!worker) throw new StaleRead();
-    return { ...application, worker };
-  });
 }
 
 async function carryThrough(tx: Tx, application: LockedApplication, posting: Posting) {

@@ -1,5 +1,6 @@
 import { type Conditions, fullName, type Terms, termsSchema } from '@single-shift/rules';
 import { type Expression, sql } from 'kysely';
+import { dayInJapan } from '../../../platform/db/expressions.ts';
 import type { Tx } from '../../../platform/write.ts';
 import { readAgency } from '../../agency/index.ts';
 import type { Posting } from '../postings/view.ts';
@@ -41,7 +42,7 @@ export const currentTermsOf = (applicationId: Expression<string>) =>
 export const conditionsOf = (applicationId: Expression<string>) =>
   sql<Conditions[]>`(
     select coalesce(jsonb_agg(particulars || jsonb_build_object('version', version, 'terms', terms,
-      'issuedOn', (issued_at at time zone 'UTC' + interval '9 hours')::date) order by version), '[]')
+      'issuedOn', ${dayInJapan('issuedAt')}) order by version), '[]')
     from booking_terms where application_id = ${applicationId})`;
 
 /** The version that binds: the last whose time and place the worker agreed to. */

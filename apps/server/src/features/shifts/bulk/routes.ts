@@ -1,5 +1,5 @@
 import { copyForm, templateForm } from '@single-shift/rules';
-import { pageQuery, pageSchema } from '../../../platform/db/page.ts';
+import { asOnePage, pageQuery, pageSchema } from '../../../platform/db/page.ts';
 import { done, emptyReply, idParams, route } from '../../../platform/http/route.ts';
 import { copyPosting, copySchema } from './copy.ts';
 import {
@@ -20,10 +20,7 @@ export const bulkRoutes = [
     body: copyForm,
     reply: pageSchema(copySchema),
     status: 201,
-    handle: async (context, { params, body }) => ({
-      items: await copyPosting(context, params.id, body),
-      nextCursor: null,
-    }),
+    handle: (context, { params, body }) => copyPosting(context, params.id, body).then(asOnePage),
   }),
   route({
     method: 'GET',

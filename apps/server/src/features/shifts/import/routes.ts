@@ -1,6 +1,6 @@
 import { fields, IMPORT_FIELDS, IMPORT_LIMITS, LANGUAGES } from '@single-shift/rules';
 import { z } from 'zod';
-import { fileBytes, route, uploadedBytes } from '../../../platform/http/route.ts';
+import { fileBytes, route, saveAs, uploadedBytes } from '../../../platform/http/route.ts';
 import { blankFile } from './blank-file.ts';
 import { importPostings, previewImport } from './import.ts';
 import { reportSchema } from './report.ts';
@@ -48,7 +48,7 @@ export const importRoutes = [
     reply: fileBytes,
     replyType: 'text/csv; charset=utf-8',
     async handle({ now }, { query, http }) {
-      http.reply.header('content-disposition', 'attachment; filename="postings.csv"');
+      saveAs(http, 'postings.csv');
       return blankFile(now, query.language);
     },
   }),

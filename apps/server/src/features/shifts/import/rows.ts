@@ -7,10 +7,10 @@ import {
   postingForm,
   type PostingInput,
 } from '@single-shift/rules';
-import { NIL } from 'uuid';
 import type { Context } from '../../../platform/context.ts';
 import { isAnyOf } from '../../../platform/db/expressions.ts';
 import type { Db } from '../../../platform/db/tables.ts';
+import { NO_ID } from '../../../platform/ids.ts';
 import { mapInTurns } from '../../../platform/in-turns.ts';
 import { digest } from '../../../platform/secrets.ts';
 import { contentOf } from '../bulk/details.ts';
@@ -50,7 +50,7 @@ function readPosting(cells: Cells, findVenues: FindVenues, language: Language): 
   if (namesake) errors.push({ field: 'venue', code: 'ambiguous_venue' });
 
   // The form runs even after an error, so that one preview shows all that is wrong with the row.
-  const values: Record<string, unknown> = { venueId: venue?.id ?? NIL, breakMinutes: 0 };
+  const values: Record<string, unknown> = { venueId: venue?.id ?? NO_ID, breakMinutes: 0 };
   for (const field of IMPORT_FIELDS) {
     const reading = readCell(field, cells, language);
     if ('problem' in reading) errors.push({ field, ...reading.problem });

@@ -4,9 +4,9 @@ import { newId } from '../../../platform/ids.ts';
 import { notFound, refused } from '../../../platform/problem.ts';
 import { type Tx, write } from '../../../platform/write.ts';
 import { notify } from '../../notifications/index.ts';
+import { lockHolders } from '../applications/lock-holders.ts';
 import { lockApplication, type LockedApplication } from '../applications/lock.ts';
 import { noticeAbout } from '../applications/notice.ts';
-import { lockHolders } from '../applications/revise.ts';
 
 /** Far more than a shift needs, and too few to flood the office with. */
 const MOST_FROM_A_WORKER = 200;

@@ -4,6 +4,7 @@ import type { Context, WorkerActor } from '../../../platform/context.ts';
 import { newestFirst, type PageRequest, readPage } from '../../../platform/db/page.ts';
 import type { Db } from '../../../platform/db/tables.ts';
 import { notFound } from '../../../platform/problem.ts';
+import { applicationIdsOf } from '../applications/ids.ts';
 import { staffApplicationSchema, withStaffApplications } from '../applications/staff-view.ts';
 
 export const messageSchema = z
@@ -47,7 +48,7 @@ export async function readThread(
 }
 
 export function listOwnMessages({ db, actor }: Context<WorkerActor>, request: PageRequest) {
-  const own = db.selectFrom('applications').select('id').where('workerId', '=', actor.id);
+  const own = applicationIdsOf(db, actor.id);
   return readPage(selectMessages(db).where('applicationId', 'in', own), newestFirst('id'), request);
 }
 

@@ -1,7 +1,8 @@
 import { headCountForm, postingCancellationForm } from '@single-shift/rules';
-import { pageSchema } from '../../../platform/db/page.ts';
+import { asOnePage, pageSchema } from '../../../platform/db/page.ts';
 import { idParams, route } from '../../../platform/http/route.ts';
-import { cancelPosting, cutHeadCount, holderSchema, listHolders } from './cancel.ts';
+import { cancelPosting, cutHeadCount } from './cancel.ts';
+import { holderSchema, listHolders } from './holders.ts';
 import { readStaffPosting, staffPostingSchema } from './staff-view.ts';
 
 const cancellation = {
@@ -19,10 +20,7 @@ export const cancelRoutes = [
     access: 'staff',
     params: idParams,
     reply: pageSchema(holderSchema),
-    handle: async ({ db }, { params }) => ({
-      items: await listHolders(db, params.id),
-      nextCursor: null,
-    }),
+    handle: ({ db }, { params }) => listHolders(db, params.id).then(asOnePage),
   }),
   route({
     ...cancellation,

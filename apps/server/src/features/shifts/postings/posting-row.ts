@@ -41,7 +41,7 @@ export async function postingChecker({ db, now }: Pick<Tx, 'db' | 'now'>, venueI
   return (posting: PostingInput, savedDeadline?: Date): Verdict => {
     const { date, deadline } = posting;
     const { startsAt, endsAt } = spanOf(posting);
-    const venue = venueOf.get(posting.venueId.toLowerCase());
+    const venue = venueOf.get(posting.venueId);
     if (!venue) return { error: { field: 'venueId', code: 'unknown' } };
     const { prefecture } = venue;
     if (startsAt <= now) {

@@ -3,6 +3,7 @@ import { type Expression, sql } from 'kysely';
 import { z } from 'zod';
 import type { Context, WorkerActor } from '../../../platform/context.ts';
 import { prepare } from '../../../platform/db/prepared.ts';
+import { chordTo } from './distance.ts';
 import {
   FILTERS,
   filtersOf,
@@ -13,7 +14,7 @@ import {
 } from './filters.ts';
 import { narrowToVenues } from './narrow.ts';
 import { unsuitableAmong } from './suits.ts';
-import { chordTo, UNTIL_ENOUGH } from './walk.ts';
+import { UNTIL_ENOUGH } from './walk-query.ts';
 
 // Counting stops early, so that it costs the same however many postings there are.
 

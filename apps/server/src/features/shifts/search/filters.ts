@@ -44,9 +44,7 @@ export async function filtersOf(
     now: now.toISOString(),
     from: (firstMoment > now ? firstMoment : now).toISOString(),
     until: dateTo ? instantAt(dateTo, '24:00').toISOString() : 'infinity',
-    venueIds: venueId
-      ? [venueId.toLowerCase()].filter((id) => venueIds?.includes(id) ?? true)
-      : venueIds,
+    venueIds: venueId ? [venueId].filter((id) => venueIds?.includes(id) ?? true) : venueIds,
     startHours: timeOfDay && startHoursOf(timeOfDay),
     patterns,
     busyWorkerId: search.eligibleOnly ? actor.id : undefined,

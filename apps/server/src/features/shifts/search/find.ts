@@ -9,11 +9,10 @@ import {
   toPage,
 } from '../../../platform/db/page.ts';
 import { type Match, toCandidate } from './card.ts';
+import { toMeters } from './distance.ts';
 import { filtersOf } from './filters.ts';
 import { isPersonal, suitabilityTest } from './suits.ts';
 import { walk } from './walk.ts';
-
-const EARTH_RADIUS_METERS = 6_371_000;
 
 /** Read beyond the page, so that an unsuitable posting costs no second query. */
 const SPARE_ROWS = 1;
@@ -27,9 +26,6 @@ const CURSOR: CursorKeys<Match> = {
     { type: KEY.id, of: (match) => match.posting.id },
   ],
 };
-
-export const toMeters = (chord: number): number =>
-  Math.round(2 * Math.asin(Math.min(1, chord / 2)) * EARTH_RADIUS_METERS);
 
 export async function findPostings(
   context: Context<WorkerActor>,

@@ -1,6 +1,6 @@
 import { fields, venueEditForm, venueForm } from '@single-shift/rules';
 import { z } from 'zod';
-import { pageSchema } from '../../../platform/db/page.ts';
+import { asOnePage, pageSchema } from '../../../platform/db/page.ts';
 import { idParams, route } from '../../../platform/http/route.ts';
 import { createVenue } from './create.ts';
 import { editVenue } from './edit.ts';
@@ -14,10 +14,7 @@ export const venueRoutes = [
     access: 'worker',
     query: z.object({ prefecture: fields.prefecture }),
     reply: pageSchema(z.string()),
-    handle: async ({ db }, { query }) => ({
-      items: await listAreas(db, query.prefecture),
-      nextCursor: null,
-    }),
+    handle: ({ db }, { query }) => listAreas(db, query.prefecture).then(asOnePage),
   }),
   route({
     method: 'GET',

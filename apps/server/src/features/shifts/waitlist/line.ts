@@ -1,18 +1,13 @@
 import { refusalToWait } from '@single-shift/rules';
 import type { Context, WorkerActor } from '../../../platform/context.ts';
-import type { Db } from '../../../platform/db/tables.ts';
 import { refused } from '../../../platform/problem.ts';
 import { type Tx, write } from '../../../platform/write.ts';
-import { notify } from '../../notifications/index.ts';
 import { releaseTime, scheduleAround } from '../../schedule/index.ts';
 import { lockWorker } from '../../workers/index.ts';
-import { shiftSummary } from '../applications/notice.ts';
-import { checkNotDeclined } from '../applications/open.ts';
+import { checkNotDeclined } from '../applications/reapplying.ts';
 import { adjustCounts, lockPosting } from '../postings/slots.ts';
-import { readPosting, readPublishedPosting } from '../postings/view.ts';
+import { readPublishedPosting } from '../postings/view.ts';
 import { freeSlot } from './offer.ts';
-
-const BATCH_SIZE = 200;
 
 export const joinLine = (context: Context<WorkerActor>, postingId: string) =>
   write(context, 'waitlist.join', async (tx) => {
@@ -55,7 +50,7 @@ export async function takeOutOfLine(
   return entry.offerExpiresAt;
 }
 
-async function giveUpPlace(tx: Tx, workerId: string, postingId: string): Promise<string> {
+export async function giveUpPlace(tx: Tx, workerId: string, postingId: string): Promise<string> {
   if (await takeOutOfLine(tx, workerId, postingId)) await freeSlot(tx, postingId);
   return postingId;
 }
@@ -74,33 +69,4 @@ export async function leaveEveryLine(tx: Tx, workerId: string): Promise<void> {
     .orderBy('postingId')
     .execute();
   for (const { postingId } of entries) await giveUpPlace(tx, workerId, postingId);
-}
-
-export async function passOnLapsedOffers(context: Context): Promise<void> {
-  const lapsed = (db: Db) =>
-    db
-      .selectFrom('waitlistEntries')
-      .select(['workerId', 'postingId'])
-      .where('offerExpiresAt', '<=', context.now);
-  for (const offer of await lapsed(context.db).limit(BATCH_SIZE).execute()) {
-    const { workerId, postingId } = offer;
-    await write(context, 'waitlist.lapse', async (tx) => {
-      await lockWorker(tx, workerId);
-      // It may have been taken, or passed on by another process.
-      if (
-        !(await lapsed(tx.db)
-          .where((entry) => entry.and(offer))
-          .executeTakeFirst())
-      )
-        return postingId;
-      await giveUpPlace(tx, workerId, postingId);
-      await notify(tx, workerId, {
-        type: 'offer',
-        postingId,
-        shift: shiftSummary(await readPosting(tx.db, postingId)),
-        expiresAt: null,
-      });
-      return postingId;
-    });
-  }
 }

@@ -1,4 +1,4 @@
-import { pageQuery, pageSchema } from '../../../platform/db/page.ts';
+import { asOnePage, pageQuery, pageSchema } from '../../../platform/db/page.ts';
 import { done, emptyReply, idParams, route } from '../../../platform/http/route.ts';
 import { joinLine, leaveLine } from './line.ts';
 import { listOwnPlaces, listWaiters, ownPlaceSchema, readOwnPlace, waiterSchema } from './view.ts';
@@ -30,7 +30,7 @@ export const waitlistRoutes = [
     summary: "The worker's places and offers, whole",
     access: 'worker',
     reply: pageSchema(ownPlaceSchema),
-    handle: async (context) => ({ items: await listOwnPlaces(context), nextCursor: null }),
+    handle: (context) => listOwnPlaces(context).then(asOnePage),
   }),
   route({
     method: 'GET',

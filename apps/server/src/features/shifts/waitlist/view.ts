@@ -53,5 +53,5 @@ export async function listWaiters(db: Db, postingId: string, request: PageReques
     },
     request,
   );
-  return { ...page, items: await withWorkers(db, page.items) };
+  return withWorkers(db, page);
 }

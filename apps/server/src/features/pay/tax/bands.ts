@@ -38,3 +38,16 @@ export async function storeTaxTable(tx: Tx, { effectiveFrom, bands }: TaxTable):
   }));
   await tx.db.insertInto('taxBands').values(rows).execute();
 }
+
+export const bandsOn = (db: Db, day: Day) =>
+  db
+    .selectFrom('taxBands')
+    .select(['fromYen', 'taxYen', 'excessRate'])
+    .where('effectiveFrom', '=', (query) =>
+      query
+        .selectFrom('taxBands')
+        .select((bands) => bands.fn.max('effectiveFrom').as('latest'))
+        .where('effectiveFrom', '<=', day),
+    )
+    .orderBy('fromYen')
+    .execute();
