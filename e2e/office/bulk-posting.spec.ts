@@ -78,3 +78,19 @@ test('a template adds a role to an event, which is then copied to two dates', as
     '祝賀会 0/5',
   );
 });
+
+test('the audit log links to a posting that was made, and not to a copy of several', async ({
+  page,
+  agency,
+}) => {
+  const posting = await agency.addPosting();
+  await agency.api.POST('/staff/postings/{id}/copies', {
+    params: { path: posting },
+    body: { dates: [DAY] },
+  });
+  await signIn(page, await agency.addStaff('admin'), '/audit');
+
+  await expect(row(page, 'Made a posting').first().getByRole('link')).toHaveText(posting.id);
+  await expect(row(page, 'Copied postings').first()).toBeVisible();
+  await expect(row(page, 'Copied postings').getByRole('link')).toHaveCount(0);
+});

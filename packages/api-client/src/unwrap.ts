@@ -19,3 +19,7 @@ export async function unwrap<Data>(
   // A proxy's own error page is not a problem of ours.
   throw error?.code ? new ApiError(error) : new Error(`HTTP ${response.status}`);
 }
+
+/** What the server said, or nothing if it could not be reached. */
+export const problemOf = (error: unknown): Problem | undefined =>
+  error instanceof ApiError ? error.problem : undefined;

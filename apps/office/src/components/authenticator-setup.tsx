@@ -3,7 +3,6 @@ import { codeForm } from '@single-shift/rules';
 import { DownloadIcon } from 'lucide-react';
 import { FormProvider } from 'react-hook-form';
 import { renderSVG } from 'uqr';
-import { problemOf } from '../data/api.ts';
 import { confirmSetup, type StartedSetup } from '../data/session.ts';
 import { useLanguage } from '../i18n/language.ts';
 import { NumberField } from '../ui/inputs.tsx';
@@ -38,7 +37,7 @@ export function AuthenticatorSetup({
   onClose: () => void;
 }) {
   const { t } = useLanguage();
-  const { form, write, submit } = useSchemaForm({
+  const { form, write, formError, submit } = useSchemaForm({
     schema: codeForm,
     defaults: { code: '' },
     send: ({ code }) => confirmSetup(setup, code),
@@ -84,7 +83,7 @@ export function AuthenticatorSetup({
             {t(TEXT.enter)}
           </Title>
           <NumberField name="code" autoComplete="one-time-code" />
-          {!problemOf(write.error)?.errors && <ErrorNote error={write.error} />}
+          <ErrorNote error={formError} />
           <Button type="submit" loading={write.isPending}>
             {t(TEXT.finish)}
           </Button>

@@ -4,7 +4,7 @@ import { confirmApplication, declineApplication } from '../data/applications.ts'
 import { COMMON } from '../i18n/common.ts';
 import { useLanguage } from '../i18n/language.ts';
 import { ActionButton } from '../ui/action-button.tsx';
-import { FormDialog } from '../ui/form-dialog.tsx';
+import { FormDialog, PLAIN } from '../ui/form-dialog.tsx';
 import { LongTextField } from '../ui/inputs.tsx';
 import { Callout } from '../ui/tag.tsx';
 import { useBulkDecision } from './use-bulk-decision.ts';
@@ -41,7 +41,7 @@ export function BulkDecisionBar({ bulk }: { bulk: ReturnType<typeof useBulkDecis
             <Group gap="xs">
               <FormDialog
                 label={t(TEXT.decline(ticked.length))}
-                button={{ variant: 'default' }}
+                button={PLAIN}
                 schema={declineForm}
                 defaults={{ reason: '' }}
                 send={(values) => decide((id) => declineApplication(id, values))}

@@ -7,7 +7,7 @@ import { bookReplacement } from '../data/crew.ts';
 import { announceToCrew } from '../data/messages.ts';
 import { useWorkers } from '../data/workers.ts';
 import { useLanguage } from '../i18n/language.ts';
-import { FormDialog } from '../ui/form-dialog.tsx';
+import { FormDialog, PLAIN } from '../ui/form-dialog.tsx';
 import { CheckField, LongTextField } from '../ui/inputs.tsx';
 import { SearchField } from '../ui/search-field.tsx';
 import { DocumentFields } from './document-fields.tsx';
@@ -20,8 +20,6 @@ const TEXT = {
   replace: { ja: '代わりの人を確定', en: 'Book a replacement' },
   notFound: { ja: '該当するワーカーはいません。', en: 'No workers match.' },
 };
-
-const PLAIN = { variant: 'default' } as const;
 
 function ReplacementFields({ posting }: { posting: StaffPosting }) {
   const { t } = useLanguage();

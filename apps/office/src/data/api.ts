@@ -1,20 +1,16 @@
-import { ApiError, createApiClient, type paths, type Problem } from '@single-shift/api-client';
+import { createApiClient, type paths } from '@single-shift/api-client';
 import { currentLanguage } from '../i18n/language.ts';
 
 export const api = createApiClient(location.origin, () => ({
   'accept-language': currentLanguage(),
 }));
 
-/** What the server said, or nothing if it could not be reached. */
-export const problemOf = (error: unknown): Problem | undefined =>
-  error instanceof ApiError ? error.problem : undefined;
-
 export const byId = (id: string) => ({ params: { path: { id } } });
 
 /** A form keeps one key while it is open, so that sending it again makes nothing twice. */
 export const once = (key: string) => ({ headers: { 'idempotency-key': key } });
 
-export { newIdempotencyKey } from '@single-shift/api-client';
+export { newIdempotencyKey, problemOf } from '@single-shift/api-client';
 
 export type QueryOf<Path extends keyof paths> = paths[Path] extends {
   get: { parameters: { query?: infer Query } };

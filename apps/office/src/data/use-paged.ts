@@ -1,5 +1,6 @@
 import { cursorPaging, itemsOf, type Page, type Problem, unwrap } from '@single-shift/api-client';
 import {
+  type InfiniteData,
   infiniteQueryOptions,
   keepPreviousData,
   useInfiniteQuery,
@@ -40,4 +41,12 @@ export function usePaged<Item, Extra = unknown>(
 export interface Paged<Item> {
   query: UseInfiniteQueryResult;
   items: Item[];
+}
+
+/** Every item of a list, fetching the pages that are still to come. */
+export async function loadWhole<Item>(
+  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>,
+): Promise<Item[]> {
+  if (!query.hasNextPage) return itemsOf(query.data);
+  return loadWhole(await query.fetchNextPage({ throwOnError: true }));
 }

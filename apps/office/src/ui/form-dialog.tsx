@@ -3,7 +3,6 @@ import { useFocusReturn } from '@mantine/hooks';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, FormProvider } from 'react-hook-form';
 import { z } from 'zod';
-import { problemOf } from '../data/api.ts';
 import { COMMON } from '../i18n/common.ts';
 import { useLanguage } from '../i18n/language.ts';
 import { ErrorNote } from './query-view.tsx';
@@ -30,7 +29,7 @@ function OpenDialog<Input extends FieldValues, Output>({
   ...spec
 }: Props<Input, Output> & { onClose: () => void }) {
   const { t } = useLanguage();
-  const { form, write, submit } = useSchemaForm({
+  const { form, write, formError, submit } = useSchemaForm({
     ...spec,
     onDone(result) {
       onClose();
@@ -53,7 +52,7 @@ function OpenDialog<Input extends FieldValues, Output>({
         <form noValidate onSubmit={submit}>
           <Stack gap="sm">
             {children}
-            {!problemOf(write.error)?.errors && <ErrorNote error={write.error} />}
+            <ErrorNote error={formError} />
             <Group justify="flex-end">
               <Button type="submit" loading={write.isPending}>
                 {action}
@@ -66,6 +65,7 @@ function OpenDialog<Input extends FieldValues, Output>({
   );
 }
 
+export const PLAIN: ButtonProps = { variant: 'default' };
 export const SMALL: ButtonProps = { size: 'xs', variant: 'default' };
 
 /** A button that opens a form. Each opening starts afresh. */

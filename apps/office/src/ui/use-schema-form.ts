@@ -36,5 +36,14 @@ export function useSchemaForm<Input extends FieldValues, Output, Result>({
       }
     },
   });
-  return { form, write, submit: form.handleSubmit((values) => write.mutate(values)) };
+  const isBesideFields = problemOf(write.error)?.errors?.every(
+    ({ field }) => field.replace(/\..*/, '') in form.getValues(),
+  );
+  return {
+    form,
+    write,
+    /** A failure that no field of the form shows. */
+    formError: isBesideFields ? null : write.error,
+    submit: form.handleSubmit((values) => write.mutate(values)),
+  };
 }

@@ -15,6 +15,8 @@ const TEXT = {
   absent: { ja: '未打刻', en: 'Not in' },
 };
 
+const stampForm = z.object({ at: fields.blankable(fields.timeOfDay) });
+
 /** What the clock says of a booking, and the way to stamp it by hand. */
 export function ClockCell({
   application,
@@ -29,7 +31,6 @@ export function ClockCell({
   const direction = clockedInAt ? 'out' : 'in';
   const isOpen = status === 'confirmed' && !clockedOutAt && takesClocking(posting, now);
   const times = [clockedInAt, clockedOutAt].map((time) => (time ? timeOf(time) : '')).join('–');
-  const form = z.object({ at: fields.blankable(fields.timeOfDay) });
   const planned = direction === 'in' ? posting.startsAt : posting.endsAt;
   return (
     <Group gap={6} wrap="nowrap">
@@ -39,7 +40,7 @@ export function ClockCell({
         <FormDialog
           label={t(TEXT[direction])}
           title={fullName(worker)}
-          schema={form}
+          schema={stampForm}
           defaults={{}}
           send={({ at }) =>
             clockByHand(id, { direction, at: at ? instantNear(planned, at) : null })

@@ -10,6 +10,7 @@ import { useRoster } from '../../data/attendance.ts';
 import { useNow } from '../../data/clock.ts';
 import { usePosting, useRoles } from '../../data/postings.ts';
 import { useMay } from '../../data/session.ts';
+import { loadWhole } from '../../data/use-paged.ts';
 import { PAGES } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { ActionButton } from '../../ui/action-button.tsx';
@@ -61,17 +62,21 @@ function Roster({ posting, roles }: { posting: StaffPosting; roles?: StaffPostin
   });
   const soFar = (figure: number | string) => `${figure}${roster.query.hasNextPage ? '+' : ''}`;
 
+  const areAllTicked = ticked.length >= open.length && !roster.query.hasNextPage;
+
+  async function tickAll(isTicked: boolean): Promise<void> {
+    for (const row of (await loadWhole(roster.query)).map(rowOf))
+      if (row.awaitsApproval) row.tick(isTicked);
+  }
+
   const bulk = mayRecord &&
-    open.length > 0 && {
+    (open.length > 0 || roster.query.hasNextPage) && {
       title: t(TEXT.selected(ticked.length)),
       actions: (
         <>
-          <Button
-            variant="subtle"
-            onClick={() => open.forEach((row) => row.tick(ticked.length < open.length))}
-          >
-            {t(ticked.length < open.length ? TEXT.selectAll : TEXT.selectNone)}
-          </Button>
+          <ActionButton size="sm" variant="subtle" run={() => tickAll(!areAllTicked)}>
+            {t(areAllTicked ? TEXT.selectNone : TEXT.selectAll)}
+          </ActionButton>
           <SetTimesDialog rows={ticked} />
           <Button
             disabled={ticked.length === 0}

@@ -10,7 +10,7 @@ import { photoAddress, rejectIdentity, useIdentity, verifyIdentity } from '../..
 import { useWorker } from '../../data/workers.ts';
 import { PAGES } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
-import { ConfirmDialog } from '../../ui/form-dialog.tsx';
+import { ConfirmDialog, PLAIN } from '../../ui/form-dialog.tsx';
 import { Page, Section } from '../../ui/page.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 
@@ -66,7 +66,7 @@ function Review({ worker }: { worker: Worker }) {
     <>
       <ReasonDialog
         label={t(TEXT.reject)}
-        button={{ variant: 'default' }}
+        button={PLAIN}
         note={t(TEXT.rejectNote)}
         send={(values) => rejectIdentity(worker.id, values)}
         onDone={backToQueue}

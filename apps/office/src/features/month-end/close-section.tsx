@@ -4,7 +4,7 @@ import { dotted, formatDay, formatNumber } from '@single-shift/words';
 import { stepMonth } from '../../data/month-end.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { ActionButton } from '../../ui/action-button.tsx';
-import { ConfirmDialog } from '../../ui/form-dialog.tsx';
+import { ConfirmDialog, PLAIN } from '../../ui/form-dialog.tsx';
 import { TextLink } from '../../ui/links.tsx';
 import { Section } from '../../ui/page.tsx';
 import { Callout } from '../../ui/tag.tsx';
@@ -77,7 +77,7 @@ export function CloseSection({ month, state }: { month: string; state: MonthEnd 
         {isLocked && (
           <ConfirmDialog
             label={t(TEXT.reopen)}
-            button={{ variant: 'default' }}
+            button={PLAIN}
             run={() => stepMonth(month, 'reopen')}
           >
             <Text>{t(TEXT.reopenNote)}</Text>

@@ -16,7 +16,7 @@ import {
 } from '../../components/cancellation-fields.tsx';
 import { cancelPosting, cutHeadCount } from '../../data/postings.ts';
 import { useLanguage } from '../../i18n/language.ts';
-import { FormDialog } from '../../ui/form-dialog.tsx';
+import { FormDialog, PLAIN } from '../../ui/form-dialog.tsx';
 import { NumberField } from '../../ui/inputs.tsx';
 
 const TEXT = {
@@ -31,8 +31,6 @@ const TEXT = {
     en: 'Who leaves (the unconfirmed and the latest are picked first)',
   },
 };
-
-const PLAIN = { variant: 'default' } as const;
 
 function CutFields({ holders }: { holders: Holder[] }) {
   const { t } = useLanguage();

@@ -6,7 +6,7 @@ import { closePosting, deleteDraft, publishPosting } from '../../data/postings.t
 import { COMMON } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { ActionButton } from '../../ui/action-button.tsx';
-import { ConfirmDialog } from '../../ui/form-dialog.tsx';
+import { ConfirmDialog, PLAIN } from '../../ui/form-dialog.tsx';
 import { ButtonLink } from '../../ui/links.tsx';
 import { CancelDialogs } from './cancel-dialogs.tsx';
 
@@ -20,8 +20,6 @@ const TEXT = {
   },
   delete: { ja: '下書きを削除', en: 'Delete draft' },
 };
-
-const PLAIN = { variant: 'default' } as const;
 
 export function PostingActions({ posting }: { posting: StaffPosting }) {
   const { t } = useLanguage();

@@ -36,13 +36,13 @@ const ReportText = ({ id }: { id: string }) => (
 export function ReportsPage() {
   const { t, language } = useLanguage();
   const [show, setShow] = useState<'open' | 'handled'>('open');
-  const read = ({ id, application }: PrivateReport) => (
+  const read = ({ id, handled, application }: PrivateReport) => (
     <Group>
       <ConfirmDialog
         label={t(TEXT.read)}
         title={fullName(application.worker)}
-        action={t(TEXT.markHandled)}
-        run={() => markHandled(id)}
+        action={t(handled ? COMMON.close : TEXT.markHandled)}
+        run={async () => handled || markHandled(id)}
       >
         <ReportText id={id} />
       </ConfirmDialog>

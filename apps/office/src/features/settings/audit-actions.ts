@@ -112,15 +112,3 @@ export const ACTION_LABELS: Partial<Record<string, Bilingual>> = {
   'exchange.fail': { ja: '交換のポイントを返却', en: 'Refunded an exchange' },
   'promotion.send': { ja: 'お知らせを配信', en: 'Sent a promotion' },
 };
-
-/** The page of what an action changed, by the first word of the action's name. */
-export const SUBJECT_PAGES: Partial<
-  Record<string, '/postings/$id' | '/workers/$id' | '/training/$id'>
-> = {
-  posting: '/postings/$id',
-  reset_code: '/workers/$id',
-  identity: '/workers/$id',
-  worker: '/workers/$id',
-  points: '/workers/$id',
-  training_session: '/training/$id',
-};

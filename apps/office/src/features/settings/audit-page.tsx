@@ -6,7 +6,8 @@ import { useLanguage } from '../../i18n/language.ts';
 import { TextLink } from '../../ui/links.tsx';
 import { Page, Section } from '../../ui/page.tsx';
 import { PagedTable } from '../../ui/paged-table.tsx';
-import { ACTION_LABELS, SUBJECT_PAGES } from './audit-actions.ts';
+import { ACTION_LABELS } from './audit-actions.ts';
+import { subjectPageOf } from './audit-subjects.ts';
 
 const TEXT = {
   who: { ja: '担当', en: 'Who' },
@@ -17,7 +18,7 @@ const TEXT = {
 };
 
 function Subject({ entry: { action, subjectId: id } }: { entry: AuditEntry }) {
-  const page = SUBJECT_PAGES[action.replace(/\..*/, '')];
+  const page = subjectPageOf(action);
   return (
     <small>
       {page ? (

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { AuthenticatorSetup } from '../../components/authenticator-setup.tsx';
 import { CodeField } from '../../components/code-field.tsx';
-import { problemOf } from '../../data/api.ts';
 import { signIn, type StartedSetup } from '../../data/session.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { TextField } from '../../ui/inputs.tsx';
@@ -25,7 +24,7 @@ const TEXT = {
 function SignInForm({ onSetup }: { onSetup: (setup: StartedSetup) => void }) {
   const { t } = useLanguage();
   const [needsCode, setNeedsCode] = useState(false);
-  const { form, write, submit } = useSchemaForm({
+  const { form, write, formError, submit } = useSchemaForm({
     schema: staffSignInForm,
     defaults: { email: '', password: '' },
     send: signIn,
@@ -41,7 +40,7 @@ function SignInForm({ onSetup }: { onSetup: (setup: StartedSetup) => void }) {
           <TextField name="email" size="md" inputMode="email" autoComplete="username" />
           <TextField name="password" size="md" type="password" autoComplete="current-password" />
           {needsCode && <CodeField size="md" autoFocus />}
-          {!problemOf(write.error)?.errors && <ErrorNote error={write.error} />}
+          <ErrorNote error={formError} />
           <Button type="submit" size="md" loading={write.isPending}>
             {t(TEXT.signIn)}
           </Button>

@@ -14,27 +14,30 @@ import { type Column, PagedTable } from '../../ui/paged-table.tsx';
 interface Props<Item> {
   title: string;
   list: Paged<Item>;
+  /** Without these words, a list with nobody on it is not drawn. */
+  empty?: string;
   applicationOf: (item: Item) => StaffApplication;
   detail?: Column<Item>;
   actions: (item: Item) => ReactNode;
 }
 
-/** People to get in touch with, and their numbers. With nobody on it, it is not drawn. */
+/** People to get in touch with, and their numbers. */
 export function BookingList<Item extends { id: string }>({
   title,
   list,
+  empty = '',
   applicationOf,
   detail,
   actions,
 }: Props<Item>) {
   const { t } = useLanguage();
   const may = useMay();
-  if (list.items.length === 0) return null;
+  if (list.items.length === 0 && !empty) return null;
   return (
     <Section title={title}>
       <PagedTable
         list={list}
-        empty=""
+        empty={empty}
         keyOf={({ id }) => id}
         columns={[
           {

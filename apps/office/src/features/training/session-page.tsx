@@ -24,7 +24,7 @@ import {
 import { COMMON } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { useAction } from '../../ui/action-button.tsx';
-import { FormDialog } from '../../ui/form-dialog.tsx';
+import { FormDialog, PLAIN } from '../../ui/form-dialog.tsx';
 import { NumberField } from '../../ui/inputs.tsx';
 import { Page, Section } from '../../ui/page.tsx';
 import { PagedTable } from '../../ui/paged-table.tsx';
@@ -41,8 +41,6 @@ const TEXT = {
   cancelNote: { ja: '予約した全員に通知されます。', en: 'Everyone who booked is told.' },
   nobody: { ja: '予約はまだありません。', en: 'Nobody has booked yet.' },
 };
-
-const PLAIN = { variant: 'default' } as const;
 
 function AttendedBox({
   sessionId,

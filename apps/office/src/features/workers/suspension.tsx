@@ -7,7 +7,7 @@ import { liftSuspension, suspendWorker } from '../../data/crew.ts';
 import { COMMON } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { ActionButton } from '../../ui/action-button.tsx';
-import { FormDialog } from '../../ui/form-dialog.tsx';
+import { FormDialog, PLAIN } from '../../ui/form-dialog.tsx';
 import { LongTextField, TextField } from '../../ui/inputs.tsx';
 import { Callout } from '../../ui/tag.tsx';
 
@@ -32,7 +32,7 @@ export function SuspensionButton({ worker }: { worker: Worker }) {
   return (
     <FormDialog
       label={t(TEXT.suspend)}
-      button={{ variant: 'default' }}
+      button={PLAIN}
       schema={suspensionForm}
       defaults={{}}
       send={(values) => suspendWorker(worker.id, values)}

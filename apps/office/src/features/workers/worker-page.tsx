@@ -12,7 +12,7 @@ import { issueResetCode, signWorkerOut, useWorker } from '../../data/workers.ts'
 import { PAGES } from '../../i18n/common.ts';
 import { useLanguage } from '../../i18n/language.ts';
 import { announce } from '../../ui/action-button.tsx';
-import { ConfirmDialog } from '../../ui/form-dialog.tsx';
+import { ConfirmDialog, PLAIN } from '../../ui/form-dialog.tsx';
 import { Page, Section } from '../../ui/page.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 import { Callout } from '../../ui/tag.tsx';
@@ -56,7 +56,7 @@ export function WorkerPage() {
   const reset = may('admin') && (
     <ConfirmDialog
       label={t(TEXT.reset)}
-      button={{ variant: 'default' }}
+      button={PLAIN}
       run={() => issueResetCode(id).then(setIssued)}
     >
       <Text>{t(TEXT.resetNote)}</Text>
@@ -65,7 +65,7 @@ export function WorkerPage() {
   const signOut = may('admin') && (
     <ConfirmDialog
       label={t(TEXT.signOut)}
-      button={{ variant: 'default' }}
+      button={PLAIN}
       run={() => signWorkerOut(id)}
       onDone={() => announce(t(TEXT.signedOut))}
     >
