@@ -1,7 +1,7 @@
 import { TRAINING } from '../../apps/server/test/support/samples.ts';
 import { inDays, startingIn } from '../support/agency.ts';
 import { expect, test } from '../support/test.ts';
-import { apply, button, card, choose, openTab, returnToApp, signIn, text } from './steps.ts';
+import { apply, button, card, choose, field, openTab, returnToApp, signIn, text } from './steps.ts';
 import { collectNotifications, shownTitles } from './taps.ts';
 
 test("the server's “full” is shown when someone else was quicker", async ({ page, agency }) => {
@@ -167,4 +167,31 @@ test('a long thread opens at its newest message, which is the lowest', async ({ 
   await expect(text(page, 'Note 12.')).toBeInViewport();
   const topOf = async (words) => (await text(page, words).boundingBox()).y;
   expect(await topOf('Note 12.')).toBeGreaterThan(await topOf('Note 11.'));
+});
+
+test('after a lost reply a message goes once, and can still be reworded', async ({
+  page,
+  agency,
+}) => {
+  const worker = await agency.addWorker();
+  const { id } = await worker.book((await agency.addPosting()).id);
+  await signIn(page, worker);
+  await page.goto(`/app/messages/${id}`);
+  const replies = [];
+  await page.route('**/messages', async (route) => {
+    if (route.request().method() !== 'POST') return route.fallback();
+    replies.push((await route.fetch()).status());
+    return route.abort();
+  });
+
+  for (const [sent, words] of ['Which door?', 'Which door?', 'Which floor?'].entries()) {
+    await field(page, 'Message').fill(words);
+    await button(page, 'Send').click();
+    await expect.poll(() => replies).toHaveLength(sent + 1);
+  }
+
+  const { data } = await worker.api.GET('/applications/{id}/messages', {
+    params: { path: { id } },
+  });
+  expect(data.items.map(({ body }) => body)).toEqual(['Which floor?', 'Which door?']);
 });

@@ -25,14 +25,21 @@ export function WriteError({
   return error ? <Callout tone="bad" text={problemOf(error)?.detail ?? t(unreachable)} /> : null;
 }
 
+/** Says why what writes is disabled, while it is. */
+export function ConnectToContinue() {
+  const { t } = useLanguage();
+  return useIsOnline() ? null : (
+    <Callout tone="notice" icon={WifiOffIcon} text={t(COMMON.connect)} />
+  );
+}
+
 /** Every action that writes: disabled offline, busy under way, and never failing in silence. */
 export function WriteButton({ write, unreachable, disabled, ...button }: Props) {
-  const { t } = useLanguage();
   const isOnline = useIsOnline();
   return (
     <Column gap="sm">
       <WriteError error={write?.error} unreachable={unreachable} />
-      {!isOnline && <Callout tone="notice" icon={WifiOffIcon} text={t(COMMON.connect)} />}
+      <ConnectToContinue />
       <Button {...button} disabled={disabled || !isOnline} busy={write?.isPending} />
     </Column>
   );

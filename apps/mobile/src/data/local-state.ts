@@ -1,7 +1,7 @@
 import type { Category, Day, DayPart, SearchOrder } from '@single-shift/rules';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import type { Bounds } from '../device/map-props';
+import type { Bounds } from '../device/bounds';
 import { storage } from '../device/storage';
 
 export interface Filters {

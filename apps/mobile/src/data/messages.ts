@@ -16,18 +16,21 @@ export const useThread = (id: string) =>
     refetchInterval: POLL_MS,
   });
 
-/** One key for each draft, so that trying again after a lost reply sends nothing twice. */
+/** One key for each text, so that trying again after a lost reply sends nothing twice. */
 export function useSendMessage(id: string) {
-  const [key] = useState(newIdempotencyKey);
+  const [keys] = useState(() => new Map<string, string>());
   return useMutation({
-    mutationFn: (body: { body: string }) =>
-      unwrap(
+    mutationFn(message: { body: string }) {
+      const key = keys.get(message.body) ?? newIdempotencyKey();
+      keys.set(message.body, key);
+      return unwrap(
         api.POST('/applications/{id}/messages', {
           params: { path: { id } },
-          body,
+          body: message,
           headers: { 'idempotency-key': key },
         }),
-      ),
+      );
+    },
   });
 }
 

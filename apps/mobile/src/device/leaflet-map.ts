@@ -1,6 +1,7 @@
 import { divIcon, latLngBounds, layerGroup, map as createMap, marker, tileLayer } from 'leaflet';
 import type { Colors } from '../ui/theme';
-import { type Bounds, CLOSEST_ZOOM, type MapProps, type Pin, pinColors } from './map-props';
+import type { Bounds } from './bounds';
+import { CLOSEST_ZOOM, type MapProps, type Pin, pinColors } from './map-props';
 
 /** Leaflet treats strings as HTML, so text reaches it inside an element. */
 const asText = (text: string) =>

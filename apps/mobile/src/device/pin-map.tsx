@@ -4,7 +4,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, type Region } from 'react-native-maps';
 import { Text } from '../ui/text';
 import { radius, space, useTheme } from '../ui/theme';
-import { type Bounds, type MapProps, pinColors } from './map-props';
+import type { Bounds } from './bounds';
+import { type MapProps, pinColors } from './map-props';
 
 /** Android's map crashes without a Google key. */
 export const canShowMap =

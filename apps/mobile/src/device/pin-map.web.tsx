@@ -1,8 +1,9 @@
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTheme } from '../ui/theme';
+import type { Bounds } from './bounds';
 import type { LeafletMap } from './leaflet-map';
-import type { Bounds, MapProps } from './map-props';
+import type { MapProps } from './map-props';
 
 export const canShowMap = true;
 

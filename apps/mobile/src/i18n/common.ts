@@ -1,3 +1,5 @@
+import { MINIMUM_PASSWORD_LENGTH } from '@single-shift/rules';
+
 export const COMMON = {
   back: { ja: '戻る', en: 'Back' },
   close: { ja: '閉じる', en: 'Close' },
@@ -27,6 +29,13 @@ export const COMMON = {
   search: { ja: 'さがす', en: 'Search' },
   myShifts: { ja: 'マイシフト', en: 'My shifts' },
   me: { ja: 'マイページ', en: 'Me' },
+  notNow: { ja: '今はしない', en: 'Not now' },
+  print: { ja: '印刷・PDFで保存', en: 'Print or save as PDF' },
+  timeWorked: { ja: '実働', en: 'Time worked' },
+  passwordHint: {
+    ja: `${MINIMUM_PASSWORD_LENGTH}文字以上`,
+    en: `At least ${MINIMUM_PASSWORD_LENGTH} characters`,
+  },
   done: { ja: '完了', en: 'Done' },
   changed: { ja: '変更あり', en: 'Changed' },
   findShifts: { ja: 'シフトをさがす', en: 'Find a shift' },

@@ -1,7 +1,7 @@
 import { SquareCheckIcon, SquareIcon } from './icons';
 import { Column, Row } from './layout';
 import { Tappable } from './tappable';
-import { Text } from './text';
+import { Caption, Text } from './text';
 import { useTheme } from './theme';
 
 interface Props {
@@ -27,11 +27,7 @@ export function CheckRow({ label, detail, checked, disabled, onChange }: Props) 
         <Box color={checked ? colors.primary : disabled ? colors.line : colors.outline} size={26} />
         <Column gap="none" fill>
           <Text quiet={disabled}>{label}</Text>
-          {detail ? (
-            <Text size="small" quiet>
-              {detail}
-            </Text>
-          ) : null}
+          <Caption text={detail} />
         </Column>
       </Row>
     </Tappable>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Column } from './layout';
-import { Text } from './text';
+import { Caption, Text } from './text';
 import { useTheme } from './theme';
 
 export interface FieldProps {
@@ -21,11 +21,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
           {error}
         </Text>
       ) : null}
-      {hint && !error ? (
-        <Text size="small" quiet>
-          {hint}
-        </Text>
-      ) : null}
+      {!error && <Caption text={hint} />}
     </Column>
   );
 }

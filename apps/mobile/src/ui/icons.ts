@@ -1,5 +1,4 @@
 // One by one, because Metro would bundle the whole set from the package's index.
-export { default as ArrowRightIcon } from 'lucide-react-native/icons/arrow-right';
 export { default as BanknoteIcon } from 'lucide-react-native/icons/banknote';
 export { default as BedDoubleIcon } from 'lucide-react-native/icons/bed-double';
 export { default as BellIcon } from 'lucide-react-native/icons/bell';
@@ -35,7 +34,6 @@ export { default as IdCardIcon } from 'lucide-react-native/icons/id-card';
 export { default as InfoIcon } from 'lucide-react-native/icons/info';
 export { default as KeyRoundIcon } from 'lucide-react-native/icons/key-round';
 export { default as LandmarkIcon } from 'lucide-react-native/icons/landmark';
-export { default as LanguagesIcon } from 'lucide-react-native/icons/languages';
 export { default as LightbulbIcon } from 'lucide-react-native/icons/lightbulb';
 export { default as ListIcon } from 'lucide-react-native/icons/list';
 export { default as LogOutIcon } from 'lucide-react-native/icons/log-out';

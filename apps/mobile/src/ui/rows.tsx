@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ChevronRightIcon, type Icon } from './icons';
 import { Column, Row } from './layout';
 import { Tappable } from './tappable';
-import { Text } from './text';
+import { Caption, Text } from './text';
 import { useTheme } from './theme';
 
 interface LinkRowProps {
@@ -21,11 +21,7 @@ export function LinkRow({ label, onPress, icon: Glyph, detail, children }: LinkR
         {Glyph && <Glyph color={colors.primary} size={22} />}
         <Column gap="none" fill>
           <Text>{label}</Text>
-          {detail ? (
-            <Text size="small" quiet>
-              {detail}
-            </Text>
-          ) : null}
+          <Caption text={detail} />
         </Column>
         {children}
         <ChevronRightIcon color={colors.quiet} size={18} />

@@ -1,6 +1,6 @@
 import { Platform, Pressable, Switch } from 'react-native';
 import { Row } from './layout';
-import { Text } from './text';
+import { Caption, Text } from './text';
 import { TARGET, useTheme } from './theme';
 
 interface Props {
@@ -24,11 +24,7 @@ export function SwitchRow({ label, detail, value, disabled, onChange }: Props) {
         style={{ flex: 1, minHeight: TARGET, justifyContent: 'center' }}
       >
         <Text>{label}</Text>
-        {detail ? (
-          <Text size="small" quiet>
-            {detail}
-          </Text>
-        ) : null}
+        <Caption text={detail} />
       </Pressable>
       <Switch
         aria-label={label}

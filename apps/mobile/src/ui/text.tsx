@@ -1,4 +1,4 @@
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { useTheme } from './theme';
 
 const SIZES = StyleSheet.create({
@@ -38,6 +38,14 @@ export function Text({ size = 'body', bold, quiet, center, fill, color, style, .
 }
 
 export const Heading = (props: Props) => <Text role="heading" size="large" bold {...props} />;
+
+/** A quiet line under another. It draws nothing when there is nothing to say. */
+export const Caption = ({ text }: { text: string | undefined }) =>
+  text ? (
+    <Text size="small" quiet>
+      {text}
+    </Text>
+  ) : null;
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },

@@ -79,8 +79,8 @@ export const TARGET = 44;
 export const COLUMN = { width: '100%', maxWidth: 560, alignSelf: 'center' } as const;
 
 export const THEMES = {
-  light: { isDark: false, colors: LIGHT },
-  dark: { isDark: true, colors: DARK },
+  light: { colors: LIGHT },
+  dark: { colors: DARK },
 };
 
 /** Given once at the root. Every text would otherwise keep a listener of its own on the device. */

@@ -2,7 +2,7 @@ import type { SavedSearch } from '@single-shift/api-client';
 import { router } from 'expo-router';
 import { QueryView } from '../../components/query-view';
 import { Screen } from '../../components/screen';
-import { WriteError } from '../../components/write-button';
+import { ConnectToContinue, WriteError } from '../../components/write-button';
 import { useIsOnline } from '../../data/connection';
 import { useLocalState } from '../../data/local-state';
 import { useMe } from '../../data/me';
@@ -13,7 +13,7 @@ import { describeSearch, HOW_ALERTS_COME } from '../../i18n/search';
 import { Button, IconButton } from '../../ui/button';
 import { Callout } from '../../ui/callout';
 import { Card } from '../../ui/card';
-import { HeartIcon, SearchIcon, TrashIcon, WifiOffIcon } from '../../ui/icons';
+import { HeartIcon, SearchIcon, TrashIcon } from '../../ui/icons';
 import { Column, Divider, Row } from '../../ui/layout';
 import { IconLine, LinkRow } from '../../ui/rows';
 import { Heading, Text } from '../../ui/text';
@@ -79,13 +79,11 @@ function SavedRow({ search }: { search: SavedSearch }) {
 
 export function AlertsScreen() {
   const { t } = useLanguage();
-  const [saved, me, isOnline] = [useSavedSearches(), useMe().data, useIsOnline()];
+  const [saved, me] = [useSavedSearches(), useMe().data];
   return (
     <Screen title={t(COMMON.alerts)} source={saved}>
       <Text quiet>{t(HOW_ALERTS_COME)}</Text>
-      {saved.data && !isOnline && (
-        <Callout tone="notice" icon={WifiOffIcon} text={t(COMMON.connect)} />
-      )}
+      {saved.data && <ConnectToContinue />}
       {me?.pushShift === false && (
         <Callout tone="notice" text={t(SILENCED)}>
           <Button kind="link" label={t(COMMON.settings)} onPress={() => router.push('/settings')} />

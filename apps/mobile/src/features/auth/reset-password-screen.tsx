@@ -6,11 +6,11 @@ import { Screen } from '../../components/screen';
 import { WriteButton } from '../../components/write-button';
 import { useAgency } from '../../data/agency';
 import { useRequestReset, useResetPassword } from '../../data/auth';
+import { COMMON } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { Callout } from '../../ui/callout';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
-import { PASSWORD_HINT } from './text';
 
 const TEXT = {
   code: { ja: '再設定コード', en: 'Reset code' },
@@ -80,7 +80,7 @@ export function ResetPasswordScreen() {
         label={t(TEXT.newPassword)}
         secureTextEntry
         autoComplete="new-password"
-        hint={t(PASSWORD_HINT)}
+        hint={t(COMMON.passwordHint)}
       />
     </Screen>
   );

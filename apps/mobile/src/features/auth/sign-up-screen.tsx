@@ -4,10 +4,11 @@ import { LegalLinks } from '../../components/legal-links';
 import { Screen } from '../../components/screen';
 import { WriteButton } from '../../components/write-button';
 import { useSignUp } from '../../data/auth';
+import { COMMON } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
-import { PASSWORD_HINT, UNAVAILABLE } from './text';
+import { UNAVAILABLE } from './text';
 
 const TEXT = {
   title: { ja: 'アカウントを作る', en: 'Create an account' },
@@ -38,7 +39,7 @@ export function SignUpScreen() {
         name="password"
         secureTextEntry
         autoComplete="new-password"
-        hint={t(PASSWORD_HINT)}
+        hint={t(COMMON.passwordHint)}
       />
       <Card>
         <Text quiet>{t(TEXT.agreement)}</Text>

@@ -11,6 +11,7 @@ import { QueryView } from '../../components/query-view';
 import { Screen } from '../../components/screen';
 import { useApplication } from '../../data/applications';
 import { printPage } from '../../device/documents';
+import { COMMON } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -22,7 +23,6 @@ import { Detail } from '../../ui/rows';
 import { Text } from '../../ui/text';
 
 const TEXT = {
-  print: { ja: '印刷・PDFで保存', en: 'Print or save as PDF' },
   versions: { ja: '版', en: 'Version' },
   none: { ja: 'シフトが確定すると交付されます', en: 'It is issued when the shift is confirmed' },
 };
@@ -57,7 +57,7 @@ export function ConditionsScreen() {
   const footer = shown && (
     <Button
       icon={PrinterIcon}
-      label={t(TEXT.print)}
+      label={t(COMMON.print)}
       onPress={() => printPage(conditionsPage(shown))}
     />
   );

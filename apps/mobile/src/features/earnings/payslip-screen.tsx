@@ -20,6 +20,7 @@ import { FeedbackCard } from '../../components/feedback-card';
 import { QueryView } from '../../components/query-view';
 import { Screen } from '../../components/screen';
 import { useEarning } from '../../data/pay';
+import { COMMON } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { Callout } from '../../ui/callout';
 import { Card } from '../../ui/card';
@@ -32,7 +33,6 @@ import { STATUS_TONES } from './status-tones';
 
 const TEXT = {
   title: { ja: '給与明細', en: 'Payslip' },
-  worked: { ja: '実働', en: 'Time worked' },
   expectedTax: { ja: '源泉所得税（見込み）', en: 'Income tax (expected)' },
   taxToCome: {
     ja: '未払い分の税額は、支払いのときに給与担当が計算します。',
@@ -80,7 +80,10 @@ function Hours({
           value={formatDuration(breakMinutes ?? 0, language)}
         />
       )}
-      <FigureRow label={t(TEXT.worked)} value={formatDuration(workedMinutes ?? 0, language)} />
+      <FigureRow
+        label={t(COMMON.timeWorked)}
+        value={formatDuration(workedMinutes ?? 0, language)}
+      />
       <FigureRow
         label={fieldName(rate, language)}
         value={formatYen(shift.dailyWageYen ?? shift.hourlyYen)}

@@ -5,6 +5,7 @@ import { QueryView } from '../../components/query-view';
 import { Screen } from '../../components/screen';
 import { useStatements } from '../../data/pay';
 import { printPage } from '../../device/documents';
+import { COMMON } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -24,7 +25,6 @@ const TEXT = {
     ja: '1月1日から12月31日までに支払われた分です。非課税の交通費は含みません。源泉徴収票ではありません。',
     en: 'What was paid from 1 January to 31 December. Transport is not taxed, and is left out. This is not the statutory withholding slip.',
   },
-  print: { ja: '印刷・PDFで保存', en: 'Print or save as PDF' },
   none: { ja: '支払い済みの給与はまだありません', en: 'Nothing has been paid yet' },
 };
 
@@ -68,7 +68,7 @@ function StatementCard({ statement }: { statement: YearlyStatement }) {
       <Button
         kind="secondary"
         icon={PrinterIcon}
-        label={t(TEXT.print)}
+        label={t(COMMON.print)}
         onPress={() => printPage(statementPage(statement, language))}
       />
     </Card>

@@ -4,6 +4,7 @@ import { WriteButton } from '../../components/write-button';
 import { changeFilters, useLocalState } from '../../data/local-state';
 import { useSavePreferences, useViewer } from '../../data/me';
 import { askForLocation } from '../../device/location';
+import { COMMON } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -19,7 +20,6 @@ const TEXT = {
     en: 'Your position only orders the list, and is never stored.',
   },
   allow: { ja: '位置情報を使う', en: 'Use my location' },
-  decline: { ja: '今はしない', en: 'Not now' },
   whereTitle: { ja: 'どこで働きますか？', en: 'Where do you want to work?' },
   whereWhy: {
     ja: '位置情報がなくても、都道府県からさがせます。',
@@ -64,7 +64,7 @@ export function LocationCard() {
             onPress={isDenied ? () => setIsPicking(true) : allow}
           />
         </Column>
-        {!isDenied && <Button kind="link" label={t(TEXT.decline)} onPress={deny} />}
+        {!isDenied && <Button kind="link" label={t(COMMON.notNow)} onPress={deny} />}
       </Row>
       {isPicking && (
         <PrefectureSheet

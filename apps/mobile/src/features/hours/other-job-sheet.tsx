@@ -9,7 +9,8 @@ import { CheckRow } from '../../ui/check-row';
 import { OneOf } from '../../ui/choices';
 import { Sheet } from '../../ui/sheet';
 
-const HOURS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
+/** Up to 16, the length of a night shift in a care home. */
+const HOURS = Array.from({ length: 17 }, (_, hours) => hours);
 const QUARTERS = [0, 15, 30, 45];
 const REPEAT_WEEKS = 8;
 

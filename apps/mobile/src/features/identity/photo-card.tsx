@@ -13,9 +13,10 @@ import { Callout } from '../../ui/callout';
 import { Card } from '../../ui/card';
 import { CameraIcon } from '../../ui/icons';
 import { Row } from '../../ui/layout';
+import { Meter } from '../../ui/meter';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
-import { radius, space, useTheme } from '../../ui/theme';
+import { space } from '../../ui/theme';
 
 const HINTS: Record<PhotoSide, Bilingual> = {
   front: {
@@ -46,22 +47,6 @@ const TEXT = {
   unavailable: { ja: 'カメラを起動できませんでした。', en: 'The camera could not be started.' },
   settings: { ja: '設定を開く', en: 'Open settings' },
 };
-
-function Progress({ fraction }: { fraction: number }) {
-  const { t } = useLanguage();
-  const { colors } = useTheme();
-  const percent = Math.round(fraction * 100);
-  return (
-    <View
-      role="progressbar"
-      aria-label={t(TEXT.uploading)}
-      aria-valuenow={percent}
-      style={{ borderRadius: radius.pill, overflow: 'hidden', backgroundColor: colors.line }}
-    >
-      <View style={{ height: space.sm, width: `${percent}%`, backgroundColor: colors.primary }} />
-    </View>
-  );
-}
 
 interface Props {
   docType: DocType;
@@ -100,7 +85,7 @@ export function PhotoCard({ docType, side, isOnServer }: Props) {
         ) : (
           <Text quiet>{t(HINTS[side])}</Text>
         )}
-        {upload.isPending && <Progress fraction={progress} />}
+        {upload.isPending && <Meter label={t(TEXT.uploading)} value={progress} max={1} />}
         <WriteError error={upload.error} unreachable={TEXT.failed} />
         {uri && upload.isError && !problemOf(upload.error)?.errors && (
           <WriteButton label={t(TEXT.retry)} onPress={() => upload.mutate(uri)} />

@@ -19,7 +19,7 @@ import { useNow } from '../../data/clock';
 import { useLanguage } from '../../i18n/language';
 import { Card } from '../../ui/card';
 import { Tappable } from '../../ui/tappable';
-import { Text } from '../../ui/text';
+import { Caption } from '../../ui/text';
 import { space } from '../../ui/theme';
 
 const TEXT = {
@@ -64,11 +64,7 @@ export function ApplicationCard({ application }: { application: Application }) {
           posting={posting}
           yen={application.approvedYen ?? compensationYen ?? undefined}
         />
-        {note ? (
-          <Text size="small" quiet>
-            {note}
-          </Text>
-        ) : null}
+        <Caption text={note} />
       </Tappable>
       <SentNotice application={application} />
       <Reconfirm key={`reconfirm ${application.id}`} application={application} />

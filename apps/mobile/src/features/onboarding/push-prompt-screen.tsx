@@ -4,6 +4,7 @@ import { WriteButton } from '../../components/write-button';
 import { useLocalState } from '../../data/local-state';
 import { useSavePreferences } from '../../data/me';
 import { useAskForNotifications } from '../../data/notifications';
+import { COMMON } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -24,7 +25,6 @@ const TEXT = {
     en: 'Also send me promotions and suggested shifts',
   },
   allow: { ja: '通知を許可する', en: 'Allow notifications' },
-  skip: { ja: '今はしない', en: 'Not now' },
 };
 
 const REASONS = [
@@ -51,7 +51,7 @@ export function PushPromptScreen() {
   const footer = (
     <>
       <WriteButton label={t(TEXT.allow)} write={preferences} onPress={allow} />
-      <Button kind="link" label={t(TEXT.skip)} onPress={() => answer(false)} />
+      <Button kind="link" label={t(COMMON.notNow)} onPress={() => answer(false)} />
     </>
   );
   return (

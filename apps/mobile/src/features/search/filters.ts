@@ -2,7 +2,7 @@ import { DAY_PART_HOURS, type DayPart, type SearchOrder } from '@single-shift/ru
 import type { Bilingual } from '@single-shift/words';
 import { changeFilters, useLocalState } from '../../data/local-state';
 import { useHasPosition } from '../../data/position';
-import type { Bounds } from '../../device/map-props';
+import type { Bounds } from '../../device/bounds';
 import { DAY_PART_NAMES } from '../../i18n/search';
 
 export const FILTERS = { ja: '条件', en: 'Filters' };

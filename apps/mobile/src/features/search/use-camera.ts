@@ -1,6 +1,7 @@
 import { useState } from 'react';
+import type { Bounds } from '../../device/bounds';
 import type { Position } from '../../device/location';
-import { type Bounds, CLOSEST_ZOOM } from '../../device/map-props';
+import { CLOSEST_ZOOM } from '../../device/map-props';
 
 /** At zoom 0 the world is this many points wide, and each level doubles it. */
 export const WORLD_WIDTH = 256;

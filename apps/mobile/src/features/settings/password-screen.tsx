@@ -1,4 +1,4 @@
-import { MINIMUM_PASSWORD_LENGTH, passwordChangeForm } from '@single-shift/rules';
+import { passwordChangeForm } from '@single-shift/rules';
 import { FormText, useSchemaForm } from '../../components/form';
 import { goBack, Screen } from '../../components/screen';
 import { WriteButton } from '../../components/write-button';
@@ -12,10 +12,6 @@ import { CHANGE_PASSWORD } from './text';
 
 const TEXT = {
   current: { ja: '今のパスワード', en: 'Current password' },
-  length: {
-    ja: `${MINIMUM_PASSWORD_LENGTH}文字以上`,
-    en: `At least ${MINIMUM_PASSWORD_LENGTH} characters`,
-  },
   changed: { ja: 'パスワードを変更しました', en: 'Your password is changed' },
   others: {
     ja: 'ほかの端末からはログアウトしました。',
@@ -66,7 +62,7 @@ export function PasswordScreen() {
       <FormText
         control={control}
         name="newPassword"
-        hint={t(TEXT.length)}
+        hint={t(COMMON.passwordHint)}
         secureTextEntry
         autoComplete="new-password"
       />

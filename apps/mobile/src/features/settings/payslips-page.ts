@@ -9,16 +9,18 @@ import {
   PAYSLIP_LABELS,
   printablePage,
 } from '@single-shift/words';
+import { COMMON } from '../../i18n/common';
 
 const TITLE = { ja: '給与明細', en: 'Payslips' };
-const WORKED = { ja: '実働', en: 'Time worked' };
 
 /** Every payslip, a row each, to print or keep as a PDF. */
 export function payslipsPage({ account, earnings }: OwnData, language: Language): string {
   const headings = [
     fieldName('date', language),
     fieldName('employerName', language),
-    ...[WORKED, ...PAY_LINES.map((line) => PAYSLIP_LABELS[line])].map((label) => label[language]),
+    ...[COMMON.timeWorked, ...PAY_LINES.map((line) => PAYSLIP_LABELS[line])].map(
+      (label) => label[language],
+    ),
     ...(['amountYen', 'taxYen', 'netYen'] as const).map((line) => PAYSLIP_LABELS[line][language]),
   ];
   const rows = earnings.map((earning) => {

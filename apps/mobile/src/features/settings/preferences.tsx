@@ -2,7 +2,7 @@ import type { Me } from '@single-shift/api-client';
 import { fieldName, prefectureName } from '@single-shift/words';
 import { useState } from 'react';
 import { PrefectureSheet } from '../../components/prefecture-sheet';
-import { WriteError } from '../../components/write-button';
+import { ConnectToContinue, WriteError } from '../../components/write-button';
 import { useIsOnline } from '../../data/connection';
 import { useSavePreferences } from '../../data/me';
 import { askForLocation } from '../../device/location';
@@ -10,7 +10,6 @@ import { COMMON } from '../../i18n/common';
 import { useLanguage } from '../../i18n/language';
 import { Callout } from '../../ui/callout';
 import { Card } from '../../ui/card';
-import { WifiOffIcon } from '../../ui/icons';
 import { LinkRow } from '../../ui/rows';
 import { SwitchRow } from '../../ui/switch-row';
 import { Heading } from '../../ui/text';
@@ -53,7 +52,7 @@ export function Preferences({ me }: { me: Me }) {
 
   return (
     <>
-      {!isOnline && <Callout tone="notice" icon={WifiOffIcon} text={t(COMMON.connect)} />}
+      <ConnectToContinue />
       <WriteError error={save.error} />
       <Card>
         <Heading>{t(TEXT.notifications)}</Heading>
