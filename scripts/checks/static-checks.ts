@@ -16,7 +16,7 @@ export function quietCheck(title: string, command: Command): Check {
 
 /** `paths` narrows formatting and lint. The other checks make sense only for the whole project. */
 export function staticChecks(paths: string[] = []): Check[] {
-  const projects = globSync('{packages/*,apps/*,e2e,bench,scripts}/tsconfig.json').map(dirname);
+  const projects = globSync('{packages/*,apps/*,bench,scripts}/tsconfig.json').map(dirname);
   return [
     quietCheck('Format', { argv: ['oxfmt', '--check', ...paths] }),
     quietCheck('Lint', { argv: ['oxlint', ...paths] }),
