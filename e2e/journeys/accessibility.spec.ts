@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
-import { bearer, callerAt, ok } from '../../apps/server/test/support/caller.ts';
+import { bearer, callerAt, ok, signedIn } from '../../apps/server/test/support/caller.ts';
 import { startServer } from '../../apps/server/test/support/server-process.ts';
 import * as app from '../app/steps.ts';
 import * as office from '../office/steps.ts';
@@ -96,8 +96,7 @@ function auditor(page) {
 const firstId = async (caller, url) => (await ok(caller.get(url))).items[0].id;
 
 async function demoRegular(baseURL) {
-  const { token } = await ok(callerAt(baseURL).post('/auth/signin', demoAccount('hanako')));
-  const hanako = callerAt(baseURL, bearer(token));
+  const hanako = await signedIn(baseURL, demoAccount('hanako'));
   const booking = (await ok(hanako.get('/applications?section=confirmed'))).items.at(-1);
   return { hanako, booking };
 }

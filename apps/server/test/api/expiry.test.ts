@@ -1,10 +1,11 @@
 import fs from 'node:fs';
 import { expect, test } from 'vitest';
 import { ok } from '../support/caller.ts';
+import { ownApp } from '../support/own-app.ts';
 import { putPhoto, submitId } from '../support/pay.ts';
 import { exchange, givePoints, sendVideo } from '../support/points.ts';
 import { PHOTO_FILE } from '../support/samples.ts';
-import { brokenIn, filesIn, ownApp } from '../support/stored-data.ts';
+import { brokenIn, filesIn } from '../support/stored-data.ts';
 
 async function sweepAt(app, time) {
   app.setTime(`${time}+09:00`);

@@ -2,11 +2,13 @@ import fs from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { bearer, callerAt, ok } from '../support/caller.ts';
+import { ok, signedIn } from '../support/caller.ts';
 import { readZengin } from '../support/month-end.ts';
+import { ownApp } from '../support/own-app.ts';
 import { requestPayout } from '../support/pay.ts';
 import { PASSWORD, VIDEO_FILE } from '../support/samples.ts';
-import { brokenIn, GIFT_CODE, giveCode, ownApp } from '../support/stored-data.ts';
+import { GIFT_CODE, giveCode } from '../support/secrets.ts';
+import { brokenIn } from '../support/stored-data.ts';
 
 // Invented data, stored through the API of earlier versions. Add files; never make one again.
 async function openDataAt(migration: string) {
@@ -15,10 +17,8 @@ async function openDataAt(migration: string) {
     `../stored-data/at-migration-${migration}.tar.gz`,
   );
   const app = await ownApp({ restoredFrom });
-  const { token } = await ok(
-    app.visitor.post('/auth/signin', { email: 'hanako@example.com', password: PASSWORD }),
-  );
-  return { ...app, hanako: callerAt(app.origin, bearer(token)) };
+  const hanako = await signedIn(app.origin, { email: 'hanako@example.com', password: PASSWORD });
+  return { ...app, hanako };
 }
 
 const itemsOf = async (caller, url) => (await ok(caller.get(url))).items;

@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 import { ok } from '../support/caller.ts';
 import { install } from '../support/installation.ts';
+import { temporaryFile } from '../support/own-app.ts';
 import { submitId } from '../support/pay.ts';
 import { createBucket } from '../support/s3.ts';
-import { storeSecrets, temporaryFile } from '../support/stored-data.ts';
+import { storeSecrets } from '../support/secrets.ts';
 
 const LANES = 3;
 const MOST_TURNS = 500;

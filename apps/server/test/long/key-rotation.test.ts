@@ -3,7 +3,7 @@ import path from 'node:path';
 import { expect, test } from 'vitest';
 import { ok } from '../support/caller.ts';
 import { install } from '../support/installation.ts';
-import { giveCode, storeSecrets } from '../support/stored-data.ts';
+import { giveCode, storeSecrets } from '../support/secrets.ts';
 
 const CRASHING = `--import=${new URL('../support/crash-at-key-file.ts', import.meta.url).href}`;
 

@@ -1,8 +1,9 @@
 import fs from 'node:fs';
 import { expect, test } from 'vitest';
 import { install } from '../support/installation.ts';
+import { temporaryFile } from '../support/own-app.ts';
 import { query } from '../support/postgres.ts';
-import { storeSecrets, temporaryFile } from '../support/stored-data.ts';
+import { storeSecrets } from '../support/secrets.ts';
 
 const refusal = (message) => ({ code: 1, stderr: expect.stringContaining(message) });
 

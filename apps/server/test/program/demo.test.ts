@@ -1,19 +1,14 @@
 import { addDays, DAY_MS, dayOf, workerMayCancel } from '@single-shift/rules';
 import { expect, test } from 'vitest';
-import { topUpSampleData } from '../../src/demo/index.ts';
 import { openSystem } from '../../src/cli/open-system.ts';
-import { allPages, bearer, callerAt, ok } from '../support/caller.ts';
+import { topUpSampleData } from '../../src/demo/index.ts';
+import { allPages, ok, signedIn } from '../support/caller.ts';
 import { install } from '../support/installation.ts';
 import { query } from '../support/postgres.ts';
 import { QUIET_CONFIG } from '../support/template.ts';
 
-async function signIn(origin: string, handle: string) {
-  const credentials = { email: `${handle}@example.com`, password: 'demo-password' };
-  return callerAt(
-    origin,
-    bearer((await ok(callerAt(origin).post('/auth/signin', credentials))).token),
-  );
-}
+const signIn = (origin: string, handle: string) =>
+  signedIn(origin, { email: `${handle}@example.com`, password: 'demo-password' });
 
 test(
   'the demo has an account in the start state of each check, apart from real data',

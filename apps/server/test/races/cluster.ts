@@ -1,4 +1,4 @@
-import type { Caller } from '../support/caller.ts';
+import { atOnce, type Caller } from '../support/caller.ts';
 import { install } from '../support/installation.ts';
 
 export type Cluster = Awaited<ReturnType<typeof startCluster>>;
@@ -15,8 +15,7 @@ export async function startCluster({ preloads = [] as string[], settings = {} } 
     ...installation,
     ...arranger,
     servers: [first, second] as const,
-    addWorkers: (count: number) =>
-      Promise.all(Array.from({ length: count }, () => arranger.addWorker())),
+    addWorkers: (count: number) => atOnce(count, () => arranger.addWorker()),
     /** Sends even turns to one process and odd turns to the other. */
     via: (turn: number, caller: Caller) => caller.at((turn % 2 === 0 ? first : second).origin),
   };

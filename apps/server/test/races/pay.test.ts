@@ -1,6 +1,6 @@
 import { addDays, DAY_MS, dayOf } from '@single-shift/rules';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { type Caller, ok } from '../support/caller.ts';
+import { atOnce, type Caller, ok } from '../support/caller.ts';
 import { addPayableWorker, approveAsPlanned, hoursOn, requestPayout } from '../support/pay.ts';
 import { query } from '../support/postgres.ts';
 import { TRAINING } from '../support/samples.ts';
@@ -42,9 +42,7 @@ afterAll(() => cluster[Symbol.asyncDispose]());
 test('20 payout requests at once move the money once', async () => {
   const worker = await addEarner(cluster);
 
-  const replies = await Promise.all(
-    Array.from({ length: 20 }, (_, turn) => requestPayout(cluster.via(turn, worker))),
-  );
+  const replies = await atOnce(20, (turn) => requestPayout(cluster.via(turn, worker)));
 
   expect(tally(replies)).toEqual({ ok: 1, already_requested_today: 19 });
   await setClocks(cluster, PAST_THE_PROVIDERS_WAIT_MS);

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
-import { ok } from '../support/caller.ts';
+import { atOnce, ok } from '../support/caller.ts';
 import { balanceOf, exchange, givePoints, sendVideo } from '../support/points.ts';
 import { PASSWORD } from '../support/samples.ts';
 import { startCluster, tally } from './cluster.ts';
@@ -14,8 +14,6 @@ afterEach(async () => {
   if (code !== 0) throw new Error(stderr);
 });
 afterAll(() => cluster[Symbol.asyncDispose]());
-
-const atOnce = (count, call) => Promise.all(Array.from({ length: count }, (_, turn) => call(turn)));
 
 async function addSaver() {
   const worker = await cluster.addWorker();

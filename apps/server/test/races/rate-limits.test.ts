@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@single-shift/rules';
 import { afterAll, expect, test } from 'vitest';
-import { callerAt } from '../support/caller.ts';
+import { atOnce, callerAt } from '../support/caller.ts';
 import { install } from '../support/installation.ts';
 import { PASSWORD, uniqueEmail } from '../support/samples.ts';
 import { startCluster, tally } from './cluster.ts';
@@ -12,11 +12,7 @@ const from = (address: string) => ({ 'x-forwarded-for': address });
 
 /** Spreads calls over both processes. */
 const flood = async (count, caller, call) =>
-  tally(
-    await Promise.all(
-      Array.from({ length: count }, (_, turn) => call(cluster.via(turn, caller), turn)),
-    ),
-  );
+  tally(await atOnce(count, (turn) => call(cluster.via(turn, caller), turn)));
 
 const askForReset = (visitor, address) =>
   visitor.post('/auth/reset-request', { email: uniqueEmail() }, from(address));
@@ -73,13 +69,11 @@ test('with no proxy declared, a forwarded address is not believed', async () => 
   await using installation = await install('postgres');
   const visitor = callerAt((await installation.start()).origin);
   const guess = { email: uniqueEmail(), password: 'a guess' };
-  const times = async (count, call) =>
-    tally(await Promise.all(Array.from({ length: count }, (_, turn) => call(turn))));
 
-  const guesses = await times(12, (turn) =>
+  const guesses = await atOnce(12, (turn) =>
     visitor.post('/auth/signin', guess, from(`198.51.100.${turn}`)),
   );
 
-  expect(guesses).toEqual({ invalid_credentials: 10, too_many_attempts: 2 });
-  expect(await times(105, () => askForReset(visitor, '203.0.113.6'))).toEqual({ ok: 105 });
+  expect(tally(guesses)).toEqual({ invalid_credentials: 10, too_many_attempts: 2 });
+  expect(tally(await atOnce(105, () => askForReset(visitor, '203.0.113.6')))).toEqual({ ok: 105 });
 });

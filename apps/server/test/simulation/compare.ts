@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { sql } from 'kysely';
+import { brokenIn } from '../support/stored-data.ts';
 import { sum } from './model/books.ts';
 import { netYen } from './model/payouts.ts';
 import { filled } from './model/slots.ts';
@@ -58,11 +59,8 @@ export async function compare({ db, books, outside }) {
 }
 
 export async function runCheck({ system }) {
-  const broken = (await system.check()).filter(({ brokenBy }) => brokenBy.length > 0);
-  assert(
-    broken.length === 0,
-    `\`check\` fails: ${broken.map((each) => each.statement).join('; ')}`,
-  );
+  const broken = await brokenIn({ system });
+  assert(broken.length === 0, `\`check\` fails: ${broken.join('; ')}`);
 }
 
 /** Once the providers are back and the jobs have run, no outage may have left anything behind. */

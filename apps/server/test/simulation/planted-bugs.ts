@@ -30,7 +30,7 @@ export const PLANTED_BUGS = [
   },
   {
     name: 'a transfer is not sent again after a time-out',
-    file: 'payouts/transfer.ts',
+    file: 'payouts/provider.ts',
     right: 'await provider.send({',
     wrong: 'await ((transfer) => provider.send(transfer).catch(() => {}))({',
     caughtAs: `"send transfer" hid a provider's failure`,

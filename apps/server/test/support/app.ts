@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import type { StaffRole } from '@single-shift/rules';
-import { test as base, expect, inject } from 'vitest';
+import { expect, inject, test as base } from 'vitest';
 import { localProviders } from '../../src/adapters/local-providers.ts';
 import { simulatedPayouts } from '../../src/adapters/simulated-payouts.ts';
 import { addApiToken } from '../../src/features/auth/index.ts';
@@ -13,6 +13,7 @@ import { createLog } from '../../src/platform/log.ts';
 import { assembleSystem, FEATURES } from '../../src/system.ts';
 import { arrangerAt } from './arrange.ts';
 import { bearer, callerAt } from './caller.ts';
+import { brokenIn } from './stored-data.ts';
 import { connectToCopyOf, QUIET_CONFIG } from './template.ts';
 
 /** Each test starts at this time, a Wednesday morning. Its postings are on the Saturday. */
@@ -94,7 +95,6 @@ export const test = base.extend<{ fileApp: App; app: App }>({
     await provide(fileApp);
     Object.assign(fileApp.providers, providers);
     Object.assign(fileApp.config, config);
-    const findings = await fileApp.system.check();
-    expect(findings.filter(({ brokenBy }) => brokenBy.length > 0)).toEqual([]);
+    expect(await brokenIn(fileApp)).toEqual([]);
   },
 });

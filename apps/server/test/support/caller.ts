@@ -65,3 +65,12 @@ export async function allPages(caller: Caller, url: string) {
   } while (cursor);
   return items;
 }
+
+export const atOnce = <Result>(count: number, call: (turn: number) => Promise<Result>) =>
+  Promise.all(Array.from({ length: count }, (_, turn) => call(turn)));
+
+/** A worker's new session. */
+export async function signedIn(origin: string, { email, password }) {
+  const { token } = await ok(callerAt(origin).post('/auth/signin', { email, password }));
+  return callerAt(origin, bearer(token));
+}

@@ -1,57 +1,22 @@
 import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
-import { onTestFinished } from 'vitest';
-import { startApp } from './app.ts';
-import { ok } from './caller.ts';
-import { submitId } from './pay.ts';
-import { exchange, givePoints, sendVideo } from './points.ts';
-import { BANK_ACCOUNT } from './samples.ts';
-
-export const GIFT_CODE = 'GIFT-7Q2M-XK4P';
-
-/** A server and database for one test alone. */
-export async function ownApp(options = {}) {
-  const app = await startApp(options);
-  onTestFinished(() => app.stop());
-  return app;
-}
-
-export function temporaryFile(): string {
-  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'single-shift-backup-'));
-  onTestFinished(() => fs.rmSync(folder, { recursive: true }));
-  return path.join(folder, 'バックアップ.tar.gz');
-}
+import { sql } from 'kysely';
 
 export const filesIn = ({ dataDir }) => fs.readdirSync(path.join(dataDir, 'files')).toSorted();
-
-export async function giveCode({ staff }, worker, code = GIFT_CODE) {
-  await givePoints(staff, worker, 500);
-  return staff.post(`/staff/exchanges/${(await ok(exchange(worker))).id}/fulfil`, { code });
-}
-
-/** Stores one of each thing that is encrypted or a file. What it returns reads them from a server. */
-export async function storeSecrets(app) {
-  const worker = await app.addWorker();
-  await submitId(worker);
-  await ok(worker.put('/me/bank-account', BANK_ACCOUNT));
-  await ok(giveCode(app, worker));
-  const booking = await worker.book(await app.addPosting());
-  await ok(worker.post(`/applications/${booking.id}/reports`, { kind: 'injury', body: 'やけど' }));
-  const [report] = (await ok(app.staff.get('/staff/reports'))).items;
-  const video = await ok(sendVideo(app.staff));
-
-  return async ({ origin }) => ({
-    photo: (
-      await ok(app.staff.at(origin).get(`/staff/identity/${worker.id}/photos/front`))
-    ).toString('hex'),
-    video: (await ok(worker.at(origin).get(`/videos/${video.id}/file.mp4`))).toString('hex'),
-    exchanges: await ok(worker.at(origin).get('/exchanges')),
-    report: await ok(app.staff.at(origin).get(`/staff/reports/${report.id}`)),
-  });
-}
 
 export const brokenIn = async ({ system }) =>
   (await system.check())
     .filter(({ brokenBy }) => brokenBy.length > 0)
     .map(({ statement }) => statement);
+
+export async function tablesHolding(db, text) {
+  const { rows } = await sql`select schemaname || '.' || tablename as name from pg_tables
+    where schemaname in ('public', 'pgboss') order by 1`.execute(db);
+  const holding = [];
+  for (const { name } of rows) {
+    const found =
+      await sql`select from ${sql.table(name)} as r where strpos(r::text, ${text}) > 0`.execute(db);
+    if (found.rows.length > 0) holding.push(name);
+  }
+  return holding;
+}

@@ -1,6 +1,3 @@
-import fs from 'node:fs';
-import path from 'node:path';
-import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { test } from '../../../test/support/app.ts';
 import { ok } from '../../../test/support/caller.ts';
@@ -14,20 +11,9 @@ import {
 } from '../../../test/support/pay.ts';
 import { exchange, givePoints } from '../../../test/support/points.ts';
 import { BANK_ACCOUNT, PASSWORD, PROFILE, TRAINING } from '../../../test/support/samples.ts';
+import { filesIn, tablesHolding } from '../../../test/support/stored-data.ts';
 
 const leave = (worker, password = PASSWORD) => worker.delete('/me', { password });
-
-async function tablesHolding(db, text) {
-  const { rows } = await sql`select schemaname || '.' || tablename as name from pg_tables
-    where schemaname in ('public', 'pgboss') order by 1`.execute(db);
-  const holding = [];
-  for (const { name } of rows) {
-    const found =
-      await sql`select from ${sql.table(name)} as r where strpos(r::text, ${text}) > 0`.execute(db);
-    if (found.rows.length > 0) holding.push(name);
-  }
-  return holding;
-}
 
 test('each tie blocks the deletion, and is named', async ({ app }) => {
   const worker = await addPayableWorker(app);
@@ -115,7 +101,7 @@ test('deletion frees slots and seats, and leaves only the wage records', async (
 
 test('photos that wait for review are deleted from the disk', async ({ app }) => {
   const worker = await app.addWorker();
-  const files = () => fs.readdirSync(path.join(app.config.dataDir, 'files'));
+  const files = () => filesIn(app.config);
   await submitId(worker);
   expect(files()).not.toEqual([]);
 

@@ -1,13 +1,10 @@
 import { describe, expect } from 'vitest';
 import { type App, test } from '../../../test/support/app.ts';
-import { bearer, ok } from '../../../test/support/caller.ts';
+import { atOnce, bearer, ok } from '../../../test/support/caller.ts';
 import { PASSWORD, uniqueEmail } from '../../../test/support/samples.ts';
 
 const signIn = (app: App, email: string, password: string, address = '192.0.2.1') =>
   app.visitor.post('/auth/signin', { email, password }, { 'x-forwarded-for': address });
-
-const times = <Result>(count: number, call: (index: number) => Promise<Result>) =>
-  Promise.all(Array.from({ length: count }, (_, index) => call(index)));
 
 test('an email is the same in any case, width or outer spacing', async ({ app }) => {
   const signUp = (email: string) => app.visitor.post('/auth/signup', { email, password: PASSWORD });
@@ -68,7 +65,7 @@ describe('a session', () => {
 
   test('ends at sign-out, alone or with all the others', async ({ app }) => {
     const worker = await app.addWorker();
-    const [tablet, laptop] = await times(2, async () =>
+    const [tablet, laptop] = await atOnce(2, async () =>
       bearer((await ok(signIn(app, worker.email, PASSWORD))).token),
     );
 
@@ -95,7 +92,7 @@ describe('guessing', () => {
   test('is stopped after 10 tries, even at once, until the window has passed', async ({ app }) => {
     const { email } = await app.addWorker();
 
-    const guesses = await times(15, () => signIn(app, email, 'a guess'));
+    const guesses = await atOnce(15, () => signIn(app, email, 'a guess'));
 
     expect(guesses.filter(({ status }) => status === 401)).toHaveLength(10);
     const blocked = await signIn(app, email, PASSWORD);
@@ -107,7 +104,7 @@ describe('guessing', () => {
 
   test('at one account from many addresses is stopped after 50', async ({ app }) => {
     const { email } = await app.addWorker();
-    const guesses = await times(52, (index) =>
+    const guesses = await atOnce(52, (index) =>
       signIn(app, email, 'a guess', `198.51.100.${index}`),
     );
     expect(guesses.filter(({ status }) => status === 429)).toHaveLength(2);
@@ -116,9 +113,9 @@ describe('guessing', () => {
   test('from a campus slows its guessers, and locks nobody else out', async ({ app }) => {
     const campus = '203.0.113.7';
     const [student, target] = [await app.addWorker(), await app.addWorker()];
-    await times(100, () => signIn(app, uniqueEmail(), 'a guess', campus));
+    await atOnce(100, () => signIn(app, uniqueEmail(), 'a guess', campus));
 
-    const guesses = await times(5, () => signIn(app, target.email, 'a guess', campus));
+    const guesses = await atOnce(5, () => signIn(app, target.email, 'a guess', campus));
 
     expect(guesses.filter(({ status }) => status === 401)).toHaveLength(3);
     expect((await signIn(app, student.email, PASSWORD, campus)).status).toBe(200);

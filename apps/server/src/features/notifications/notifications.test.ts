@@ -1,6 +1,6 @@
 import { expect, vi } from 'vitest';
 import { test } from '../../../test/support/app.ts';
-import { allPages, bearer, callerAt, ok } from '../../../test/support/caller.ts';
+import { allPages, ok, signedIn } from '../../../test/support/caller.ts';
 import { PASSWORD } from '../../../test/support/samples.ts';
 
 test('a push waits for the app until the app has shown it', async ({ app }) => {
@@ -108,10 +108,8 @@ test('a device token follows the phone, and ends with its session', async ({ app
 
   await ok(second.post('/auth/signout'));
 
-  const { token } = await ok(
-    app.visitor.post('/auth/signin', { email: second.email, password: PASSWORD }),
-  );
-  expect((await ok(callerAt(app.origin, bearer(token)).get('/me'))).pushToken).toBeNull();
+  const again = await signedIn(app.origin, { email: second.email, password: PASSWORD });
+  expect((await ok(again.get('/me'))).pushToken).toBeNull();
   expect(
     await app.db
       .selectFrom('deviceTokens')

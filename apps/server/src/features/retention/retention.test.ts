@@ -5,6 +5,7 @@ import { test } from '../../../test/support/app.ts';
 import { ok } from '../../../test/support/caller.ts';
 import { addPayableWorker, requestPayout, settle, work } from '../../../test/support/pay.ts';
 import { PASSWORD } from '../../../test/support/samples.ts';
+import { tablesHolding } from '../../../test/support/stored-data.ts';
 
 async function keptOn(app, day, bookings) {
   app.setTime(`${day}T12:00+09:00`);
@@ -34,20 +35,13 @@ test('a booking without pay goes after five years, and a paid one after the seve
   await ok(settle(app, await ok(requestPayout(worker)), 'failed'));
   await ok(settle(app, await ok(requestPayout(worker)), 'paid'));
   await ok(worker.delete('/me', { password: PASSWORD }));
-  const tablesNaming = async () =>
-    (
-      await sql`select tablename from pg_tables where schemaname = 'public'
-        and query_to_xml(format('table %I.%I', schemaname, tablename), true, true, '')::text like '%忘却%'`.execute(
-        app.db,
-      )
-    ).rows;
 
   expect(await keptOn(app, '2032-01-09', [cancelled, paid])).toEqual([true, true]);
   expect(await keptOn(app, '2032-01-10', [cancelled, paid])).toEqual([false, true]);
   expect(await keptOn(app, '2035-01-10', [paid])).toEqual([true]);
-  expect(await tablesNaming()).not.toEqual([]);
+  expect(await tablesHolding(app.db, '忘却')).not.toEqual([]);
   expect(await keptOn(app, '2035-01-11', [paid])).toEqual([false]);
-  expect(await tablesNaming()).toEqual([]);
+  expect(await tablesHolding(app.db, '忘却')).toEqual([]);
   expect((await app.staff.get('/staff/months/2027-01')).status).toBe(200);
 });
 

@@ -5,14 +5,10 @@ import { gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { ok } from '../../../test/support/caller.ts';
+import { ownApp, temporaryFile } from '../../../test/support/own-app.ts';
 import { addPayableWorker, requestPayout, submitId, work } from '../../../test/support/pay.ts';
-import {
-  brokenIn,
-  filesIn,
-  ownApp,
-  storeSecrets,
-  temporaryFile,
-} from '../../../test/support/stored-data.ts';
+import { storeSecrets } from '../../../test/support/secrets.ts';
+import { brokenIn, filesIn } from '../../../test/support/stored-data.ts';
 import { contextFor } from '../context.ts';
 import { archiveOf, MANIFEST, verifiedManifest } from './archive.ts';
 import { backUp } from './back-up.ts';

@@ -5,19 +5,15 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { appCode } from '../../../test/support/app-code.ts';
 import { ok } from '../../../test/support/caller.ts';
+import { ownApp } from '../../../test/support/own-app.ts';
 import { submitId } from '../../../test/support/pay.ts';
 import { PASSWORD, uniqueEmail } from '../../../test/support/samples.ts';
+import { giveCode, storeSecrets } from '../../../test/support/secrets.ts';
 import { setUpAuthenticator } from '../../../test/support/staff.ts';
-import {
-  brokenIn,
-  filesIn,
-  giveCode,
-  ownApp,
-  storeSecrets,
-} from '../../../test/support/stored-data.ts';
+import { brokenIn, filesIn } from '../../../test/support/stored-data.ts';
 import { storedColumns } from '../db/catalogue.ts';
-import { sealedColumns, sealedValues } from './sealed-columns.ts';
 import { rotateKey } from './rotate.ts';
+import { sealedColumns, sealedValues } from './sealed-columns.ts';
 
 const [SECOND_KEY, THIRD_KEY] = ['2'.repeat(32), '3'.repeat(32)];
 

@@ -6,6 +6,7 @@ import { test } from '../../../../test/support/app.ts';
 import { ok } from '../../../../test/support/caller.ts';
 import { balanceOf, exchange, givePoints, sendVideo } from '../../../../test/support/points.ts';
 import { PHOTO_FILE, VIDEO_FILE } from '../../../../test/support/samples.ts';
+import { filesIn } from '../../../../test/support/stored-data.ts';
 
 const FILE = fs.readFileSync(VIDEO_FILE);
 
@@ -76,7 +77,7 @@ test.for([
 });
 
 test('a retried upload leaves one file, and retiring deletes it', async ({ app }) => {
-  const files = () => fs.readdirSync(path.join(app.config.dataDir, 'files'));
+  const files = () => filesIn(app.config);
   const send = () => ok(sendVideo(app.staff, 10, FILE, { 'idempotency-key': 'one upload' }));
   const [worker, video] = [await app.addWorker(), await send()];
   const stored = files();
