@@ -24,7 +24,7 @@ const TEXT = {
   payouts: { ja: '未完了の支払', en: 'Payouts under way' },
   drafts: { ja: '下書きの求人', en: 'Draft postings' },
   allAnswered: { ja: 'すべての応募に回答済みです。', en: 'Every application has been answered.' },
-  short: { ja: '3日以内で空きのある求人', en: 'Free slots in the next three days' },
+  short: { ja: '明日から3日間で空きのある求人', en: 'Free slots in the next three days' },
   allFilled: { ja: 'すべて埋まっています。', en: 'Everything is filled.' },
   shifts: { ja: '今日のシフト', en: "Today's shifts" },
   noShifts: { ja: '今日のシフトはありません。', en: 'There are no shifts today.' },
