@@ -70,7 +70,7 @@ export const atOnce = <Result>(count: number, call: (turn: number) => Promise<Re
   Promise.all(Array.from({ length: count }, (_, turn) => call(turn)));
 
 /** A worker's new session. */
-export async function signedIn(origin: string, { email, password }) {
-  const { token } = await ok(callerAt(origin).post('/auth/signin', { email, password }));
+export async function signedIn(origin: string, credentials: { email: string; password: string }) {
+  const { token } = await ok(callerAt(origin).post('/auth/signin', credentials));
   return callerAt(origin, bearer(token));
 }
