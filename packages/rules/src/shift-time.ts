@@ -60,6 +60,13 @@ export const recordedSpan = (times: { checkIn: Instant; checkOut: Instant }): Sp
 export const spanMinutes = (span: Span): number =>
   (epochMs(span.endsAt) - epochMs(span.startsAt)) / MINUTE_MS;
 
+/** The recorded time, less its break. */
+export const recordedMinutes = (times: {
+  checkIn: Instant;
+  checkOut: Instant;
+  breakMinutes: number;
+}): number => spanMinutes(recordedSpan(times)) - times.breakMinutes;
+
 function sharedMinutes(a: Span, b: Span): number {
   const start = Math.max(epochMs(a.startsAt), epochMs(b.startsAt));
   const end = Math.min(epochMs(a.endsAt), epochMs(b.endsAt));

@@ -1,4 +1,4 @@
-import { paidMinutes, recordedSpan, spanMinutes } from '@single-shift/rules';
+import { paidMinutes, recordedMinutes } from '@single-shift/rules';
 import { formatDuration, formatYen, PAY_STATUS_LABELS } from '@single-shift/words';
 import { BreachTags } from '../../components/breach-tags.tsx';
 import { ApplicationTag, DayNoticeTag } from '../../components/status-tags.tsx';
@@ -33,8 +33,7 @@ export function RowStatus({ row: { line, awaitsApproval, approval } }: { row: Sh
   if (application.dayNotice) return <DayNoticeTag notice={application.dayNotice} />;
   if (!approval) return null;
 
-  const worked = spanMinutes(recordedSpan(approval)) - approval.breakMinutes;
-  const extra = worked - paidMinutes(application.posting);
+  const extra = recordedMinutes(approval) - paidMinutes(application.posting);
   if (extra === 0) return <Tag tone="good">{t(TEXT.asPlanned)}</Tag>;
   return (
     <Tag tone="notice">

@@ -9,10 +9,9 @@ export { adjustPoints } from './adjust.ts';
 export { erasePoints } from './erase.ts';
 export { exchangeSchema, listOwnExchanges } from './exchanges/view.ts';
 export { balanceOf } from './ledger.ts';
-export { readPoints } from './view.ts';
 export { scheduleQuiz } from './quizzes/schedule.ts';
-export { pointEntrySchema } from './view.ts';
 export { uploadVideo } from './videos/manage.ts';
+export { pointEntrySchema, readPoints } from './view.ts';
 
 export const points: Feature = {
   name: 'points',

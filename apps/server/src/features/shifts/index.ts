@@ -61,9 +61,8 @@ export {
   readPublishedPostings,
   withPostings,
 } from './postings/view.ts';
+export { chordTo, toMeters } from './search/distance.ts';
 export { findPostings } from './search/find.ts';
-export { toMeters } from './search/distance.ts';
-export { chordTo } from './search/distance.ts';
 export { createVenue } from './venues/create.ts';
 export { joinLine } from './waitlist/line.ts';
 export { listOwnPlaces, ownPlaceSchema } from './waitlist/view.ts';

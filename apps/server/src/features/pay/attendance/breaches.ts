@@ -1,10 +1,4 @@
-import {
-  BREACHES,
-  breachesOf,
-  recordedSpan,
-  type RecordedTimes,
-  spanMinutes,
-} from '@single-shift/rules';
+import { BREACHES, breachesOf, recordedMinutes, type RecordedTimes } from '@single-shift/rules';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { newestFirst, type PageRequest, readPage } from '../../../platform/db/page.ts';
@@ -23,8 +17,7 @@ export async function countHours(
   { worker, posting }: LockedApplication,
   times: RecordedTimes,
 ) {
-  const workedMinutes = spanMinutes(recordedSpan(times)) - times.breakMinutes;
-  await recountShift(tx, worker.id, posting.id, workedMinutes);
+  await recountShift(tx, worker.id, posting.id, recordedMinutes(times));
   return breachesOf(worker, posting, times, await scheduleAround(tx.db, worker, posting.date));
 }
 
